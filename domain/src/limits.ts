@@ -1,0 +1,39 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Every size and count limit of the product. `firestore.rules` repeats the ones that clients can reach. */
+export const LIMITS = {
+  maxStopsPerTransport: 200,
+  maxLinesPerStop: 200,
+  /** Keeps one transport within one Firestore commit and one AsyncStorage value. */
+  maxLinesPerTransport: 5000,
+  maxTransportsPerRequest: 1000,
+  maxTransportsPerAssignment: 200,
+  maxRequestBytes: 10 * MEGABYTE,
+  maxImportRows: 10_000,
+
+  maxFileBytes: 10 * MEGABYTE,
+  maxPhotoBytes: 2 * MEGABYTE,
+  maxPhotoEdgePixels: 1600,
+  maxPhotosPerReport: 10,
+
+  maxIdLength: 128,
+  maxReferenceLength: 64,
+  maxNameLength: 120,
+  maxPhoneLength: 40,
+  maxVehiclePlateLength: 20,
+  maxAddressLength: 300,
+  maxGoodsDescriptionLength: 200,
+  maxNoteLength: 1000,
+  /** A stored note is the author's note plus the out-of-order sentence. */
+  maxStoredNoteLength: 1100,
+  maxChatMessageLength: 2000,
+  minIncidentDescriptionLength: 5,
+  maxIncidentDescriptionLength: 1000,
+  minSignerNameLength: 2,
+  maxSignerNameLength: 80,
+  minSignaturePoints: 20,
+  maxQuantity: 999_999_999,
+
+  incidentHoursAfterCompletion: 72,
+  positionRetentionDays: 90,
+} as const;
