@@ -1,0 +1,26 @@
+import { HttpsError } from "firebase-functions/https";
+import * as z from "zod";
+import { chatCalls } from "../chat/chatCalls";
+import type { ServerContext } from "../context";
+import { linkCalls } from "../links/linkCalls";
+import { reportCalls } from "../reports/reportCalls";
+import { transportCalls } from "../transports/transportCalls";
+import { userCalls } from "../users/userCalls";
+import type { Caller } from "./defineCallHandler";
+
+export const CALL_HANDLERS = [...reportCalls, ...transportCalls, ...userCalls, ...chatCalls, ...linkCalls];
+
+const envelopeSchema = z.object({ name: z.string(), input: z.unknown() });
+
+export async function routeCall(
+  context: ServerContext,
+  caller: Caller | null,
+  data: unknown,
+): Promise<unknown> {
+  if (!caller) throw new HttpsError("unauthenticated", "The request has no valid ID token");
+  const envelope = envelopeSchema.safeParse(data).data;
+  const handler = CALL_HANDLERS.find(({ name }) => name === envelope?.name);
+  if (!handler)
+    throw new HttpsError("invalid-argument", "Expected { name, input } with a known operation name");
+  return (await handler.handleCall(context, caller, envelope?.input)) ?? null;
+}

@@ -1,0 +1,50 @@
+import { randomUUID } from "node:crypto";
+import { initializeApp } from "firebase-admin/app";
+import { getAuth } from "firebase-admin/auth";
+import { getFirestore } from "firebase-admin/firestore";
+import { getFunctions } from "firebase-admin/functions";
+import { setGlobalOptions } from "firebase-functions/options";
+import { createCallFunctions } from "./calls/callFunctions";
+import { createChatFunctions } from "./chat/chatFunctions";
+import { readServerConfig, regionParameter, signingSecretParameter } from "./config";
+import type { ServerContext } from "./context";
+import { createApiFunctions } from "./integration/apiFunctions";
+import { createLinkFunctions } from "./links/linkFunctions";
+import { createMediaFunctions } from "./media/mediaFunctions";
+import { createExportFunctions } from "./exports/exportFunctions";
+import { createPositionFunctions } from "./positions/positionFunctions";
+import { createReportFunctions } from "./reports/reportFunctions";
+import { createWebhookFunctions } from "./webhooks/webhookFunctions";
+
+function createServerContext(): ServerContext {
+  return {
+    firestore: getFirestore(),
+    auth: getAuth(),
+    config: readServerConfig(),
+    getNow: () => new Date().toISOString(),
+    createId: randomUUID,
+    enqueueTask: (functionName, data, { id, delaySeconds } = {}) =>
+      getFunctions()
+        .taskQueue(`locations/${regionParameter.value()}/functions/${functionName}`)
+        .enqueue(data, { id, scheduleDelaySeconds: delaySeconds }),
+  };
+}
+
+/** Returns the deployable functions by name. */
+export function createFunctions(): Record<string, unknown> {
+  initializeApp();
+  setGlobalOptions({ region: regionParameter, secrets: [signingSecretParameter], memory: "512MiB" });
+  let context: ServerContext | undefined;
+  const getContext = (): ServerContext => (context ??= createServerContext());
+  return {
+    ...createCallFunctions(getContext),
+    ...createReportFunctions(getContext),
+    ...createMediaFunctions(getContext),
+    ...createChatFunctions(getContext),
+    ...createPositionFunctions(getContext),
+    ...createExportFunctions(getContext),
+    ...createLinkFunctions(getContext),
+    ...createApiFunctions(getContext),
+    ...createWebhookFunctions(getContext),
+  };
+}

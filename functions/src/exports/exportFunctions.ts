@@ -1,0 +1,5 @@
+import type { GetContext } from "../context";
+
+export function createExportFunctions(_getContext: GetContext): Record<string, unknown> {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { GetContext } from "../context";
+
+export function createPositionFunctions(_getContext: GetContext): Record<string, unknown> {
+  return {};
+}

@@ -1,0 +1,103 @@
+import type { Attachment, Report, ReportDocument } from "@tallyway/domain/model/reports";
+import { getFailedReportId, REPORT_COLLECTIONS } from "@tallyway/domain/reports/reportDocuments";
+import type { CollectionReference, QueryDocumentSnapshot, Transaction } from "firebase-admin/firestore";
+import type { ServerContext } from "../context";
+import { findDocument, getCollection } from "../store/collections";
+import type { TransportChange } from "../transports/TransportChange";
+import { acceptReport } from "./acceptReport";
+import { fileFailedReport } from "./fileFailedReport";
+
+function compareStoredOrder(
+  left: QueryDocumentSnapshot<ReportDocument>,
+  right: QueryDocumentSnapshot<ReportDocument>,
+): number {
+  return (
+    left.createTime.seconds - right.createTime.seconds ||
+    left.createTime.nanoseconds - right.createTime.nanoseconds ||
+    left.data().client_seq - right.data().client_seq ||
+    Number(right.get("type") === "deviation") - Number(left.get("type") === "deviation")
+  );
+}
+
+/** Returns the unprocessed reports in the order in which they were stored, without their attachments. */
+export async function readPendingReports(
+  context: ServerContext,
+  transaction: Transaction,
+  transportId: string,
+): Promise<Report[]> {
+  const readPending = async <T extends ReportDocument>(
+    collection: CollectionReference<T>,
+  ): Promise<QueryDocumentSnapshot<T>[]> => {
+    const { docs } = await transaction.get(
+      collection.where("transport_id", "==", transportId).where("received_at", "==", null),
+    );
+    return docs.sort(compareStoredOrder);
+  };
+  const [events, incidents, proofs] = await Promise.all([
+    readPending(getCollection(context, "events")),
+    readPending(getCollection(context, "incidents")),
+    readPending(getCollection(context, "proofs")),
+  ]);
+
+  const reports = new Map<string, Report>();
+  const getReport = ({ report_id: id, user_id }: ReportDocument): Report => {
+    const key = getFailedReportId({ id, user_id });
+    const report = reports.get(key) ?? {
+      id,
+      user_id,
+      transport_id: transportId,
+      events: [],
+      incidents: [],
+      proofs: [],
+      attachments: [],
+    };
+    reports.set(key, report);
+    return report;
+  };
+  for (const snapshot of [...events, ...incidents, ...proofs].sort(compareStoredOrder))
+    getReport(snapshot.data());
+  for (const event of events) getReport(event.data()).events.push(event.data());
+  for (const incident of incidents) getReport(incident.data()).incidents.push(incident.data());
+  for (const proof of proofs) getReport(proof.data()).proofs.push(proof.data());
+  return [...reports.values()];
+}
+
+export async function readReportAttachments(
+  context: ServerContext,
+  report: Pick<Report, "id" | "user_id" | "transport_id">,
+): Promise<Attachment[]> {
+  const { docs } = await getCollection(context, "attachments").where("report_id", "==", report.id).get();
+  return docs
+    .map((snapshot) => snapshot.data())
+    .filter(
+      (attachment) =>
+        attachment.user_id === report.user_id && attachment.transport_id === report.transport_id,
+    )
+    .sort((left, right) => left.seq - right.seq);
+}
+
+/** Accepts or refuses each of `reports`, sets `received_at` on their documents, and commits `change`. */
+export async function applyPendingReports(
+  change: TransportChange,
+  reports: readonly Report[],
+): Promise<void> {
+  const { context, state } = change;
+  const authorNames = new Map([[state.transport.driver_id, state.transport.driver_name]]);
+  for (const report of reports) {
+    const authorName =
+      authorNames.get(report.user_id) ??
+      (await findDocument(context, "users", report.user_id))?.display_name ??
+      null;
+    authorNames.set(report.user_id, authorName);
+    const failureReason = await acceptReport(change, report);
+    const receipt = { received_at: change.now, failure_reason: failureReason, author_name: authorName };
+    for (const name of REPORT_COLLECTIONS) {
+      for (const { id } of report[name]) change.batch.update(getCollection(context, name).doc(id), receipt);
+    }
+    if (failureReason) {
+      const attachments = await readReportAttachments(context, report);
+      await fileFailedReport(change, { ...report, attachments }, failureReason, authorName);
+    }
+  }
+  await change.commitWrites();
+}

@@ -1,0 +1,86 @@
+import { isAssignedDriver } from "@tallyway/domain/access/visibility";
+import {
+  assignDriverCallable,
+  createScannedTransportCallable,
+  editTransportCallable,
+  markAttentionHandledCallable,
+  markTransportSeenCallable,
+  setStopCoordinatesCallable,
+  upsertTransportsCallable,
+} from "@tallyway/domain/callables/transports";
+import type { Stop } from "@tallyway/domain/model/stops";
+import { normalizeStops } from "@tallyway/domain/transports/normalizeStops";
+import { HttpsError } from "firebase-functions/https";
+import { requireCarrierDispatcher, requireFeature, requireLinkedCompanies } from "../calls/authorization";
+import { defineCallHandler, type CallHandler } from "../calls/defineCallHandler";
+import { createNotFoundError } from "../store/collections";
+import { applyOrder } from "./applyOrder";
+import { assignDriver } from "./assignDriver";
+import { changeTransport } from "./changeTransport";
+import { createScannedTransport } from "./createScannedTransport";
+import { upsertTransports } from "./upsertTransports";
+
+export const transportCalls: CallHandler[] = [
+  defineCallHandler(assignDriverCallable, async (context, user, assignment) => ({
+    skipped_transport_ids: await assignDriver(context, user, assignment),
+  })),
+
+  defineCallHandler(createScannedTransportCallable, createScannedTransport),
+
+  defineCallHandler(upsertTransportsCallable, async (context, user, { principal_id, requests }) => {
+    requireCarrierDispatcher(user, user.carrier_id);
+    const { carrier, principal } = await requireLinkedCompanies(context, user, principal_id);
+    return { results: await upsertTransports(context, { principal, carrierId: carrier.id }, requests) };
+  }),
+
+  defineCallHandler(editTransportCallable, (context, user, input) =>
+    changeTransport(context, input.transport_id, async (change) => {
+      const { carrier_id, managed_by, revision, source } = change.state.transport;
+      requireCarrierDispatcher(user, carrier_id);
+      requireFeature(change.principal, `${source}_intake`);
+      if (managed_by !== "carrier")
+        throw new HttpsError("permission-denied", "Only the principal's system can change this order");
+      if (revision !== input.revision)
+        throw new HttpsError("aborted", `Expected revision ${revision}, received ${input.revision}`);
+      const { stops, errors } = normalizeStops(input.stops, change.principal.time_zone);
+      if (errors.length > 0) throw new HttpsError("invalid-argument", "Invalid stops", { errors });
+      const { errors: conflicts } = await applyOrder(change, { reference: input.reference, stops });
+      if (conflicts.length > 0)
+        throw new HttpsError("failed-precondition", "The edit conflicts with reports", { errors: conflicts });
+    }),
+  ),
+
+  defineCallHandler(setStopCoordinatesCallable, (context, user, { transport_id, stop_id, lat, lng }) =>
+    changeTransport(context, transport_id, (change) => {
+      const { transport, stops } = change.state;
+      requireCarrierDispatcher(user, transport.carrier_id);
+      requireFeature(change.principal, "map");
+      if (!transport.stop_ids.includes(stop_id)) throw createNotFoundError("stops", stop_id);
+      const setPin = (stop: Stop): Stop =>
+        stop.id === stop_id ? { ...stop, lat, lng, coordinates_source: "pin" } : stop;
+      change.setState({ ...change.state, stops: stops.map(setPin) });
+    }),
+  ),
+
+  defineCallHandler(markTransportSeenCallable, (context, user, { transport_id, revision }) =>
+    changeTransport(context, transport_id, (change) => {
+      const { transport } = change.state;
+      if (!isAssignedDriver(user, transport))
+        throw new HttpsError("permission-denied", `User ${user.id} is not the assigned driver`);
+      const seenRevision = Math.min(revision, transport.revision);
+      if (seenRevision > transport.seen_revision) change.updateTransport({ seen_revision: seenRevision });
+    }),
+  ),
+
+  defineCallHandler(markAttentionHandledCallable, (context, user, { transport_id, kind, fingerprint }) =>
+    changeTransport(context, transport_id, (change) => {
+      const { carrier_id, handled_attention, incident_count } = change.state.transport;
+      requireCarrierDispatcher(user, carrier_id);
+      change.updateTransport({
+        handled_attention: { ...handled_attention, [kind]: fingerprint },
+        ...(kind === "open_incidents" &&
+          fingerprint === String(incident_count) && { open_incident_count: 0 }),
+      });
+    }),
+  ),
+];

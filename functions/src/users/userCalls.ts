@@ -1,0 +1,3 @@
+import type { CallHandler } from "../calls/defineCallHandler";
+
+export const userCalls: CallHandler[] = [];
