@@ -17,6 +17,9 @@ export type TransportStatus = z.infer<typeof transportStatusSchema>;
 export const outcomeSchema = z.enum(["full", "partial", "failed"]);
 export type Outcome = z.infer<typeof outcomeSchema>;
 
+export const figureKeySchema = z.enum(["late", "not_in_full", "incidents", "waiting"]);
+export type FigureKey = z.infer<typeof figureKeySchema>;
+
 /** Fields that `summarizeTransport` derives, so that a list row or an aggregate needs no other document. */
 export const transportSummarySchema = z.object({
   is_open: z.boolean(),
@@ -47,6 +50,10 @@ export const transportSummarySchema = z.object({
   waiting_minutes: countSchema,
   /** When the earliest unhandled attention item becomes due; null when there is none. */
   attention_at: timestampSchema.nullable(),
+  /** The kinds of the unhandled attention items, due or not. */
+  attention_kinds: z.array(z.string()),
+  /** The overview figures whose drill-down lists this transport. */
+  figure_keys: z.array(figureKeySchema),
 });
 export type TransportSummary = z.infer<typeof transportSummarySchema>;
 

@@ -25,7 +25,10 @@ export interface AttentionItem {
   fingerprint: string;
 }
 
-type AttentionSource = Omit<Transport, "attention_at">;
+type AttentionSource = Omit<Transport, "attention_at" | "attention_kinds">;
+
+/** The kinds that become due by the passing of time, without a write. */
+const TIMED_KINDS: readonly AttentionKind[] = ["overdue", "waiting_exceeded"];
 
 /** Lists the attention items of `transport`, handled or not, most urgent kind first. */
 export function listAttentionItems(transport: AttentionSource): AttentionItem[] {
@@ -60,13 +63,35 @@ export function listUnhandledAttentionItems(transport: AttentionSource): Attenti
   );
 }
 
+/**
+ * Lists the unhandled items that are due at `now`, most urgent kind first.
+ * `stalePositionAt` is the `recorded_at` of the transport's latest position when that position is stale.
+ */
+export function listDueAttentionItems(
+  transport: AttentionSource,
+  now: string,
+  stalePositionAt: string | null = null,
+): AttentionItem[] {
+  const items = listUnhandledAttentionItems(transport).filter(
+    (item) => !TIMED_KINDS.includes(item.kind) || item.due_at <= now,
+  );
+  const hasStalePosition =
+    stalePositionAt !== null &&
+    transport.status === "in_progress" &&
+    transport.handled_attention.position_stale !== stalePositionAt;
+  return hasStalePosition
+    ? [...items, { kind: "position_stale", fingerprint: stalePositionAt, due_at: stalePositionAt }]
+    : items;
+}
+
 /** Drops the handled marks whose cause is gone, so that the same fingerprint raises the item again later. */
 export function pruneHandledAttention(transport: AttentionSource): Transport["handled_attention"] {
-  const activeKinds = new Set<string>([
-    "position_stale",
-    ...listAttentionItems(transport).map((item) => item.kind),
-  ]);
+  const items = listAttentionItems(transport);
   return Object.fromEntries(
-    Object.entries(transport.handled_attention).filter(([kind]) => activeKinds.has(kind)),
+    Object.entries(transport.handled_attention).filter(
+      ([kind, fingerprint]) =>
+        kind === "position_stale" ||
+        items.some((item) => item.kind === kind && item.fingerprint === fingerprint),
+    ),
   );
 }

@@ -1,5 +1,5 @@
 import type { Stop } from "../model/stops";
-import type { Transport, TransportCore } from "../model/transports";
+import { figureKeySchema, type FigureKey, type Transport, type TransportCore } from "../model/transports";
 import { listUnhandledAttentionItems, pruneHandledAttention } from "./attention";
 import { buildSearchKeys, normalizeReference } from "./searchKeys";
 import { getNextStop, isOpenStatus, isProofMissing, isStopFinished } from "./stopProgress";
@@ -53,9 +53,18 @@ export function summarizeTransport(core: TransportCore, stops: readonly Stop[]):
     waited_stop_count: endedWaitingTimes.length,
     waiting_minutes: endedWaitingTimes.reduce((total, time) => total + time.minutes, 0),
   };
+  const attentionItems = listUnhandledAttentionItems(transport);
+  const isInFigure: Record<FigureKey, boolean> = {
+    late: transport.on_time_stop_count < transport.timed_stop_count,
+    not_in_full: core.status === "completed" && core.outcome !== "full",
+    incidents: core.incident_count > 0,
+    waiting: transport.waiting_minutes > 0,
+  };
   return {
     ...transport,
     handled_attention: pruneHandledAttention(transport),
-    attention_at: getEarliestTime(listUnhandledAttentionItems(transport).map((item) => item.due_at)),
+    attention_at: getEarliestTime(attentionItems.map((item) => item.due_at)),
+    attention_kinds: attentionItems.map((item) => item.kind),
+    figure_keys: figureKeySchema.options.filter((key) => isInFigure[key]),
   };
 }
