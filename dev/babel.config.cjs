@@ -1,0 +1,1 @@
+module.exports = require("@tallyway/mobile/babel.config.js");

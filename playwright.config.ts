@@ -1,0 +1,22 @@
+import { defineConfig } from "@playwright/test";
+import { getPorts, LOOPBACK_HOST } from "./dev/ports";
+import { getChromiumOptions } from "./dev/stack/chromium";
+import { TEST_PORT_OFFSET } from "./dev/stack/environment";
+
+export default defineConfig({
+  testDir: "tests/e2e",
+  outputDir: ".local/browser/results",
+  globalSetup: "./dev/stack/startTestStack.ts",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 240_000,
+  expect: { timeout: 40_000 },
+  reporter: "list",
+  use: {
+    baseURL: `http://${LOOPBACK_HOST}:${getPorts(TEST_PORT_OFFSET).web}`,
+    launchOptions: getChromiumOptions(),
+    actionTimeout: 40_000,
+    screenshot: "only-on-failure",
+  },
+});

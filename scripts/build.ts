@@ -1,0 +1,16 @@
+import { bundleFunctions } from "./bundleFunctions";
+import { exportApp } from "./exportApp";
+import { resolveFromRoot } from "./paths";
+
+const functionsBuild = await bundleFunctions("functions/src/index.ts", resolveFromRoot("dist/functions"));
+await functionsBuild.dispose();
+console.log("Wrote dist/functions");
+
+for (const platform of ["web", "android", "ios"] as const) {
+  await exportApp({
+    projectDirectory: resolveFromRoot("mobile"),
+    outputDirectory: resolveFromRoot("dist", platform),
+    platform,
+  });
+  console.log(`Wrote dist/${platform}`);
+}

@@ -1,0 +1,8 @@
+import { getPorts } from "../../dev/ports";
+import { startEmulators } from "../../dev/stack/emulators";
+import { TEST_PORT_OFFSET } from "../../dev/stack/environment";
+
+/** Vitest global setup: starts the Auth and Firestore emulators and returns their teardown. */
+export default function startFirestore() {
+  return startEmulators({ runName: "handlers", ports: getPorts(TEST_PORT_OFFSET), hasFunctions: false });
+}
