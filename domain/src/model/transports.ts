@@ -42,6 +42,8 @@ export const transportSummarySchema = z.object({
   finished_stop_count: countSchema,
   deviation_count: countSchema,
   proof_missing_count: countSchema,
+  /** The first stop whose proof is missing. */
+  proof_missing_stop_id: idSchema.nullable(),
   /** Reached stops that have a `window_to`, and those of them reached by then. */
   timed_stop_count: countSchema,
   on_time_stop_count: countSchema,

@@ -48,6 +48,7 @@ export function summarizeTransport(core: TransportCore, stops: readonly Stop[]):
     finished_stop_count: stops.filter(isStopFinished).length,
     deviation_count: stops.reduce((total, stop) => total + stop.deviation_count, 0),
     proof_missing_count: stops.filter(isProofMissing).length,
+    proof_missing_stop_id: stops.find(isProofMissing)?.id ?? null,
     timed_stop_count: onTimeResults.length,
     on_time_stop_count: onTimeResults.filter(Boolean).length,
     waited_stop_count: endedWaitingTimes.length,
