@@ -15,10 +15,12 @@ export const LIMITS = {
   maxPhotoBytes: 2 * MEGABYTE,
   maxPhotoEdgePixels: 1600,
   maxPhotosPerReport: 10,
+  maxMediaUrlsPerRequest: 30,
 
   maxIdLength: 128,
   maxReferenceLength: 64,
   maxNameLength: 120,
+  maxRegistrationCodeLength: 40,
   maxPhoneLength: 40,
   maxVehiclePlateLength: 20,
   maxAddressLength: 300,
@@ -36,4 +38,7 @@ export const LIMITS = {
 
   incidentHoursAfterCompletion: 72,
   positionRetentionDays: 90,
+  unreferencedMediaRetentionDays: 30,
+  maxCodeGuessesPerAccountHour: 10,
+  maxCodeGuessesPerAddressHour: 50,
 } as const;
