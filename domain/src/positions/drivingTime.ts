@@ -1,0 +1,43 @@
+// The basic limits of the EU's driving time rules for one driver.
+const MAX_DRIVING_BEFORE_BREAK_S = 4.5 * 3600;
+const BREAK_S = 45 * 60;
+const MAX_DRIVING_BEFORE_REST_S = 9 * 3600;
+const REST_S = 11 * 3600;
+const REDUCED_REST_S = 9 * 3600;
+
+export interface DrivingTime {
+  since_break_s: number;
+  since_rest_s: number;
+}
+
+export const NO_DRIVING_TIME: DrivingTime = { since_break_s: 0, since_rest_s: 0 };
+
+export function applyPause(drivingTime: DrivingTime, pauseSeconds: number): DrivingTime {
+  if (pauseSeconds >= REDUCED_REST_S) return NO_DRIVING_TIME;
+  return pauseSeconds >= BREAK_S ? { ...drivingTime, since_break_s: 0 } : drivingTime;
+}
+
+/** Returns the duration of a leg of `drivingSeconds` with the breaks and daily rests that fall due on it. */
+export function scheduleLeg(
+  initialDrivingTime: DrivingTime,
+  drivingSeconds: number,
+): { durationSeconds: number; drivingTime: DrivingTime } {
+  let drivingTime = initialDrivingTime;
+  let durationSeconds = drivingSeconds;
+  let remainingSeconds = drivingSeconds;
+  for (;;) {
+    const untilBreak = MAX_DRIVING_BEFORE_BREAK_S - drivingTime.since_break_s;
+    const untilRest = MAX_DRIVING_BEFORE_REST_S - drivingTime.since_rest_s;
+    // Driving on past a limit shows that it does not bind: a van, a second driver or a split break.
+    const stintSeconds = Math.min(remainingSeconds, ...[untilBreak, untilRest].filter((limit) => limit >= 0));
+    drivingTime = {
+      since_break_s: drivingTime.since_break_s + stintSeconds,
+      since_rest_s: drivingTime.since_rest_s + stintSeconds,
+    };
+    remainingSeconds -= stintSeconds;
+    if (remainingSeconds <= 0) return { durationSeconds, drivingTime };
+    const pauseSeconds = Math.abs(untilRest - stintSeconds) < 1 ? REST_S : BREAK_S;
+    durationSeconds += pauseSeconds;
+    drivingTime = applyPause(drivingTime, pauseSeconds);
+  }
+}

@@ -1,0 +1,71 @@
+import type { PositionFix } from "../model/positions";
+import type { Stop } from "../model/stops";
+import type { TransportState } from "../model/transports";
+import {
+  detectStopTransition,
+  INITIAL_DETECTOR_STATE,
+  type DetectorState,
+  type StopTransition,
+} from "./detectStopTransition";
+
+export interface StopPrompt extends StopTransition {
+  stop_id: string;
+}
+
+export interface DetectionState {
+  /** By stop id. */
+  detectors: Record<string, DetectorState>;
+  /** Detections that the driver has neither confirmed nor dismissed, oldest first. */
+  prompts: StopPrompt[];
+}
+
+type DetectionSource = Pick<TransportState, "transport" | "stops">;
+
+export const INITIAL_DETECTION_STATE: DetectionState = { detectors: {}, prompts: [] };
+
+function isUnderway({ transport }: DetectionSource): boolean {
+  return transport.status === "accepted" || transport.status === "in_progress";
+}
+
+function getLastActivityTime(stop: Stop): number {
+  return Date.parse(stop.handover_at ?? stop.finished_at ?? stop.arrived_at ?? "");
+}
+
+/** The stop reached last, for its departure, and the first unreached one, for its arrival. */
+function listMonitoredStops(stops: readonly Stop[]): Stop[] {
+  const lastReached = stops
+    .filter((stop) => stop.status !== "open")
+    .sort((left, right) => getLastActivityTime(left) - getLastActivityTime(right))
+    .at(-1);
+  const nextUnreached = stops.find((stop) => stop.status === "open");
+  return [lastReached?.departed_at === null ? lastReached : undefined, nextUnreached].filter(
+    (stop) => stop !== undefined,
+  );
+}
+
+/** False once a report has answered the prompt or the transport has closed. */
+export function isPromptPending(prompt: StopPrompt, source: DetectionSource): boolean {
+  const stop = source.stops.find((candidate) => candidate.id === prompt.stop_id);
+  if (!stop || !isUnderway(source)) return false;
+  return prompt.type === "arrived"
+    ? stop.status === "open"
+    : stop.status !== "open" && stop.departed_at === null;
+}
+
+/** Runs `detectStopTransition` for the stops of a transport where a transition can come next. */
+export function advanceDetection(
+  state: DetectionState,
+  fix: PositionFix,
+  source: DetectionSource,
+): DetectionState {
+  const detectors: DetectionState["detectors"] = {};
+  let prompts = state.prompts.filter((prompt) => isPromptPending(prompt, source));
+  for (const stop of isUnderway(source) ? listMonitoredStops(source.stops) : []) {
+    const result = detectStopTransition(state.detectors[stop.id] ?? INITIAL_DETECTOR_STATE, fix, stop);
+    detectors[stop.id] = result.state;
+    const hasReturned = stop.status !== "open" && result.state.phase === "on_site";
+    if (result.transition || hasReturned) prompts = prompts.filter((prompt) => prompt.stop_id !== stop.id);
+    if (result.transition) prompts.push({ ...result.transition, stop_id: stop.id });
+  }
+  return { detectors, prompts };
+}
