@@ -37,7 +37,7 @@ function restrictImports(files, boundaryNames) {
 }
 
 export default defineConfig(
-  globalIgnores(["dist", ".local", "**/.expo", "dev/public"]),
+  globalIgnores(["dist", ".local", "**/.expo", "*/public"]),
   expoConfig,
   {
     linterOptions: { noInlineConfig: true },

@@ -1,4 +1,5 @@
 import { bundleFunctions } from "./bundleFunctions";
+import { copyRecognitionAssets } from "./copyRecognitionAssets";
 import { exportApp } from "./exportApp";
 import { resolveFromRoot } from "./paths";
 
@@ -6,6 +7,7 @@ const functionsBuild = await bundleFunctions("functions/src/index.ts", resolveFr
 await functionsBuild.dispose();
 console.log("Wrote dist/functions");
 
+await copyRecognitionAssets();
 for (const platform of ["web", "android", "ios"] as const) {
   await exportApp({
     projectDirectory: resolveFromRoot("mobile"),

@@ -25,7 +25,9 @@ async function addServiceWorker(webDirectory: string): Promise<void> {
     globDirectory: webDirectory,
     globPatterns: ["**/*"],
     // The default ignores node_modules, which is where Expo exports the icon font.
-    globIgnores: ["metadata.json"],
+    globIgnores: ["metadata.json", "recognition/**"],
+    // Recognition assets are large and only the scanner needs them, so they are cached on first use.
+    runtimeCaching: [{ urlPattern: /\/recognition\//, handler: "StaleWhileRevalidate" }],
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     swDest: path.join(webDirectory, "service-worker.js"),

@@ -2,6 +2,7 @@ import { cp } from "node:fs/promises";
 import { execa } from "execa";
 import pRetry from "p-retry";
 import sirv from "sirv";
+import { copyRecognitionAssets } from "../../scripts/copyRecognitionAssets";
 import { exportApp } from "../../scripts/exportApp";
 import { resolveFromRoot } from "../../scripts/paths";
 import { getPorts, LOOPBACK_HOST } from "../ports";
@@ -12,6 +13,7 @@ import { checkPortIsFree } from "./prerequisites";
 
 /** Copies `public/`, which Expo refuses as a symbolic link, and returns the environment of the dev entry. */
 async function prepareDevApp(portOffset: number, host: string): Promise<Record<string, string>> {
+  await copyRecognitionAssets();
   await cp(resolveFromRoot("mobile/public"), resolveFromRoot("dev/public"), { recursive: true });
   return { ...OFFLINE_ENVIRONMENT, EXPO_PUBLIC_DEV_HOST: host, EXPO_PUBLIC_PORT_OFFSET: String(portOffset) };
 }

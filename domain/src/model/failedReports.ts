@@ -13,6 +13,8 @@ export const failedReportSchema = z.object({
   author_name: z.string().nullable(),
   failure_reason: failureReasonSchema,
   report: reportSchema,
+  /** The keys of the uploaded attachments, for media access checks and the media sweep. */
+  remote_keys: z.array(z.string()),
   /** Set when the report's transport is a scan that was refused too. Accepting the report creates it. */
   scan: scannedTransportSchema.nullable(),
   status: z.enum(["open", "accepted", "dismissed"]),

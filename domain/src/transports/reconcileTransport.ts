@@ -1,5 +1,6 @@
 import type { Stop } from "../model/stops";
 import type { Transport, TransportCore, TransportStatus } from "../model/transports";
+import { reconcileEstimate } from "../positions/reconcileEstimate";
 import { getOutcome, isOpenStatus, isStopFinished } from "./stopProgress";
 import { summarizeTransport } from "./summarizeTransport";
 
@@ -18,7 +19,7 @@ export function reconcileTransport(core: TransportCore, stops: readonly Stop[], 
       status,
       outcome: status === "completed" ? getOutcome(stops) : null,
       closed_at: isOpenStatus(status) ? null : (core.closed_at ?? now),
-      estimate: isOpenStatus(status) ? core.estimate : null,
+      estimate: isOpenStatus(status) ? reconcileEstimate(core, stops, now) : null,
       updated_at: now,
     },
     stops,

@@ -1,6 +1,7 @@
 import { HttpsError } from "firebase-functions/https";
 import * as z from "zod";
 import { chatCalls } from "../chat/chatCalls";
+import { companyCalls } from "../companies/companyCalls";
 import type { ServerContext } from "../context";
 import { linkCalls } from "../links/linkCalls";
 import { reportCalls } from "../reports/reportCalls";
@@ -8,7 +9,14 @@ import { transportCalls } from "../transports/transportCalls";
 import { userCalls } from "../users/userCalls";
 import type { Caller } from "./defineCallHandler";
 
-export const CALL_HANDLERS = [...reportCalls, ...transportCalls, ...userCalls, ...chatCalls, ...linkCalls];
+export const CALL_HANDLERS = [
+  ...reportCalls,
+  ...transportCalls,
+  ...userCalls,
+  ...chatCalls,
+  ...linkCalls,
+  ...companyCalls,
+];
 
 const envelopeSchema = z.object({ name: z.string(), input: z.unknown() });
 

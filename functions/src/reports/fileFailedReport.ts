@@ -5,6 +5,10 @@ import type { ServerContext } from "../context";
 import { findDocument, getCollection } from "../store/collections";
 import type { TransportChange } from "../transports/TransportChange";
 
+function listRemoteKeys(attachments: readonly Attachment[]): string[] {
+  return attachments.flatMap((attachment) => attachment.remote_key ?? []);
+}
+
 export function buildFailedReport(
   fields: Pick<
     FailedReport,
@@ -17,6 +21,7 @@ export function buildFailedReport(
     id: getFailedReportId(fields.report),
     transport_id,
     user_id,
+    remote_keys: listRemoteKeys(fields.report.attachments),
     status: "open",
     resolved_at: null,
     resolved_by: null,
@@ -59,7 +64,10 @@ export function addFailedReportFiles(
       const remoteKey = filed.remote_key ?? attachments.find(({ id }) => id === filed.id)?.remote_key;
       return remoteKey ? { ...filed, remote_key: remoteKey, upload_state: "uploaded" } : filed;
     });
-    transaction.update(reference, { "report.attachments": mergedAttachments });
+    transaction.update(reference, {
+      "report.attachments": mergedAttachments,
+      remote_keys: listRemoteKeys(mergedAttachments),
+    });
     return { ...failedReport, report: { ...failedReport.report, attachments: mergedAttachments } };
   });
 }

@@ -1,4 +1,9 @@
-import type { Attachment, Report, ReportDocument } from "@tallyway/domain/model/reports";
+import {
+  reportSchema,
+  type Attachment,
+  type Report,
+  type ReportDocument,
+} from "@tallyway/domain/model/reports";
 import { getFailedReportId, REPORT_COLLECTIONS } from "@tallyway/domain/reports/reportDocuments";
 import type { CollectionReference, QueryDocumentSnapshot, Transaction } from "firebase-admin/firestore";
 import type { ServerContext } from "../context";
@@ -96,7 +101,10 @@ export async function applyPendingReports(
     }
     if (failureReason) {
       const attachments = await readReportAttachments(context, report);
-      await fileFailedReport(change, { ...report, attachments }, failureReason, authorName);
+      // The rules cannot check list elements. A malformed report stays refused in place: its copy could exceed
+      // the document size limit and block every later change of the transport.
+      const parsedReport = reportSchema.safeParse({ ...report, attachments }).data;
+      if (parsedReport) await fileFailedReport(change, parsedReport, failureReason, authorName);
     }
   }
   await change.commitWrites();
