@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { createStyleHook } from "../../theme/createStyleHook";
+import { useIsWideLayout } from "../../theme/useIsWideLayout";
+import ConfirmationHost from "../ConfirmationHost";
+import AppText from "./AppText";
+import IconButton from "./IconButton";
+import ModalFrame from "./ModalFrame";
+
+const MAX_SHEET_WIDTH = 560;
+
+type Props = {
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** Pass false when `children` is a list that scrolls by itself. */
+  isScrollable?: boolean;
+};
+
+/** A bottom sheet on phones and a centred dialog in wide windows. */
+export default function Sheet({
+  isVisible,
+  title,
+  onClose,
+  children,
+  footer,
+  isScrollable = true,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  if (!isVisible) return null;
+  return (
+    <ModalFrame
+      title={title}
+      position={isWide ? "center" : "bottom"}
+      maxWidth={MAX_SHEET_WIDTH}
+      onClose={onClose}
+    >
+      <View style={styles.header}>
+        <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton icon="close" label={t("actions.close")} onPress={onClose} />
+      </View>
+      {isScrollable ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.content, styles.fixedContent]}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <ConfirmationHost />
+    </ModalFrame>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, spacing }) => ({
+  header: { flexDirection: "row", alignItems: "center", padding: spacing.sm, paddingLeft: spacing.xl },
+  title: { flex: 1 },
+  content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xs },
+  fixedContent: { flexShrink: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+}));
