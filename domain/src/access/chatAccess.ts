@@ -11,7 +11,8 @@ export function getSupportChannelId(userId: string): string {
 
 /** Returns null when `channelId` is a transport id. */
 export function getSupportUserId(channelId: string): string | null {
-  return channelId.startsWith(SUPPORT_CHANNEL_PREFIX) ? channelId.slice(SUPPORT_CHANNEL_PREFIX.length) : null;
+  if (!channelId.startsWith(SUPPORT_CHANNEL_PREFIX)) return null;
+  return channelId.slice(SUPPORT_CHANNEL_PREFIX.length) || null;
 }
 
 export function canUseTransportChat(viewer: Viewer, transport: Transport, flags: LicenceFlags): boolean {

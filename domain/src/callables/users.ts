@@ -41,6 +41,7 @@ export const userDataSectionSchema = z.enum([
   "messages",
   "positionPings",
   "latestPositions",
+  "tripProgress",
 ]);
 export type UserDataSection = z.infer<typeof userDataSectionSchema>;
 
