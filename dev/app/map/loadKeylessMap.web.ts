@@ -1,0 +1,3 @@
+import type { GeoDependencies } from "@tallyway/mobile/src/features/map/geoDependencies";
+
+export const loadKeylessMap: GeoDependencies["loadMapCanvas"] = () => import("./LeafletMapCanvas");
