@@ -57,7 +57,10 @@ async function fileScanReport(
   report: Report,
   scan: ScannedTransport,
 ): Promise<FailedReport> {
-  const principal = await findDocument(context, "principals", scan.principal_id);
+  const isLinked = (await findDocument(context, "carriers", carrierId))?.principal_ids.includes(
+    scan.principal_id,
+  );
+  const principal = isLinked ? await findDocument(context, "principals", scan.principal_id) : undefined;
   const failedReport = buildFailedReport({
     report,
     scan,
