@@ -14,6 +14,7 @@ import { createMediaFunctions } from "./media/mediaFunctions";
 import { createExportFunctions } from "./exports/exportFunctions";
 import { createPositionFunctions } from "./positions/positionFunctions";
 import { createReportFunctions } from "./reports/reportFunctions";
+import type { WebhookClient } from "./webhooks/webhookClient";
 import { createWebhookFunctions } from "./webhooks/webhookFunctions";
 
 function createServerContext(): ServerContext {
@@ -31,7 +32,13 @@ function createServerContext(): ServerContext {
 }
 
 /** Returns the deployable functions by name. */
-export function createFunctions(): Record<string, unknown> {
+export function createFunctions({
+  webhookClient,
+}: {
+  webhookClient: WebhookClient;
+}): Record<string, unknown> {
+  // Parameters have values only in a function's runtime, not while the CLI loads this module to list the functions.
+  if (process.env.FUNCTION_TARGET) readServerConfig();
   initializeApp();
   setGlobalOptions({ region: regionParameter, secrets: [signingSecretParameter], memory: "512MiB" });
   let context: ServerContext | undefined;
@@ -44,7 +51,7 @@ export function createFunctions(): Record<string, unknown> {
     ...createPositionFunctions(getContext),
     ...createExportFunctions(getContext),
     ...createLinkFunctions(getContext),
-    ...createApiFunctions(getContext),
-    ...createWebhookFunctions(getContext),
+    ...createApiFunctions(getContext, webhookClient),
+    ...createWebhookFunctions(getContext, webhookClient),
   };
 }

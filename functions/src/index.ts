@@ -1,3 +1,4 @@
 import { createFunctions } from "./createFunctions";
+import { createPublicWebhookClient } from "./webhooks/webhookClient";
 
-export default createFunctions();
+export default createFunctions({ webhookClient: createPublicWebhookClient() });

@@ -1,22 +1,13 @@
-import type { Attachment, Proof, Report, ReportDocument, TransportEvent } from "../model/reports";
+import type { Attachment, Incident, Proof, Report, ReportDocument, TransportEvent } from "../model/reports";
 import type { Line } from "../model/stops";
 import type { TransportState } from "../model/transports";
 import { getFinalQuantity, getQuantityDifference, getStopLines } from "../reports/quantities";
+import type { BasePayload, PayloadFiles, PayloadLine, WebhookBody } from "./webhookSchemas";
 
-/** A webhook message before it gets its `sequence_number`. Fields beyond these depend on `type`. */
-export interface WebhookPayload {
-  id: string;
-  type: string;
-  reference: string;
-  external_id: string | null;
-  occurred_at: string;
-  lat: number | null;
-  lng: number | null;
-  stop_seq: number | null;
-  stop_external_id: string | null;
-  qty_changes: { line: string; ordered: number; actual: number }[];
-  [field: string]: unknown;
-}
+type WithoutSequenceNumber<Body> = Body extends unknown ? Omit<Body, "sequence_number"> : never;
+
+/** A webhook message before it gets its `sequence_number`. */
+export type WebhookPayload = WithoutSequenceNumber<WebhookBody>;
 
 type PayloadSource = Pick<ReportDocument, "id" | "occurred_at"> &
   Partial<Pick<ReportDocument, "stop_id" | "lat" | "lng">>;
@@ -25,22 +16,37 @@ function getLineLabel(line: Line): string {
   return line.external_id ?? `L${line.seq}`;
 }
 
-export function buildPayload(
+function describeLine(line: Line): PayloadLine {
+  const { description, unit, deviation_reason } = line;
+  return { line: getLineLabel(line), description, unit, deviation_reason };
+}
+
+function describeFiles(attachments: readonly Attachment[]): PayloadFiles {
+  return attachments.map(({ id, kind, mime }) => ({ id, kind, mime }));
+}
+
+export function buildPayload<Type extends WebhookPayload["type"]>(
   { transport, stops }: TransportState,
-  type: string,
+  type: Type,
   source: PayloadSource,
-): WebhookPayload {
+): BasePayload & { type: Type } {
   const stop = stops.find((candidate) => candidate.id === source.stop_id);
   return {
     id: source.id,
     type,
     reference: transport.reference,
     external_id: transport.managed_by === "principal" ? transport.external_id : null,
+    transport_id: transport.id,
+    carrier_id: transport.carrier_id,
+    status: transport.status,
+    outcome: transport.outcome,
     occurred_at: source.occurred_at,
     lat: source.lat ?? null,
     lng: source.lng ?? null,
+    stop_id: stop?.id ?? null,
     stop_seq: stop?.seq ?? null,
     stop_external_id: stop?.external_id ?? null,
+    stop_kind: stop?.kind ?? null,
     qty_changes: [],
   };
 }
@@ -52,27 +58,57 @@ function listChangedLines(state: TransportState, event: TransportEvent): Line[] 
   return stopLines.filter((line) => event.qty_changes.some((change) => change.line_id === line.id));
 }
 
+function buildEventPayload(
+  state: TransportState,
+  event: TransportEvent,
+  files: PayloadFiles,
+): WebhookPayload {
+  const changedLines = listChangedLines(state, event);
+  return {
+    ...buildPayload(state, event.type, event),
+    qty_changes: changedLines.map((line) => ({
+      line: getLineLabel(line),
+      ordered: line.ordered_qty,
+      actual: getFinalQuantity(line),
+    })),
+    note: event.note,
+    channel: event.channel,
+    lines: changedLines.map(describeLine),
+    files,
+  };
+}
+
+function buildIncidentPayload(
+  state: TransportState,
+  incident: Incident,
+  files: PayloadFiles,
+): WebhookPayload {
+  return {
+    ...buildPayload(state, "incident", incident),
+    incident_type: incident.type,
+    description: incident.description,
+    new_eta: incident.new_eta,
+    stop_failure_reason: incident.stop_failure_reason,
+    channel: incident.channel,
+    lines: state.lines.filter((line) => incident.line_ids.includes(line.id)).map(describeLine),
+    files,
+  };
+}
+
 /** Payloads for an accepted report. `state` is the state after it, with the lines that the report concerns. */
 export function buildReportPayloads(state: TransportState, report: Report): WebhookPayload[] {
+  const listFiles = (ownerId: string): PayloadFiles =>
+    describeFiles(report.attachments.filter((attachment) => attachment.owner_id === ownerId));
   return [
-    ...report.events.map((event) => ({
-      ...buildPayload(state, event.type, event),
-      qty_changes: listChangedLines(state, event).map((line) => ({
-        line: getLineLabel(line),
-        ordered: line.ordered_qty,
-        actual: getFinalQuantity(line),
-      })),
-    })),
-    ...report.incidents.map((incident) => ({
-      ...buildPayload(state, "incident", incident),
-      incident_type: incident.type,
-      description: incident.description,
-      new_eta: incident.new_eta,
-    })),
+    ...report.events.map((event) => buildEventPayload(state, event, listFiles(event.id))),
+    ...report.incidents.map((incident) => buildIncidentPayload(state, incident, listFiles(incident.id))),
   ];
 }
 
-/** Payloads for the difference between two states, whatever caused it. */
+/**
+ * Payloads for the difference between two states, whatever caused it.
+ * The other final statuses, `rejected` and `cancelled`, are events and have their own payloads.
+ */
 export function buildTransitionPayloads(
   previousState: TransportState,
   state: TransportState,
@@ -81,7 +117,7 @@ export function buildTransitionPayloads(
 ): WebhookPayload[] {
   const { outcome } = state.transport;
   if (outcome === null || outcome === previousState.transport.outcome) return [];
-  return [{ ...buildPayload(state, "completed", { id: createId(), occurred_at: occurredAt }), outcome }];
+  return [buildPayload(state, "completed", { id: createId(), occurred_at: occurredAt })];
 }
 
 export function buildProofUploadedPayload(
@@ -93,6 +129,8 @@ export function buildProofUploadedPayload(
     ...buildPayload(state, "proof_uploaded", proof),
     proof_kind: proof.kind,
     signer_name: proof.signer_name,
-    files: attachments.map(({ id, kind, mime }) => ({ id, kind, mime })),
+    signer_role: proof.signer_role,
+    remarks: proof.remarks,
+    files: describeFiles(attachments),
   };
 }

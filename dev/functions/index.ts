@@ -1,0 +1,4 @@
+import { createFunctions } from "@tallyway/functions/createFunctions";
+import { createLoopbackWebhookClient } from "./createLoopbackWebhookClient";
+
+export default createFunctions({ webhookClient: createLoopbackWebhookClient() });
