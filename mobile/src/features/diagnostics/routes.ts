@@ -1,3 +1,10 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
-export const diagnosticsRoutes: RouteDefinition[] = [];
+export const diagnosticsRoutes: RouteDefinition[] = [
+  {
+    name: "Diagnostics",
+    path: "diagnostics",
+    audiences: ["driver", "dispatcher"],
+    loadScreen: () => import("./screens/DiagnosticsScreen"),
+  },
+];

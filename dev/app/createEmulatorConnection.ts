@@ -1,0 +1,26 @@
+import type { FirebaseConnection } from "@tallyway/mobile/src/services/firebase/firebaseConnection";
+import { initializeApp } from "firebase/app";
+import { connectAuthEmulator, initializeAuth } from "firebase/auth";
+import type { Firestore } from "firebase/firestore";
+import { getFunctionsBaseUrl, getPorts, LOOPBACK_HOST, PROJECT_ID } from "../ports";
+import { getLoginStorage } from "./loginStorage";
+
+export function createEmulatorConnection(): FirebaseConnection {
+  const host = process.env.EXPO_PUBLIC_DEV_HOST || LOOPBACK_HOST;
+  const ports = getPorts(Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0));
+  const { persistence, accountStorage } = getLoginStorage();
+  const app = initializeApp({ projectId: PROJECT_ID, apiKey: "emulator" });
+  const auth = initializeAuth(app, { persistence });
+  connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+
+  let firestore: Firestore | undefined;
+  const loadFirestore = async (): Promise<Firestore> => {
+    const { connectFirestoreEmulator, getFirestore } = await import("firebase/firestore");
+    if (!firestore) {
+      firestore = getFirestore(app);
+      connectFirestoreEmulator(firestore, host, ports.firestore);
+    }
+    return firestore;
+  };
+  return { app, auth, loadFirestore, accountStorage, functionsBaseUrl: getFunctionsBaseUrl(host, ports) };
+}

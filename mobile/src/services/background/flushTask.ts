@@ -1,0 +1,31 @@
+import {
+  BackgroundTaskResult,
+  BackgroundTaskStatus,
+  getStatusAsync,
+  registerTaskAsync,
+} from "expo-background-task";
+import { defineTask } from "expo-task-manager";
+
+const FLUSH_TASK_NAME = "tallyway-flush-queue";
+/** Android's minimum. Both platforms treat it as a lower bound. */
+const INTERVAL_MINUTES = 15;
+
+/** Must run while the entry module loads: the system starts the app without a user interface to run the task. */
+export function registerFlushTask(): void {
+  defineTask(FLUSH_TASK_NAME, async () => {
+    try {
+      const { loadEngine } = await import("../sync/activeEngine");
+      // Backoff timers stand still while the app is suspended, so their delays are skipped.
+      await (await loadEngine())?.sender.retryNow({ restartsRequest: true });
+      return BackgroundTaskResult.Success;
+    } catch {
+      return BackgroundTaskResult.Failed;
+    }
+  });
+}
+
+/** Lets the system send the queue of a phone that was put away after the last stop. */
+export async function scheduleFlushTask(): Promise<void> {
+  if ((await getStatusAsync()) !== BackgroundTaskStatus.Available) return;
+  await registerTaskAsync(FLUSH_TASK_NAME, { minimumInterval: INTERVAL_MINUTES });
+}

@@ -1,0 +1,133 @@
+import { findUnlicensedFeature, removeUnlicensedParts } from "@tallyway/domain/access/licence";
+import type { Report } from "@tallyway/domain/model/reports";
+import { listReportDocuments } from "@tallyway/domain/reports/reportDocuments";
+import { dequal } from "dequal";
+import { getStoredFields, isEmptyReport, type QueueItem } from "./queueItem";
+import { estimateByteCount, runRequest } from "./runRequest";
+import { isPermitted, type TaskContext, type TaskSelector } from "./sendTask";
+
+const MAX_REPORTS_PER_COMMIT = 50;
+const MAX_WRITES_PER_COMMIT = 400;
+/** The rules may look up 20 distinct documents a commit: the user, and each transport with its principal. */
+const MAX_TRANSPORTS_PER_COMMIT = 9;
+
+export function getCommitBackoffKey(transportId: string): string {
+  return `commit:${transportId}`;
+}
+
+/** Returns a prefix of each transport's `items`, which keeps their order. */
+function selectBatch(items: readonly QueueItem[]): QueueItem[] {
+  const failureCount = items[0]?.attempt_count ?? 0;
+  // After a failure the batch shrinks, for a link that drops long requests, and isolates the first transport.
+  const maxReportCount = Math.ceil(MAX_REPORTS_PER_COMMIT / 2 ** Math.min(failureCount, 6));
+  const maxTransportCount = failureCount > 0 ? 1 : MAX_TRANSPORTS_PER_COMMIT;
+  const batch: QueueItem[] = [];
+  const transportIds = new Set<string>();
+  let writeCount = 0;
+  for (const item of items) {
+    const { transport_id: transportId, attachments } = item.report;
+    if (!transportIds.has(transportId) && transportIds.size === maxTransportCount) continue;
+    writeCount += listReportDocuments(item.report).length + attachments.length;
+    if (batch.length === maxReportCount || writeCount > MAX_WRITES_PER_COMMIT) break;
+    transportIds.add(transportId);
+    batch.push(item);
+  }
+  return batch;
+}
+
+/** A listener can report the server's decision before a commit's acknowledgement arrives; that decision stands. */
+function updateUnsentItems(
+  { queue }: TaskContext,
+  items: readonly QueueItem[],
+  getFields: (item: QueueItem) => Partial<QueueItem>,
+): Promise<void> {
+  return queue.updateItems(items, (item) => (item.stage === "unsent" ? getFields(item) : null));
+}
+
+function refuseItems(context: TaskContext, items: readonly QueueItem[]): Promise<void> {
+  return updateUnsentItems(context, items, () => ({
+    stage: "refused",
+    failure_reason: "permission_denied",
+    last_error: null,
+  }));
+}
+
+/** Returns false when the rules deny the commit. */
+async function commitReports(context: TaskContext, reports: readonly Report[]): Promise<boolean> {
+  if (reports.every(isEmptyReport)) return true;
+  const options = { ...context, byteCount: estimateByteCount(reports) };
+  return isPermitted(runRequest(options, () => context.backend.commitReports(reports)));
+}
+
+/** The rules are create-only, so a denial can mean that an earlier attempt arrived. Returns the absent items. */
+async function readBackItems(context: TaskContext, items: readonly QueueItem[]): Promise<QueueItem[]> {
+  const options = { ...context, byteCount: estimateByteCount(items) };
+  const receipts = await runRequest(options, () =>
+    Promise.all(
+      items.map(({ report }) => (isEmptyReport(report) ? null : context.backend.readReceipt(report))),
+    ),
+  );
+  const receiptsById = new Map(items.map(({ report }, index) => [report.id, receipts[index] ?? null]));
+  const storedItems = items.filter(({ report }) => receiptsById.get(report.id));
+  await updateUnsentItems(context, storedItems, ({ report }) =>
+    getStoredFields(report, receiptsById.get(report.id) ?? null),
+  );
+  return items.filter(({ report }) => !receiptsById.get(report.id));
+}
+
+/** Sends a denied report again without its position or photos, if their flags went off since it was saved. */
+async function resendLicensedParts(context: TaskContext, item: QueueItem): Promise<void> {
+  const flags = await runRequest(context, () => context.backend.readLicenceFlags(item.principal_id));
+  const isLicensed = flags !== null && findUnlicensedFeature(item.report, flags) === null;
+  const report = isLicensed ? removeUnlicensedParts(item.report, flags) : item.report;
+  if (!dequal(report, item.report) && (await commitReports(context, [report]))) {
+    await updateUnsentItems(context, [item], () => ({ ...getStoredFields(report, null), report }));
+  } else {
+    await refuseItems(context, [item]);
+  }
+}
+
+async function sendItems(context: TaskContext, candidates: readonly QueueItem[]): Promise<void> {
+  const items = candidates.filter(({ report }) => context.queue.getItem(report.id)?.stage === "unsent");
+  const reports = items.map((item) => item.report);
+  if (await commitReports(context, reports)) {
+    return updateUnsentItems(context, items, ({ report }) => getStoredFields(report, null));
+  }
+  const absentItems = await readBackItems(context, items);
+  // Duplicates explain the denial; the next task sends the rest as one batch.
+  if (absentItems.length < items.length) return;
+  for (const item of absentItems) {
+    await (items.length === 1 ? resendLicensedParts(context, item) : sendItems(context, [item]));
+  }
+}
+
+/** Creates the scanned transports of `items`, and refuses the items of a scan that the server refuses. */
+async function sendScans(context: TaskContext, items: readonly QueueItem[]): Promise<void> {
+  const scans = new Map(items.flatMap(({ scan }) => (scan ? [[scan.id, scan]] : [])));
+  for (const scan of scans.values()) {
+    const request = runRequest(context, (signal) => context.backend.createScannedTransport(scan, signal));
+    if (await isPermitted(request)) continue;
+    await refuseItems(
+      context,
+      items.filter((item) => item.scan?.id === scan.id),
+    );
+  }
+}
+
+export const selectCommitTask: TaskSelector = ({ queue }, isDue) => {
+  const items = selectBatch(
+    queue
+      .listItems()
+      .filter(({ stage, report }) => stage === "unsent" && isDue(getCommitBackoffKey(report.transport_id))),
+  );
+  if (items.length === 0) return null;
+  return {
+    backoffKeys: [...new Set(items.map(({ report }) => getCommitBackoffKey(report.transport_id)))],
+    items,
+    isUrgent: true,
+    run: async (context) => {
+      await sendScans(context, items);
+      await sendItems(context, items);
+    },
+  };
+};

@@ -1,0 +1,43 @@
+import { getErrorCode } from "../firebase/serverError";
+import type { MediaStore } from "../media/mediaStore";
+import type { Clock } from "../sync/clock";
+import type { PingStore } from "./PingStore";
+import type { QueueBackend } from "./queueBackend";
+import type { QueueItem } from "./queueItem";
+import type { QueueStore } from "./QueueStore";
+
+export interface SendContext {
+  queue: QueueStore;
+  pings: PingStore;
+  backend: QueueBackend;
+  mediaStore: Pick<MediaStore, "put">;
+  clock: Clock;
+}
+
+/** `signal` aborts when more urgent work needs the link. */
+export type TaskContext = SendContext & { signal: AbortSignal };
+
+/** One step of the sender. A task that resolves must have made progress, or it would be selected again at once. */
+export interface SendTask {
+  /** A failure delays every task that has one of these keys. */
+  backoffKeys: string[];
+  /** The items whose attempt is counted on a failure. */
+  items: QueueItem[];
+  /** An urgent task is not aborted for a new report. */
+  isUrgent?: boolean;
+  run: (context: TaskContext) => Promise<void>;
+}
+
+/** Returns the next task of one kind. `isDue` is false for a backoff key that is waiting. */
+export type TaskSelector = (context: SendContext, isDue: (backoffKey: string) => boolean) => SendTask | null;
+
+/** Resolves with false when `request` is denied; any other failure propagates. */
+export async function isPermitted(request: Promise<unknown>): Promise<boolean> {
+  try {
+    await request;
+    return true;
+  } catch (error) {
+    if (getErrorCode(error) === "permission-denied") return false;
+    throw error;
+  }
+}

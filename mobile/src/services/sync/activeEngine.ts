@@ -1,0 +1,104 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { UserProfile } from "@tallyway/domain/model/users";
+import { randomUUID } from "expo-crypto";
+import { shallow } from "zustand/vanilla/shallow";
+import { getDependencies } from "../../dependencies";
+import { useSessionStore } from "../../store/sessionStore";
+import { useSyncStore } from "../../store/syncStore";
+import type { UserContext } from "../cache/Projector";
+import { createFirestoreBackend } from "../firebase/firestoreBackend";
+import { getMediaStore } from "../media/mediaAccess";
+import { checkIsOnline } from "../network/networkMonitor";
+import { countItems } from "../queue/queueSummary";
+import type { KeyValueStorage } from "../storage/keyValueStorage";
+import { SYSTEM_CLOCK } from "./clock";
+import { SyncEngine } from "./SyncEngine";
+
+let active: { engine: SyncEngine; loading: Promise<void> } | null = null;
+let stopping = Promise.resolve();
+
+function publishState(engine: SyncEngine, userId: string): void {
+  const bundles = engine.getBundles();
+  const assignedBundles = [...bundles.values()].filter(({ transport }) => transport.driver_id === userId);
+  const items = engine.queue.listItems();
+  const corruptIds = engine.queue.listCorruptIds();
+  useSyncStore.setState((state) => ({
+    ...engine.sender.getStatus(),
+    isLoaded: true,
+    bundles,
+    assignedBundles: shallow(state.assignedBundles, assignedBundles)
+      ? state.assignedBundles
+      : assignedBundles,
+    items,
+    corruptIds,
+    queuedCount: countItems(items, "queued"),
+    failedCount: countItems(items, "failed") + corruptIds.length,
+    pingCount: engine.pings.getPingCount(),
+  }));
+}
+
+/** The engine lives as long as the session of `profile` is active, with or without a user interface. */
+function startEngine(profile: UserProfile): NonNullable<typeof active> {
+  let user: UserContext = { ...useSessionStore.getState(), profile };
+  let isLoaded = false;
+  const handleChange = (): void => {
+    if (isLoaded && active?.engine === engine) publishState(engine, profile.id);
+  };
+  const engine = new SyncEngine({
+    storage: AsyncStorage,
+    backend: createFirestoreBackend(getDependencies().firebase, profile.id),
+    mediaStore: getMediaStore(),
+    clock: SYSTEM_CLOCK,
+    createId: randomUUID,
+    checkIsOnline,
+    getUser: () => user,
+    onChange: handleChange,
+  });
+  const stopEngine = (): void => {
+    if (active?.engine !== engine) return;
+    unsubscribe();
+    active = null;
+    stopping = engine.stop();
+    useSyncStore.setState(useSyncStore.getInitialState());
+  };
+  const unsubscribe = useSessionStore.subscribe((session) => {
+    if (session.status !== "active" || session.profile?.id !== profile.id) return stopEngine();
+    user = { ...session, profile: session.profile };
+    handleChange();
+  });
+  const loading = engine.loadStoredData().then(() => {
+    isLoaded = true;
+    handleChange();
+  });
+  loading.catch(stopEngine);
+  return { engine, loading };
+}
+
+function waitForSession(): Promise<void> {
+  return new Promise((resolve) => {
+    if (useSessionStore.getState().status !== "loading") return resolve();
+    const unsubscribe = useSessionStore.subscribe(({ status }) => {
+      if (status === "loading") return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/** Returns the engine of the signed-in user, or null without an active profile. */
+export async function loadEngine(): Promise<SyncEngine | null> {
+  await waitForSession();
+  const { status, profile } = useSessionStore.getState();
+  if (status !== "active" || !profile) return null;
+  const { engine, loading } = (active ??= startEngine(profile));
+  await loading;
+  return engine;
+}
+
+export function waitForStoppedEngine(): Promise<void> {
+  return stopping;
+}
+
+export function getPriorityStorage(): KeyValueStorage {
+  return active?.engine.priorityStorage ?? AsyncStorage;
+}
