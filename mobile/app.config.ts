@@ -1,0 +1,95 @@
+import type { ExpoConfig } from "expo/config";
+
+const NAVY = "#0B1F3A";
+const APPLICATION_ID = "app.tallyway.mobile";
+
+const NATIVE_BUILD_VARIABLES = [
+  "EXPO_PUBLIC_FIREBASE_API_KEY",
+  "EXPO_PUBLIC_FIREBASE_PROJECT_ID",
+  "EXPO_PUBLIC_FIREBASE_APP_ID",
+  "EXPO_PUBLIC_FUNCTIONS_BASE_URL",
+  "EXPO_PUBLIC_WEB_APP_URL",
+  "GOOGLE_MAPS_ANDROID_API_KEY",
+  "GOOGLE_MAPS_IOS_API_KEY",
+];
+
+const environment = process.env;
+const missingNames = NATIVE_BUILD_VARIABLES.filter((name) => !environment[name]);
+if (environment.EAS_BUILD && missingNames.length > 0) {
+  throw new Error(`A native build requires ${missingNames.join(", ")}. See mobile/.env.example.`);
+}
+
+const cameraPermission =
+  "Tallyway uses the camera to scan transport documents and to photograph goods and signed papers.";
+const backgroundLocationPermission =
+  "While a transport is in progress and sharing is on, Tallyway sends your position to your dispatcher and the transport's principal, even when the app is closed.";
+
+const config: ExpoConfig = {
+  name: "Tallyway",
+  slug: "tallyway",
+  description: "Report pickups, deliveries and incidents from the road, and follow them live.",
+  scheme: "tallyway",
+  version: "1.0.0",
+  orientation: "default",
+  userInterfaceStyle: "automatic",
+  // These paths also resolve from the sibling workspace that extends this configuration.
+  icon: "../mobile/assets/icon.png",
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    // A restored backup would give two phones the same device id and queue.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "../mobile/assets/adaptive-icon.png",
+      monochromeImage: "../mobile/assets/adaptive-icon.png",
+      backgroundColor: NAVY,
+    },
+    blockedPermissions: [
+      "android.permission.RECORD_AUDIO",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  web: { output: "single", favicon: "../mobile/assets/favicon.png", themeColor: NAVY },
+  plugins: [
+    [
+      "expo-splash-screen",
+      { image: "../mobile/assets/adaptive-icon.png", imageWidth: 240, backgroundColor: NAVY },
+    ],
+    ["expo-camera", { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission,
+        photosPermission: "Tallyway attaches the photos that you choose to reports and chat messages.",
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Tallyway adds your position to your reports, shows it on the map and notices when you reach a stop.",
+        locationAlwaysAndWhenInUsePermission: backgroundLocationPermission,
+        locationAlwaysPermission: backgroundLocationPermission,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    "expo-background-task",
+    ["expo-notifications", { icon: "../mobile/assets/notification-icon.png", color: NAVY }],
+    [
+      "react-native-maps",
+      {
+        androidGoogleMapsApiKey: environment.GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: environment.GOOGLE_MAPS_IOS_API_KEY,
+      },
+    ],
+    "expo-localization",
+  ],
+};
+
+export default config;

@@ -1,0 +1,44 @@
+import type { ComponentType } from "react";
+import { authRoutes } from "../features/auth/routes";
+import { chatRoutes } from "../features/chat/routes";
+import { diagnosticsRoutes } from "../features/diagnostics/routes";
+import { dispatchRoutes } from "../features/dispatch/routes";
+import { editorRoutes } from "../features/editor/routes";
+import { helpRoutes } from "../features/help/routes";
+import { importRoutes } from "../features/imports/routes";
+import { mapRoutes } from "../features/map/routes";
+import { overviewRoutes } from "../features/overview/routes";
+import { proofRoutes } from "../features/proof/routes";
+import { reportRoutes } from "../features/reports/routes";
+import { scanRoutes } from "../features/scan/routes";
+import { settingsRoutes } from "../features/settings/routes";
+import { teamRoutes } from "../features/team/routes";
+import { trackingRoutes } from "../features/tracking/routes";
+import { transportRoutes } from "../features/transports/routes";
+import { createLazyScreen } from "./createLazyScreen";
+import type { RouteDefinition } from "./routeTypes";
+
+export type AppRoute = RouteDefinition & { component: ComponentType };
+
+export const ALL_ROUTES: AppRoute[] = [
+  ...authRoutes,
+  ...chatRoutes,
+  ...diagnosticsRoutes,
+  ...dispatchRoutes,
+  ...editorRoutes,
+  ...helpRoutes,
+  ...importRoutes,
+  ...mapRoutes,
+  ...overviewRoutes,
+  ...proofRoutes,
+  ...reportRoutes,
+  ...scanRoutes,
+  ...settingsRoutes,
+  ...teamRoutes,
+  ...trackingRoutes,
+  ...transportRoutes,
+].map((route) => ({ ...route, component: createLazyScreen(route.loadScreen) }));
+
+export function listRoutes(audience: RouteDefinition["audiences"][number]): AppRoute[] {
+  return ALL_ROUTES.filter((route) => route.audiences.includes(audience));
+}
