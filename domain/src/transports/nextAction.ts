@@ -22,13 +22,21 @@ export function listStopActions(status: TransportStatus, stop: Stop, flags: Lice
   return actions;
 }
 
-/** Returns null when the transport is closed, or when `flags` allow no report that advances it. */
+/** Returns null when the transport is closed, `stop` is finished, or `flags` allow no report that advances it. */
+export function getNextActionAtStop(
+  status: TransportStatus,
+  stop: Stop | null,
+  flags: LicenceFlags,
+): NextAction | null {
+  if (status === "requested") return { type: "accept", stop };
+  const [type] = stop ? listStopActions(status, stop, flags) : [];
+  return stop && type ? { type, stop } : null;
+}
+
+/** Returns the next action at the transport's next stop. */
 export function getNextAction(
   { transport, stops }: Pick<TransportState, "transport" | "stops">,
   flags: LicenceFlags,
 ): NextAction | null {
-  const stop = getNextStop(stops);
-  if (transport.status === "requested") return { type: "accept", stop };
-  const [type] = stop ? listStopActions(transport.status, stop, flags) : [];
-  return stop && type ? { type, stop } : null;
+  return getNextActionAtStop(transport.status, getNextStop(stops), flags);
 }

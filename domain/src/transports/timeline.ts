@@ -1,5 +1,6 @@
 import type {
   Attachment,
+  EventType,
   Incident,
   Proof,
   QuantityChange,
@@ -12,6 +13,12 @@ import type { TransportBundle } from "../model/transports";
 /** Timelines show minutes, so a device clock that is ahead by less than this is not marked. */
 const CLOCK_TOLERANCE_MS = 60_000;
 
+/** The sentence that `buildReportDocuments` puts before the note of an out-of-order event. */
+const OUT_OF_ORDER_PREFIX = /^Out of order: stop \d+ before stop (\d+)\. ?/;
+
+/** A dispatcher takes these actions in their own right, not on the driver's behalf. */
+const DISPATCHER_EVENT_TYPES: readonly EventType[] = ["accepted", "rejected", "cancelled", "stop_reopened"];
+
 export type TimelineMark =
   "queued" | "on_behalf" | "detected" | "out_of_order" | "no_position" | "clock_ahead";
 
@@ -20,8 +27,15 @@ export interface TimelineQuantityChange extends QuantityChange {
   line: Line | null;
 }
 
+/** An event's stored note, split so that a reader can show its generated English sentence in any language. */
+interface EventNote {
+  /** What the author typed. */
+  note: string | null;
+  skippedStopSeq: number | null;
+}
+
 type TimelineContent =
-  | { kind: "event"; document: TransportEvent; quantityChanges: TimelineQuantityChange[] }
+  | ({ kind: "event"; document: TransportEvent; quantityChanges: TimelineQuantityChange[] } & EventNote)
   | { kind: "incident"; document: Incident; lines: Line[] }
   | { kind: "proof"; document: Proof };
 
@@ -31,13 +45,19 @@ export type TimelineEntry = TimelineContent & {
   marks: TimelineMark[];
 };
 
+function parseEventNote({ note, is_out_of_order: isOutOfOrder }: TransportEvent): EventNote {
+  const match = isOutOfOrder ? note?.match(OUT_OF_ORDER_PREFIX) : null;
+  if (!match) return { note, skippedStopSeq: null };
+  return { note: note?.slice(match[0].length) || null, skippedStopSeq: Number(match[1]) };
+}
+
 function isClockAhead({ occurred_at, received_at }: ReportDocument): boolean {
   return received_at !== null && Date.parse(occurred_at) - Date.parse(received_at) > CLOCK_TOLERANCE_MS;
 }
 
 function listMarks({ kind, document }: TimelineContent): TimelineMark[] {
   const isFromDriver = document.channel !== "dispatcher" && document.channel !== "integration";
-  const isDispatcherAction = kind === "event" && document.type === "stop_reopened";
+  const isDispatcherAction = kind === "event" && DISPATCHER_EVENT_TYPES.includes(document.type);
   const marks: (TimelineMark | false)[] = [
     document.received_at === null && "queued",
     document.channel === "dispatcher" && !isDispatcherAction && "on_behalf",
@@ -79,6 +99,7 @@ export function buildTimeline(bundle: TransportBundle): TimelineEntry[] {
     ...bundle.events.map((document) => ({
       kind: "event" as const,
       document,
+      ...parseEventNote(document),
       quantityChanges: document.qty_changes.map((change) => ({
         ...change,
         line: linesById.get(change.line_id) ?? null,

@@ -54,6 +54,11 @@ describe("buildTimeline", () => {
     expect(getLastMarks(applyInputs(accepted, [input], { fix }))).toEqual(["detected", "out_of_order"]);
   });
 
+  it.each([null, "Gate 4 was free"])("separates the out-of-order sentence from the note %j", (note) => {
+    const bundle = applyInputs(accepted, [buildEventInput("arrived", delivery, { note })]);
+    expect(buildTimeline(bundle).at(-1)).toMatchObject({ note, skippedStopSeq: 1 });
+  });
+
   it("marks a report that the server has not received", () => {
     const report = buildReport(accepted, buildEventInput("arrived", pickup), { fix });
     expect(getLastMarks(projectReports(accepted, [report], { flags: ALL_FLAGS, now: NOW }))).toEqual([
