@@ -4,8 +4,22 @@ import { CITIES, getLabelledCities, LAND_RINGS } from "./basemapData";
 const TILE_SIZE = 256;
 const GRID_SPACING = 64;
 const MIN_GRID_ZOOM = 9;
-const LIGHT_PALETTE = { water: "#C5DDF0", land: "#F1F3EC", urban: "#E3E2DA", grid: "#1F29330D", border: "#AAB4BE", label: "#56606B" };
-const DARK_PALETTE = { water: "#101C2A", land: "#252A2F", urban: "#32383F", grid: "#FFFFFF0A", border: "#4D5863", label: "#AEB6BE" };
+const LIGHT_PALETTE = {
+  water: "#C5DDF0",
+  land: "#F1F3EC",
+  urban: "#E3E2DA",
+  grid: "#1F29330D",
+  border: "#AAB4BE",
+  label: "#56606B",
+};
+const DARK_PALETTE = {
+  water: "#101C2A",
+  land: "#252A2F",
+  urban: "#32383F",
+  grid: "#FFFFFF0A",
+  border: "#4D5863",
+  label: "#AEB6BE",
+};
 
 interface Tile {
   context: CanvasRenderingContext2D;
@@ -25,8 +39,13 @@ function drawLand(tile: Tile): void {
   const clipBounds = tile.bounds.pad(0.05);
   const outline = new Path2D();
   for (const ring of LAND_RINGS.filter(({ bounds }) => bounds.intersects(clipBounds))) {
-    const points = Leaflet.LineUtil.simplify(Leaflet.PolyUtil.clipPolygon(ring.points, clipBounds), 0.3 / 2 ** tile.zoom);
-    points.forEach((point, index) => outline[index === 0 ? "moveTo" : "lineTo"](...toTilePixels(tile, point)));
+    const points = Leaflet.LineUtil.simplify(
+      Leaflet.PolyUtil.clipPolygon(ring.points, clipBounds),
+      0.3 / 2 ** tile.zoom,
+    );
+    points.forEach((point, index) =>
+      outline[index === 0 ? "moveTo" : "lineTo"](...toTilePixels(tile, point)),
+    );
     outline.closePath();
   }
   context.fillStyle = palette.land;
@@ -37,7 +56,11 @@ function drawLand(tile: Tile): void {
   for (const { point, radius } of CITIES) {
     const [x, y] = toTilePixels(tile, point);
     const extent = 1.5 * radius * 2 ** tile.zoom;
-    if (extent < 3 || Math.max(Math.abs(x - TILE_SIZE / 2), Math.abs(y - TILE_SIZE / 2)) > TILE_SIZE / 2 + extent) continue;
+    if (
+      extent < 3 ||
+      Math.max(Math.abs(x - TILE_SIZE / 2), Math.abs(y - TILE_SIZE / 2)) > TILE_SIZE / 2 + extent
+    )
+      continue;
     const gradient = context.createRadialGradient(x, y, extent / 2, x, y, extent);
     gradient.addColorStop(0, palette.urban);
     gradient.addColorStop(1, `${palette.urban}00`);

@@ -85,7 +85,10 @@ export default function LeafletMapCanvas({
 
   return (
     <>
-      <div ref={attachMap} style={{ position: "absolute", inset: 0, zIndex: 0, background: colors.neutralTint }} />
+      <div
+        ref={attachMap}
+        style={{ position: "absolute", inset: 0, zIndex: 0, background: colors.neutralTint }}
+      />
       {map && markers.map((marker) => <LeafletMarker key={marker.id} map={map} marker={marker} />)}
     </>
   );

@@ -3,13 +3,22 @@ import * as Leaflet from "leaflet";
 import { useEffect, useState, type CSSProperties, type ReactElement } from "react";
 import { createPortal } from "react-dom";
 
-export default function LeafletMarker({ map, marker }: { map: Leaflet.Map; marker: MapMarker }): ReactElement {
+export default function LeafletMarker({
+  map,
+  marker,
+}: {
+  map: Leaflet.Map;
+  marker: MapMarker;
+}): ReactElement {
   const { lat, lng } = marker.position;
   const [{ container, layer }] = useState(() => {
     const element = document.createElement("div");
     const icon = Leaflet.divIcon({ html: element, className: "", iconSize: [0, 0] });
     Leaflet.DomEvent.disableClickPropagation(element);
-    return { container: element, layer: Leaflet.marker({ lat, lng }, { icon, interactive: false, keyboard: false }) };
+    return {
+      container: element,
+      layer: Leaflet.marker({ lat, lng }, { icon, interactive: false, keyboard: false }),
+    };
   });
 
   useEffect(() => {
@@ -26,10 +35,21 @@ export default function LeafletMarker({ map, marker }: { map: Leaflet.Map; marke
     width: "max-content",
     transform: `translate(-50%, ${marker.anchor === "bottom" ? "-100%" : "-50%"})`,
   };
-  const buttonStyle: CSSProperties = { padding: 0, border: 0, background: "none", cursor: "pointer", pointerEvents: "auto" };
+  const buttonStyle: CSSProperties = {
+    padding: 0,
+    border: 0,
+    background: "none",
+    cursor: "pointer",
+    pointerEvents: "auto",
+  };
   return createPortal(
     marker.onPress ? (
-      <button type="button" aria-label={marker.label} onClick={marker.onPress} style={{ ...style, ...buttonStyle }}>
+      <button
+        type="button"
+        aria-label={marker.label}
+        onClick={marker.onPress}
+        style={{ ...style, ...buttonStyle }}
+      >
         {marker.content}
       </button>
     ) : (

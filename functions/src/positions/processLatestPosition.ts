@@ -27,16 +27,16 @@ type TripDocument = {
   expires_at: Timestamp;
 };
 
+function getTripId(position: LatestPosition): string {
+  return `${position.transport_id}_${position.user_id}`;
+}
+
 function getTripReference(context: ServerContext, position: LatestPosition): DocumentReference<TripDocument> {
-  return getTypedCollection<TripDocument>(context, "tripProgress").doc(
-    `${position.transport_id}_${position.user_id}`,
-  );
+  return getTypedCollection<TripDocument>(context, "tripProgress").doc(getTripId(position));
 }
 
 function isDrivenBy(transport: Transport, userId: string): boolean {
-  return (
-    (transport.status === "accepted" || transport.status === "in_progress") && transport.driver_id === userId
-  );
+  return transport.is_open && transport.driver_id === userId;
 }
 
 async function readRouteStops(context: ServerContext, transportId: string): Promise<RouteStop[]> {
@@ -118,7 +118,11 @@ function publishEstimate(context: ServerContext, position: LatestPosition): Prom
 export async function processLatestPosition(context: ServerContext, position: LatestPosition): Promise<void> {
   const snapshot = await getCollection(context, "transports").doc(position.transport_id).get();
   const transport = snapshot.data();
-  if (!transport || !snapshot.updateTime || !isDrivenBy(transport, position.user_id)) return;
+  if (!transport || !snapshot.updateTime || !isDrivenBy(transport, position.user_id)) {
+    // A queued position can arrive after the trip has ended; the fleet's queries must not find it.
+    await getCollection(context, "latestPositions").doc(getTripId(position)).delete();
+    return;
+  }
   const principal = await findDocument(context, "principals", transport.principal_id);
   if (!principal?.licence_flags.gps) return;
 

@@ -8,6 +8,7 @@ export function createGeoDependencies(): GeoDependencies {
       GOOGLE_MAPS_API_KEY
         ? import("./canvas/GoogleMapCanvas")
         : Promise.reject(new Error("EXPO_PUBLIC_GOOGLE_MAPS_API_KEY is not set")),
-    loadLocationSource: async () => (await import("../../services/location/deviceLocationSource")).deviceLocationSource,
+    loadLocationSource: async () =>
+      (await import("../../services/location/deviceLocationSource")).deviceLocationSource,
   };
 }

@@ -1,3 +1,16 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
-export const mapRoutes: RouteDefinition[] = [];
+export const mapRoutes: RouteDefinition[] = [
+  {
+    name: "TransportMap",
+    path: "transports/:transportId/map",
+    audiences: ["driver", "dispatcher", "stakeholder"],
+    loadScreen: () => import("./screens/TransportMapScreen"),
+  },
+  {
+    name: "FleetMap",
+    path: "fleet",
+    audiences: ["dispatcher", "stakeholder"],
+    loadScreen: () => import("./screens/FleetMapScreen"),
+  },
+];

@@ -8,13 +8,21 @@ export const deviceLocationSource: LocationSource = {
   requestPermission: async () => convertPermission(await Location.requestForegroundPermissionsAsync()),
   watchFixes: async (onFix) => {
     const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, timeInterval: 5000, distanceInterval: 0, mayShowUserSettingsDialog: false },
+      {
+        accuracy: Location.Accuracy.High,
+        timeInterval: 5000,
+        distanceInterval: 0,
+        mayShowUserSettingsDialog: false,
+      },
       (location) => onFix(convertLocation(location)),
     );
     return () => subscription.remove();
   },
   getCurrentFix: async () =>
     convertLocation(
-      await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false }),
+      await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        mayShowUserSettingsDialog: false,
+      }),
     ),
 };

@@ -38,9 +38,13 @@ export const deviceLocationSource: LocationSource = {
     return answeredPermission;
   },
   watchFixes: (onFix) => {
-    const watchId = navigator.geolocation.watchPosition((position) => onFix(convertLocation(position)), null, {
-      enableHighAccuracy: true,
-    });
+    const watchId = navigator.geolocation.watchPosition(
+      (position) => onFix(convertLocation(position)),
+      null,
+      {
+        enableHighAccuracy: true,
+      },
+    );
     return Promise.resolve(() => navigator.geolocation.clearWatch(watchId));
   },
 };

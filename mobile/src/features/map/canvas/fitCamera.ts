@@ -18,7 +18,10 @@ function projectLatitude(latitude: number): number {
 }
 
 /** Returns the closest camera that shows all of `points` in a viewport of `size`. */
-export function fitCamera(points: readonly Coordinates[], size: { width: number; height: number }): MapCamera {
+export function fitCamera(
+  points: readonly Coordinates[],
+  size: { width: number; height: number },
+): MapCamera {
   if (points.length === 0) return { ...EUROPE_CAMERA };
   const longitudes = points.map((point) => point.lng);
   const projectedLatitudes = points.map((point) => projectLatitude(point.lat));
@@ -26,9 +29,15 @@ export function fitCamera(points: readonly Coordinates[], size: { width: number;
   const [south, north] = [Math.min(...projectedLatitudes), Math.max(...projectedLatitudes)];
   const getFittingZoom = (length: number, worldFraction: number): number =>
     Math.log2(Math.max(1, length - 2 * EDGE_PADDING) / (WORLD_SIZE * worldFraction));
-  const zoom = Math.min(getFittingZoom(size.width, (east - west) / 360), getFittingZoom(size.height, north - south));
+  const zoom = Math.min(
+    getFittingZoom(size.width, (east - west) / 360),
+    getFittingZoom(size.height, north - south),
+  );
   return {
-    center: { lat: (Math.atan(Math.sinh((south + north) * Math.PI)) * 180) / Math.PI, lng: (west + east) / 2 },
+    center: {
+      lat: (Math.atan(Math.sinh((south + north) * Math.PI)) * 180) / Math.PI,
+      lng: (west + east) / 2,
+    },
     zoom: Math.max(MIN_ZOOM, Math.min(MAX_FIT_ZOOM, Math.floor(zoom * 4) / 4)),
   };
 }

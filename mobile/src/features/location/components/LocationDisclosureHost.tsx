@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+import AppText from "../../../components/ui/AppText";
+import Button from "../../../components/ui/Button";
+import Sheet from "../../../components/ui/Sheet";
+import { getDependencies } from "../../../dependencies";
+import { answerBackgroundDisclosure, logLocationError } from "../../../services/location/locationActions";
+import { selectIsSharing, useLocationStore, type LocationState } from "../../../store/locationStore";
+import { usePromptResponses } from "../hooks/usePromptResponses";
+import StatusLine from "./StatusLine";
+
+function selectIsDisclosureVisible(state: LocationState): boolean {
+  if (state.backgroundPermission === null || state.backgroundPermission === "granted") return false;
+  return selectIsSharing(state) && (state.isDisclosureRequested || !state.hasAnsweredDisclosure);
+}
+
+/** Shows the background location disclosure when the first transport starts, and again on request. */
+export default function LocationDisclosureHost(): ReactElement {
+  const { t } = useTranslation("location");
+  const isVisible = useLocationStore(selectIsDisclosureVisible);
+  const isBlocked = useLocationStore((state) => state.backgroundPermission === "blocked");
+  const { LocationSourceControls } = getDependencies().geo;
+  usePromptResponses();
+
+  const handleDecline = (): void => void answerBackgroundDisclosure(false).catch(logLocationError);
+  const handleAccept = async (): Promise<void> => {
+    await answerBackgroundDisclosure(true);
+    if (isBlocked && useLocationStore.getState().backgroundPermission !== "granted")
+      await Linking.openSettings();
+  };
+
+  return (
+    <>
+      <Sheet
+        isVisible={isVisible}
+        title={t("disclosure.title")}
+        onClose={handleDecline}
+        footer={
+          <>
+            <Button
+              label={t(isBlocked ? "permission.openSettings" : "disclosure.accept")}
+              onPress={() => handleAccept().catch(logLocationError)}
+            />
+            <Button variant="text" label={t("disclosure.decline")} onPress={handleDecline} />
+          </>
+        }
+      >
+        <AppText>{t("disclosure.purpose")}</AppText>
+        <StatusLine icon="time-outline" text={t("disclosure.period")} />
+        <StatusLine icon="people-outline" text={t("disclosure.audience")} />
+        <StatusLine icon="toggle-outline" text={t("disclosure.control")} />
+        <AppText variant="bodyStrong">{t("disclosure.nextStep")}</AppText>
+      </Sheet>
+      {LocationSourceControls && <LocationSourceControls />}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type { LocationObject } from "expo-location";
+import { defineTask } from "expo-task-manager";
+import { flushQueue } from "../sync/syncActions";
+import { backgroundSharing } from "./backgroundSharing";
+import { LOCATION_TASK_NAME } from "./backgroundSharingTypes";
+import { convertLocation } from "./convertLocation";
+import { processFixes } from "./processFixes";
+
+/** Must run while the entry module loads, because the system can start the app for this task alone. */
+export function registerLocationTask(): void {
+  defineTask<{ locations?: LocationObject[] } | null>(LOCATION_TASK_NAME, async ({ data }) => {
+    const locations = [...(data?.locations ?? [])].sort((left, right) => left.timestamp - right.timestamp);
+    // The pings are stored before the upload starts, since the system can suspend the task at any time.
+    const isSharing = await processFixes(locations.map(convertLocation));
+    if (!isSharing) await backgroundSharing?.stopUpdates();
+    await flushQueue();
+  });
+}
