@@ -1,6 +1,6 @@
 import { getDependencies } from "../../dependencies";
 import { useLocationStore } from "../../store/locationStore";
-import { promptNotifier } from "../notifications/promptNotifier";
+import { localNotifier } from "../notifications/localNotifier";
 import { backgroundSharing } from "./backgroundSharing";
 import { saveLocationState } from "./locationStorage";
 
@@ -37,7 +37,7 @@ export async function answerBackgroundDisclosure(isAccepted: boolean): Promise<v
   useLocationStore.setState({ isDisclosureRequested: false, hasAnsweredDisclosure: true });
   if (isAccepted && backgroundSharing) {
     useLocationStore.setState({ backgroundPermission: await backgroundSharing.requestPermission() });
-    await promptNotifier?.requestPermission();
   }
   await saveLocationState();
+  await localNotifier?.requestPermission();
 }

@@ -12,7 +12,7 @@ import { getLaterTime } from "@tallyway/domain/positions/time";
 import { Mutex } from "async-mutex";
 import { useLocationStore, type TransportTracker } from "../../store/locationStore";
 import { useSessionStore } from "../../store/sessionStore";
-import { promptNotifier } from "../notifications/promptNotifier";
+import { localNotifier } from "../notifications/localNotifier";
 import { enqueuePing, readCachedBundles, setLatestFix } from "../sync/syncActions";
 import { loadLocationState, saveLocationState } from "./locationStorage";
 import { filterTrackedBundles } from "./trackedBundles";
@@ -67,11 +67,11 @@ async function commitTrackers(
 
   const [previousPrompts, prompts] = [listPrompts(previousTrackers), listPrompts(trackers)];
   for (const prompt of previousPrompts) {
-    if (!prompts.includes(prompt)) await promptNotifier?.dismissPrompt(prompt);
+    if (!prompts.includes(prompt)) await localNotifier?.dismissPrompt(prompt);
   }
   for (const bundle of bundles) {
     for (const prompt of trackers[bundle.transport.id]?.prompts ?? []) {
-      if (!previousPrompts.includes(prompt)) await promptNotifier?.showPrompt(prompt, bundle);
+      if (!previousPrompts.includes(prompt)) await localNotifier?.showPrompt(prompt, bundle);
     }
   }
 }

@@ -5,7 +5,7 @@ import { AppState } from "react-native";
 import { getDependencies } from "../../dependencies";
 import { selectIsSharing, useLocationStore } from "../../store/locationStore";
 import { useSessionStore } from "../../store/sessionStore";
-import { promptNotifier } from "../notifications/promptNotifier";
+import { localNotifier } from "../notifications/localNotifier";
 import { readCachedBundles, setLatestFix, subscribeToAssignedBundles } from "../sync/syncActions";
 import { backgroundSharing } from "./backgroundSharing";
 import { logLocationError, refreshLocationPermissions, requestLocationPermission } from "./locationActions";
@@ -93,7 +93,7 @@ export function startLocationSharing(profile: UserProfile): () => void {
     scheduleStep(async () => {
       useLocationStore.setState(useLocationStore.getInitialState());
       await backgroundSharing?.stopUpdates();
-      await promptNotifier?.dismissAllPrompts();
+      await localNotifier?.dismissAllNotifications();
     });
   };
 }

@@ -7,7 +7,7 @@ import Sheet from "../../../components/ui/Sheet";
 import { getDependencies } from "../../../dependencies";
 import { answerBackgroundDisclosure, logLocationError } from "../../../services/location/locationActions";
 import { selectIsSharing, useLocationStore, type LocationState } from "../../../store/locationStore";
-import { usePromptResponses } from "../hooks/usePromptResponses";
+import { useNotificationResponses } from "../hooks/useNotificationResponses";
 import StatusLine from "./StatusLine";
 
 function selectIsDisclosureVisible(state: LocationState): boolean {
@@ -21,7 +21,7 @@ export default function LocationDisclosureHost(): ReactElement {
   const isVisible = useLocationStore(selectIsDisclosureVisible);
   const isBlocked = useLocationStore((state) => state.backgroundPermission === "blocked");
   const { LocationSourceControls } = getDependencies().geo;
-  usePromptResponses();
+  useNotificationResponses();
 
   const handleDecline = (): void => void answerBackgroundDisclosure(false).catch(logLocationError);
   const handleAccept = async (): Promise<void> => {

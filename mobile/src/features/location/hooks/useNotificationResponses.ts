@@ -3,23 +3,23 @@ import { useTranslation } from "react-i18next";
 import { showToast } from "../../../components/feedback/toast";
 import { navigationRef, useAppNavigation } from "../../../navigation/useAppNavigation";
 import { confirmStopPrompt } from "../../../services/location/confirmStopPrompt";
-import { promptNotifier } from "../../../services/notifications/promptNotifier";
-import type { PromptResponse } from "../../../services/notifications/promptNotifierTypes";
+import { localNotifier } from "../../../services/notifications/localNotifier";
+import type { NotificationResponse } from "../../../services/notifications/localNotifierTypes";
 
 /** Opens the transport of a tapped prompt notification, after reporting the prompt if it was confirmed. */
-export function usePromptResponses(): void {
+export function useNotificationResponses(): void {
   const { t } = useTranslation(["location", "common"]);
   const { navigate } = useAppNavigation();
   useEffect(() => {
-    async function handleResponse({ transportId, stopId, isConfirmed }: PromptResponse): Promise<void> {
+    async function handleResponse({ transportId, confirmedStopId }: NotificationResponse): Promise<void> {
       try {
-        const prompt = isConfirmed ? await confirmStopPrompt(transportId, stopId) : null;
+        const prompt = confirmedStopId ? await confirmStopPrompt(transportId, confirmedStopId) : null;
         if (prompt) showToast({ message: t(`prompt.saved.${prompt.type}`) });
       } catch {
         showToast({ tone: "danger", message: t("common:errors.saveFailed") });
       }
       if (navigationRef.isReady()) navigate("TransportDetail", { transportId });
     }
-    return promptNotifier?.subscribeToResponses((response) => void handleResponse(response));
+    return localNotifier?.subscribeToResponses((response) => void handleResponse(response));
   }, [navigate, t]);
 }
