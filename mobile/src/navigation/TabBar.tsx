@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import BrandMark from "../components/BrandMark";
 import AppText from "../components/ui/AppText";
+import { useUnreadCount } from "../store/chatStore";
 import { useProfile } from "../store/sessionStore";
 import { createStyleHook } from "../theme/createStyleHook";
 import { useIsWideLayout } from "../theme/useIsWideLayout";
@@ -17,7 +18,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
   const isWide = useIsWideLayout();
   const profile = useProfile();
   const { visibleTabs } = useTabLayout();
-  const unreadCount = 0;
+  const unreadCount = useUnreadCount();
 
   const buttons = visibleTabs.map((name) => (
     <TabButton
