@@ -1,3 +1,10 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
-export const scanRoutes: RouteDefinition[] = [];
+export const scanRoutes: RouteDefinition[] = [
+  {
+    name: "ScanDocument",
+    path: "scan",
+    audiences: ["driver", "dispatcher"],
+    loadScreen: () => import("./screens/ScanDocumentScreen"),
+  },
+];
