@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
   "yocto-queue",
   "supercluster",
   "kdbush",
+  "escape-goat",
 ];
 
 export default {
