@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from "react";
 import SyncBanner from "./features/diagnostics/components/SyncBanner";
+import TransportChangeNotices from "./features/transports/components/TransportChangeNotices";
 import { useAppNavigation } from "./navigation/useAppNavigation";
 import { startSync } from "./services/sync/startSync";
 import { useSessionStore } from "./store/sessionStore";
@@ -18,6 +19,7 @@ export default function UserServicesHost(): ReactElement {
   return (
     <>
       <SyncBanner onOpenDetails={() => navigate("Diagnostics")} />
+      <TransportChangeNotices />
     </>
   );
 }

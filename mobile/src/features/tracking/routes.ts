@@ -1,3 +1,10 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
-export const trackingRoutes: RouteDefinition[] = [];
+export const trackingRoutes: RouteDefinition[] = [
+  {
+    name: "Tracking",
+    path: "tracking",
+    audiences: ["stakeholder"],
+    loadScreen: () => import("./screens/TrackingScreen"),
+  },
+];

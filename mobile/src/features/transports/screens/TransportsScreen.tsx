@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import Screen from "../../../components/Screen";
+import EmptyState from "../../../components/ui/EmptyState";
+import ErrorState from "../../../components/ui/ErrorState";
+import IconButton from "../../../components/ui/IconButton";
+import LoadingState from "../../../components/ui/LoadingState";
+import { useAssignedTransports } from "../../../hooks/useAssignedTransports";
+import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { useProfile, useSessionStore } from "../../../store/sessionStore";
+import TransportList from "../components/list/TransportList";
+
+export default function TransportsScreen(): ReactNode {
+  const { t } = useTranslation("transports");
+  const navigation = useAppNavigation();
+  const profile = useProfile();
+  const { status, bundles, refresh, isRefreshing } = useAssignedTransports();
+  const canScan = useSessionStore(({ principals }) =>
+    Object.values(principals).some((principal) => principal.licence_flags.scan_intake),
+  );
+  const emptyStates = {
+    loading: <LoadingState />,
+    unavailable: <ErrorState message={t("list.unavailable")} onRetry={() => void refresh()} />,
+    ready: <EmptyState icon="file-tray-outline" message={t("list.empty")} />,
+  };
+
+  return (
+    <Screen
+      variant="tab"
+      title={t("list.title")}
+      subtitle={t("list.subtitle", { name: profile.display_name, company: profile.company_name })}
+      isScrollable={false}
+      onRefresh={refresh}
+      headerRight={
+        canScan && (
+          <IconButton
+            variant="filled"
+            icon="add"
+            label={t("list.scan")}
+            onPress={() => navigation.navigate("ScanDocument")}
+          />
+        )
+      }
+    >
+      <TransportList
+        bundles={bundles}
+        isRefreshing={isRefreshing}
+        onRefresh={() => void refresh()}
+        emptyState={emptyStates[status]}
+      />
+    </Screen>
+  );
+}
