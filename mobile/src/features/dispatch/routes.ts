@@ -1,3 +1,10 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
-export const dispatchRoutes: RouteDefinition[] = [];
+export const dispatchRoutes: RouteDefinition[] = [
+  {
+    name: "Board",
+    path: "board",
+    audiences: ["dispatcher", "stakeholder"],
+    loadScreen: () => import("./screens/BoardScreen"),
+  },
+];

@@ -1,3 +1,5 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
-export const teamRoutes: RouteDefinition[] = [];
+export const teamRoutes: RouteDefinition[] = [
+  { name: "Team", path: "team", audiences: ["dispatcher"], loadScreen: () => import("./screens/TeamScreen") },
+];

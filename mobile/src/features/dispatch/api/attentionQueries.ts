@@ -1,0 +1,107 @@
+import type { ChatThread } from "@tallyway/domain/model/chat";
+import type { FailedReport } from "@tallyway/domain/model/failedReports";
+import type { LatestPosition } from "@tallyway/domain/model/positions";
+import type { Transport } from "@tallyway/domain/model/transports";
+import { collection, limit, orderBy, query, where } from "firebase/firestore";
+import { watchQuery, type WatchListener } from "../../../services/firebase/watch";
+
+/** Firestore's limit on the values of an `in` condition. */
+const MAX_IN_VALUE_COUNT = 30;
+
+/** Attention counts stop here and are shown as "99+". */
+export const MAX_ATTENTION_COUNT = 100;
+
+export function watchUnreadChats(
+  carrierId: string | null,
+  listener: WatchListener<ChatThread[]>,
+): () => void {
+  return watchQuery<ChatThread>(
+    (firestore) =>
+      query(
+        collection(firestore, "chats"),
+        where("carrier_id", "==", carrierId),
+        where("is_unread_by_dispatch", "==", true),
+        limit(MAX_ATTENTION_COUNT),
+      ),
+    listener,
+  );
+}
+
+export function watchOpenFailedReports(
+  carrierId: string | null,
+  listener: WatchListener<FailedReport[]>,
+): () => void {
+  return watchQuery<FailedReport>(
+    (firestore) =>
+      query(
+        collection(firestore, "failedReports"),
+        where("carrier_id", "==", carrierId),
+        where("status", "==", "open"),
+        limit(MAX_ATTENTION_COUNT),
+      ),
+    listener,
+  );
+}
+
+export function watchTransportFailedReports(
+  carrierId: string | null,
+  transportId: string,
+  listener: WatchListener<FailedReport[]>,
+): () => void {
+  return watchQuery<FailedReport>(
+    (firestore) =>
+      query(
+        collection(firestore, "failedReports"),
+        where("carrier_id", "==", carrierId),
+        where("transport_id", "==", transportId),
+      ),
+    listener,
+  );
+}
+
+export function watchPositionsBefore(
+  carrierId: string | null,
+  recordedBefore: string,
+  listener: WatchListener<LatestPosition[]>,
+): () => void {
+  return watchQuery<LatestPosition>(
+    (firestore) =>
+      query(
+        collection(firestore, "latestPositions"),
+        where("carrier_id", "==", carrierId),
+        where("recorded_at", "<", recordedBefore),
+        orderBy("recorded_at", "desc"),
+        limit(MAX_ATTENTION_COUNT),
+      ),
+    listener,
+  );
+}
+
+/** Watches those of `transportIds` that are in progress. `transportIds` must not be empty. */
+export function watchRunningTransports(
+  carrierId: string | null,
+  transportIds: readonly string[],
+  listener: WatchListener<Transport[]>,
+): () => void {
+  const results: Transport[][] = [];
+  const unsubscribers = Array.from(
+    { length: Math.ceil(transportIds.length / MAX_IN_VALUE_COUNT) },
+    (_, index) => {
+      const ids = transportIds.slice(index * MAX_IN_VALUE_COUNT, (index + 1) * MAX_IN_VALUE_COUNT);
+      return watchQuery<Transport>(
+        (firestore) =>
+          query(
+            collection(firestore, "transports"),
+            where("carrier_id", "==", carrierId),
+            where("status", "==", "in_progress"),
+            where("id", "in", ids),
+          ),
+        (state) => {
+          results[index] = state.data ?? [];
+          listener(state.status === "ready" ? { ...state, data: results.flat() } : state);
+        },
+      );
+    },
+  );
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,144 @@
+import type { Transport } from "@tallyway/domain/model/transports";
+import type { AttentionItem } from "@tallyway/domain/transports/attention";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import TransportStatusBadge from "../../../components/TransportStatusBadge";
+import AppText from "../../../components/ui/AppText";
+import Icon from "../../../components/ui/Icon";
+import { useFormat } from "../../../i18n/useFormat";
+import { useProfile } from "../../../store/sessionStore";
+import { createStyleHook } from "../../../theme/createStyleHook";
+import { ATTENTION_STYLES } from "../attentionStyles";
+import LiveProgress from "./LiveProgress";
+import { useColumnStyles, type RowLayout } from "./useColumnStyles";
+
+interface Props {
+  transport: Transport;
+  attentionItems: readonly AttentionItem[];
+  layout: RowLayout;
+}
+
+function CellText({
+  children,
+  isSecondary = false,
+}: {
+  children: ReactNode;
+  isSecondary?: boolean;
+}): ReactNode {
+  return (
+    <AppText variant="small" color={isSecondary ? "secondaryText" : "text"} numberOfLines={1}>
+      {children}
+    </AppText>
+  );
+}
+
+function AttentionSummary({ items }: { items: readonly AttentionItem[] }): ReactNode {
+  const { t } = useTranslation("dispatch");
+  const styles = useStyles();
+  const [firstItem] = items;
+  if (!firstItem) return null;
+  const { icon, tone } = ATTENTION_STYLES[firstItem.kind];
+  return (
+    <View style={styles.inline}>
+      <Icon name={icon} size={14} color={tone} />
+      <AppText variant="caption" color={tone} numberOfLines={1} style={styles.attentionLabel}>
+        {t(`attention.topics.${firstItem.kind}`)}
+      </AppText>
+      {items.length > 1 && (
+        <AppText variant="caption" color="secondaryText">
+          +{items.length - 1}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export default function BoardRowCells({ transport, attentionItems, layout }: Props): ReactNode {
+  const { t } = useTranslation("dispatch");
+  const styles = useStyles();
+  const columns = useColumnStyles();
+  const { formatDateTime, formatWindow } = useFormat();
+  const companyName = useProfile().role === "stakeholder" ? transport.carrier_name : transport.principal_name;
+  const driverName = transport.driver_name ?? t("row.noDriver");
+  const stopProgress = t("row.stopProgress", {
+    finished: transport.finished_stop_count,
+    count: transport.stop_count,
+  });
+
+  const statusBadge = <TransportStatusBadge status={transport.status} outcome={transport.outcome} />;
+  const route = (
+    <>
+      <CellText>{transport.origin || t("row.noAddress")}</CellText>
+      <CellText>→ {transport.destination || t("row.noAddress")}</CellText>
+    </>
+  );
+  const nextStop = (
+    <>
+      <CellText>
+        {transport.is_open
+          ? formatWindow(
+              transport.next_stop_window_from,
+              transport.next_stop_window_to,
+              transport.next_stop_time_zone,
+            )
+          : formatDateTime(transport.scheduled_at)}
+      </CellText>
+      {transport.status === "in_progress" ? (
+        <LiveProgress transport={transport} fallbackText={stopProgress} />
+      ) : (
+        layout !== "card" && <CellText isSecondary>{stopProgress}</CellText>
+      )}
+    </>
+  );
+
+  if (layout === "card") {
+    return (
+      <View style={styles.card}>
+        <View style={styles.cardHeader}>
+          <AppText variant="rowTitle" style={styles.cardTitle}>
+            {transport.reference}
+          </AppText>
+          {statusBadge}
+        </View>
+        <CellText isSecondary>
+          {[driverName, transport.vehicle_plate, companyName].filter(Boolean).join(" · ")}
+        </CellText>
+        <View>{route}</View>
+        <View>{nextStop}</View>
+        <AttentionSummary items={attentionItems} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <View style={columns.reference}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {transport.reference}
+        </AppText>
+        <CellText isSecondary>{layout === "full" ? companyName : driverName}</CellText>
+      </View>
+      <View style={columns.route}>{route}</View>
+      {layout === "full" && (
+        <View style={columns.driver}>
+          <CellText isSecondary={transport.driver_id === null}>{driverName}</CellText>
+          {transport.vehicle_plate && <CellText isSecondary>{transport.vehicle_plate}</CellText>}
+        </View>
+      )}
+      <View style={columns.nextStop}>{nextStop}</View>
+      <View style={[columns.status, styles.statusCell]}>
+        {statusBadge}
+        <AttentionSummary items={attentionItems} />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  inline: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  attentionLabel: { flexShrink: 1, fontWeight: "700" },
+  statusCell: { gap: spacing.xs / 2 },
+  card: { flex: 1, gap: spacing.xs, paddingVertical: spacing.xs },
+  cardHeader: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  cardTitle: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,54 @@
+import { attentionKindSchema } from "@tallyway/domain/transports/attention";
+import { useEffect } from "react";
+import useSWR from "swr";
+import { useThrottledCallback } from "use-debounce";
+import { MAX_ATTENTION_COUNT } from "../api/attentionQueries";
+import { countTransports, watchTransports } from "../api/transportQueries";
+import {
+  buildAttentionQuery,
+  buildLatestChangeQuery,
+  type StaffScope,
+  type StoredAttentionKind,
+} from "../boardQuery";
+import { useStaffScope } from "./useStaffScope";
+
+const REFRESH_INTERVAL_MS = 60_000;
+const CHANGE_THROTTLE_MS = 2000;
+
+type AttentionCounts = Partial<Record<StoredAttentionKind, number>>;
+
+async function loadAttentionCounts(scope: StaffScope): Promise<AttentionCounts> {
+  const now = new Date().toISOString();
+  const entries = attentionKindSchema
+    .exclude(["position_stale"])
+    .options.map(
+      async (kind) =>
+        [kind, await countTransports(buildAttentionQuery(scope, kind, now), MAX_ATTENTION_COUNT)] as const,
+    );
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+/** Aggregates have no listener, so the counts reload when any of the carrier's transports changes, and each minute. */
+export function useAttentionCounts(isEnabled: boolean): {
+  counts: AttentionCounts | undefined;
+  hasFailed: boolean;
+} {
+  const scope = useStaffScope();
+  const { data, error, mutate } = useSWR<AttentionCounts, unknown>(
+    isEnabled ? ["attentionCounts", scope] : null,
+    () => loadAttentionCounts(scope),
+    { refreshInterval: REFRESH_INTERVAL_MS, keepPreviousData: true },
+  );
+  const reloadCounts = useThrottledCallback(() => void mutate(), CHANGE_THROTTLE_MS);
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    let snapshotCount = 0;
+    return watchTransports(buildLatestChangeQuery(scope), 1, ({ status, isFromCache }) => {
+      // The first snapshot from the server is the state that the initial load counts.
+      if (status === "ready" && !isFromCache && snapshotCount++ > 0) reloadCounts();
+    });
+  }, [isEnabled, reloadCounts, scope]);
+
+  return { counts: data, hasFailed: error !== undefined };
+}
