@@ -1,3 +1,10 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
-export const editorRoutes: RouteDefinition[] = [];
+export const editorRoutes: RouteDefinition[] = [
+  {
+    name: "EditTransport",
+    path: "editor/:transportId?",
+    audiences: ["dispatcher"],
+    loadScreen: () => import("./screens/EditTransportScreen"),
+  },
+];

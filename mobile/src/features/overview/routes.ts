@@ -1,3 +1,10 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
-export const overviewRoutes: RouteDefinition[] = [];
+export const overviewRoutes: RouteDefinition[] = [
+  {
+    name: "Overview",
+    path: "overview",
+    audiences: ["dispatcher", "stakeholder"],
+    loadScreen: () => import("./screens/OverviewScreen"),
+  },
+];

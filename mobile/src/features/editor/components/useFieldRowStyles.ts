@@ -1,0 +1,8 @@
+import { createStyleHook } from "../../../theme/createStyleHook";
+
+/** Fields that share a line where it is wide enough. */
+export const useFieldRowStyles = createStyleHook(({ spacing }) => ({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", gap: spacing.md },
+  wideField: { flexGrow: 3, flexShrink: 1, flexBasis: 220 },
+  narrowField: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+}));
