@@ -2,8 +2,16 @@ import { GOOGLE_MAPS_API_KEY } from "@tallyway/mobile/src/features/map/canvas/go
 import { createGeoDependencies } from "@tallyway/mobile/src/features/map/createGeoDependencies";
 import type { GeoDependencies } from "@tallyway/mobile/src/features/map/geoDependencies";
 import { loadKeylessMap } from "./map/loadKeylessMap";
+import { createTruckLocationSource } from "./truck/createTruckLocationSource";
+import { registerTruckShortcut } from "./truck/registerTruckShortcut";
+import TruckPanelHost from "./truck/TruckPanelHost";
 
 export function createDevGeoDependencies(): GeoDependencies {
   const production = createGeoDependencies();
-  return { ...production, loadMapCanvas: GOOGLE_MAPS_API_KEY ? production.loadMapCanvas : loadKeylessMap };
+  registerTruckShortcut();
+  return {
+    loadMapCanvas: GOOGLE_MAPS_API_KEY ? production.loadMapCanvas : loadKeylessMap,
+    loadLocationSource: async () => createTruckLocationSource(await production.loadLocationSource()),
+    LocationSourceControls: TruckPanelHost,
+  };
 }

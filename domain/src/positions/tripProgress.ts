@@ -10,8 +10,9 @@ const MIN_DRIVING_SPEED = 5 * KMH;
 /** Above this a displacement is a position error. */
 const MAX_PLAUSIBLE_SPEED = 200 * KMH;
 
-/** The priors hold until the trip has shown its own values; each weighs as much as ten minutes of driving. */
-const PRIOR_SPEED = 60 * KMH;
+/** A truck's cruising speed on a trunk road. */
+const PRIOR_SPEED = 80 * KMH;
+/** The priors hold until the trip has shown its own values; each weighs as much as this much driving. */
 const PRIOR_DURATION_S = 10 * 60;
 const PRIOR_DISTANCE_M = PRIOR_SPEED * PRIOR_DURATION_S;
 /** Road distance over straight-line distance. */
@@ -30,7 +31,7 @@ export interface TripProgress {
   standing_since: string | null;
   /** Driving time before the current standstill. */
   driving_time: DrivingTime;
-  /** Decayed sums over the driven segments. */
+  /** Decayed sums over the segments driven at cruising speed. */
   speed_sample: { distance_m: number; duration_s: number };
   /** Sums over the finished sections. */
   circuity_sample: { road_m: number; straight_m: number };
@@ -75,11 +76,15 @@ function sampleSegment(
   const { speed_sample: speedSample, circuity_sample: circuitySample, section } = progress;
   const decay = 0.5 ** (seconds / SPEED_HALF_LIFE_S);
   const roadMeters = section.road_m + meters;
+  // Yards, local streets and queues say nothing about the speed on the open road ahead.
+  const isCruising = meters / seconds > APPROACH_SPEED;
   return {
-    speed_sample: {
-      distance_m: speedSample.distance_m * decay + meters,
-      duration_s: speedSample.duration_s * decay + seconds,
-    },
+    speed_sample: isCruising
+      ? {
+          distance_m: speedSample.distance_m * decay + meters,
+          duration_s: speedSample.duration_s * decay + seconds,
+        }
+      : speedSample,
     ...(roadMeters < SECTION_LENGTH_M
       ? { section: { start: section.start, road_m: roadMeters } }
       : {

@@ -6,6 +6,6 @@ export interface GeoDependencies {
   /** Rejects when no map can be shown. */
   loadMapCanvas: () => Promise<{ default: ComponentType<MapCanvasProps> }>;
   loadLocationSource: () => Promise<LocationSource>;
-  /** Rendered over every signed-in screen, for a location source that has controls of its own. */
+  /** Rendered below every signed-in screen, for a location source that has controls of its own. */
   LocationSourceControls?: ComponentType;
 }

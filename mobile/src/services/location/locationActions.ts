@@ -2,7 +2,7 @@ import { getDependencies } from "../../dependencies";
 import { useLocationStore } from "../../store/locationStore";
 import { localNotifier } from "../notifications/localNotifier";
 import { backgroundSharing } from "./backgroundSharing";
-import { saveLocationState } from "./locationStorage";
+import { saveLocationPreferences } from "./locationStorage";
 
 /** Location failures never block a report, and the next fix or app start repeats the failed step. */
 export function logLocationError(error: unknown): void {
@@ -25,7 +25,7 @@ export async function requestLocationPermission(): Promise<void> {
 /** Takes effect at once, and rejects when the choice could not be stored. */
 export function setSharingEnabled(isSharingEnabled: boolean): Promise<void> {
   useLocationStore.setState({ isSharingEnabled });
-  return saveLocationState();
+  return saveLocationPreferences();
 }
 
 export function showBackgroundDisclosure(): void {
@@ -38,6 +38,6 @@ export async function answerBackgroundDisclosure(isAccepted: boolean): Promise<v
   if (isAccepted && backgroundSharing) {
     useLocationStore.setState({ backgroundPermission: await backgroundSharing.requestPermission() });
   }
-  await saveLocationState();
+  await saveLocationPreferences();
   await localNotifier?.requestPermission();
 }

@@ -14,7 +14,7 @@ import { useLocationStore, type TransportTracker } from "../../store/locationSto
 import { useSessionStore } from "../../store/sessionStore";
 import { localNotifier } from "../notifications/localNotifier";
 import { enqueuePing, readCachedBundles, setLatestFix } from "../sync/syncActions";
-import { loadLocationState, saveLocationState } from "./locationStorage";
+import { loadLocationState, saveTrackers } from "./locationStorage";
 import { filterTrackedBundles } from "./trackedBundles";
 
 /** Pings and prompts are stored at once; the detectors, which change with every fix, at this interval. */
@@ -61,7 +61,7 @@ async function commitTrackers(
   useLocationStore.setState({ trackers });
   const isSaveDue = Math.abs(Date.now() - lastSaveTime) >= SAVE_INTERVAL_MS;
   if (isSaveDue || serializeMilestones(trackers) !== serializeMilestones(previousTrackers)) {
-    await saveLocationState();
+    await saveTrackers();
     lastSaveTime = Date.now();
   }
 
