@@ -7,6 +7,7 @@ import { useAssignedTransports } from "@tallyway/mobile/src/hooks/useAssignedTra
 import { createStyleHook } from "@tallyway/mobile/src/theme/createStyleHook";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 import { startTruck, stopTruck } from "./truckSimulation";
 import { toggleTruckPanel, useTruckStore } from "./truckStore";
 
@@ -27,7 +28,7 @@ export default function TruckPanel(): ReactElement {
     bundles.find(({ transport }) => transport.status === "in_progress") ??
     bundles.find(({ transport }) => transport.status === "accepted");
   return (
-    <View role="region" aria-label="Simulated truck" style={styles.panel}>
+    <SafeAreaView edges={["top"]} role="region" aria-label="Simulated truck" style={styles.panel}>
       <View style={styles.text}>
         <AppText variant="smallStrong">Simulated truck</AppText>
         <AppText variant="caption">{bundle ? statusText : "Accept a transport as its driver first."}</AppText>
@@ -38,7 +39,7 @@ export default function TruckPanel(): ReactElement {
         bundle && <StartButton bundle={bundle} />
       )}
       <IconButton icon="close" label="Hide the simulated truck" onPress={toggleTruckPanel} />
-    </View>
+    </SafeAreaView>
   );
 }
 
@@ -49,7 +50,7 @@ const useStyles = createStyleHook(({ colors, spacing }) => ({
     gap: spacing.xs,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.lg,
-    borderTopWidth: 1,
+    borderBottomWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.neutralTint,
   },

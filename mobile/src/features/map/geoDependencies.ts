@@ -6,6 +6,6 @@ export interface GeoDependencies {
   /** Rejects when no map can be shown. */
   loadMapCanvas: () => Promise<{ default: ComponentType<MapCanvasProps> }>;
   loadLocationSource: () => Promise<LocationSource>;
-  /** Rendered below every signed-in screen, for a location source that has controls of its own. */
+  /** Rendered above every signed-in screen, for a location source that has controls of its own. */
   LocationSourceControls?: ComponentType;
 }
