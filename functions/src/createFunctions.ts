@@ -1,13 +1,10 @@
-import { randomUUID } from "node:crypto";
 import { initializeApp } from "firebase-admin/app";
-import { getAuth } from "firebase-admin/auth";
-import { getFirestore } from "firebase-admin/firestore";
-import { getFunctions } from "firebase-admin/functions";
 import { setGlobalOptions } from "firebase-functions/options";
 import { createCallFunctions } from "./calls/callFunctions";
 import { createChatFunctions } from "./chat/chatFunctions";
 import { readServerConfig, regionParameter, signingSecretParameter } from "./config";
 import type { ServerContext } from "./context";
+import { createServerContext } from "./createServerContext";
 import { createApiFunctions } from "./integration/apiFunctions";
 import { createLinkFunctions } from "./links/linkFunctions";
 import { createMediaFunctions } from "./media/mediaFunctions";
@@ -16,20 +13,6 @@ import { createPositionFunctions } from "./positions/positionFunctions";
 import { createReportFunctions } from "./reports/reportFunctions";
 import type { WebhookClient } from "./webhooks/webhookClient";
 import { createWebhookFunctions } from "./webhooks/webhookFunctions";
-
-function createServerContext(): ServerContext {
-  return {
-    firestore: getFirestore(),
-    auth: getAuth(),
-    config: readServerConfig(),
-    getNow: () => new Date().toISOString(),
-    createId: randomUUID,
-    enqueueTask: (functionName, data, { id, delaySeconds } = {}) =>
-      getFunctions()
-        .taskQueue(`locations/${regionParameter.value()}/functions/${functionName}`)
-        .enqueue(data, { id, scheduleDelaySeconds: delaySeconds }),
-  };
-}
 
 /** Returns the deployable functions by name. */
 export function createFunctions({
