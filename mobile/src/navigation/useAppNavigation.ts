@@ -38,7 +38,7 @@ function createNavigate(createAction: (name: string, params?: object) => Navigat
     );
 }
 
-const appNavigation: AppNavigation = {
+export const appNavigation: AppNavigation = {
   navigate: createNavigate((name, params) => CommonActions.navigate(name, params)),
   replace: createNavigate((name, params) => StackActions.replace(name, params)),
   popTo: createNavigate((name, params) => StackActions.popTo(name, params)),

@@ -9,9 +9,15 @@ interface SessionEndState {
   signedOutCount: number;
   /** The account whose session ended without the user's request. */
   expiredEmail: string | null;
+  /** During a deletion the session passes through `blocked` and `no_profile`, whose screens must not show. */
+  isDeletingAccount: boolean;
 }
 
-export const useSessionEndStore = create<SessionEndState>(() => ({ signedOutCount: 0, expiredEmail: null }));
+export const useSessionEndStore = create<SessionEndState>(() => ({
+  signedOutCount: 0,
+  isDeletingAccount: false,
+  expiredEmail: null,
+}));
 
 let isSignOutRequested = false;
 

@@ -1,3 +1,8 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
-export const chatRoutes: RouteDefinition[] = [];
+const audiences = ["driver", "dispatcher", "stakeholder"] as const;
+
+export const chatRoutes: RouteDefinition[] = [
+  { name: "Chats", path: "chats", audiences, loadScreen: () => import("./screens/ChatListScreen") },
+  { name: "Chat", path: "chats/:channelId", audiences, loadScreen: () => import("./screens/ChatScreen") },
+];

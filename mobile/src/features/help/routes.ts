@@ -1,3 +1,10 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
-export const helpRoutes: RouteDefinition[] = [];
+export const helpRoutes: RouteDefinition[] = [
+  {
+    name: "Help",
+    path: "help",
+    audiences: ["visitor", "applicant", "driver", "dispatcher", "stakeholder"],
+    loadScreen: () => import("./screens/HelpScreen"),
+  },
+];

@@ -1,3 +1,18 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
-export const settingsRoutes: RouteDefinition[] = [];
+const ROLES = ["driver", "dispatcher", "stakeholder"] as const;
+
+export const settingsRoutes: RouteDefinition[] = [
+  {
+    name: "Settings",
+    path: "settings",
+    audiences: ROLES,
+    loadScreen: () => import("./screens/SettingsScreen"),
+  },
+  {
+    name: "Privacy",
+    path: "privacy",
+    audiences: [...ROLES, "visitor", "applicant"],
+    loadScreen: () => import("./screens/PrivacyScreen"),
+  },
+];

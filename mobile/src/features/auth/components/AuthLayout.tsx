@@ -7,12 +7,14 @@ import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import BrandMark from "../../../components/BrandMark";
 import AppText from "../../../components/ui/AppText";
+import LoadingState from "../../../components/ui/LoadingState";
 import Touchable from "../../../components/ui/Touchable";
 import { findLanguage } from "../../../i18n/languages";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { createStyleHook } from "../../../theme/createStyleHook";
 import { BRAND_COLORS } from "../../../theme/theme";
 import LanguageSheet from "../../settings/components/LanguageSheet";
+import { useSessionEndStore } from "../sessionEnd";
 
 type Props = { title: string; children: ReactNode };
 
@@ -22,6 +24,7 @@ export default function AuthLayout({ title, children }: Props): ReactElement {
   const styles = useStyles();
   const { navigate } = useAppNavigation();
   const screenNavigation = useNavigation();
+  const isDeletingAccount = useSessionEndStore((state) => state.isDeletingAccount);
   const isFocused = useIsFocused();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
   useEffect(() => screenNavigation.setOptions({ title }), [screenNavigation, title]);
@@ -51,9 +54,9 @@ export default function AuthLayout({ title, children }: Props): ReactElement {
             </View>
             <View style={styles.card}>
               <AppText role="heading" variant="counter">
-                {title}
+                {isDeletingAccount ? t("deletingAccount") : title}
               </AppText>
-              {children}
+              {isDeletingAccount ? <LoadingState /> : children}
             </View>
             <View style={styles.links}>
               {links.map(({ label, onPress }) => (
