@@ -27,6 +27,9 @@
       #root:empty {
         background: url("/icon-192.png") center / 120px no-repeat;
       }
+      textarea {
+        field-sizing: content;
+      }
       noscript {
         color: white;
       }

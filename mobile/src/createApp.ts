@@ -5,6 +5,7 @@ import { setDependencies, type AppDependencies } from "./dependencies";
 import { watchSessionEnd } from "./features/auth/sessionEnd";
 import { startSession } from "./services/auth/startSession";
 import { registerFlushTask } from "./services/background/flushTask";
+import { registerLocationTask } from "./services/location/locationTask";
 import { loadPreferences } from "./store/preferencesStore";
 
 /** Returns the root component. Call it at module scope: a background launch runs tasks without rendering. */
@@ -15,5 +16,6 @@ export function createApp(dependencies: AppDependencies): ComponentType {
   watchSessionEnd();
   startSession();
   registerFlushTask();
+  registerLocationTask();
   return App;
 }
