@@ -2,12 +2,12 @@ import type { FirebaseConnection } from "@tallyway/mobile/src/services/firebase/
 import { initializeApp } from "firebase/app";
 import { connectAuthEmulator, initializeAuth } from "firebase/auth";
 import type { Firestore } from "firebase/firestore";
-import { getFunctionsBaseUrl, getPorts, LOOPBACK_HOST, PROJECT_ID } from "../ports";
+import { getFunctionsBaseUrl, PROJECT_ID } from "../ports";
+import { getDevAddress } from "./devAddress";
 import { getLoginStorage } from "./loginStorage";
 
 export function createEmulatorConnection(): FirebaseConnection {
-  const host = process.env.EXPO_PUBLIC_DEV_HOST || LOOPBACK_HOST;
-  const ports = getPorts(Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0));
+  const { host, ports } = getDevAddress();
   const { persistence, accountStorage } = getLoginStorage();
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: "emulator" });
   const auth = initializeAuth(app, { persistence });

@@ -1,17 +1,17 @@
 import { createApp } from "@tallyway/mobile/src/createApp";
 import { registerRootComponent } from "expo";
-import { getPorts } from "../ports";
 import { createDevGeoDependencies } from "./createDevGeoDependencies";
 import { createEmulatorConnection } from "./createEmulatorConnection";
+import { getDevAddress } from "./devAddress";
 import TestLoginPicker from "./TestLoginPicker";
 
-const ports = getPorts(Number(process.env.EXPO_PUBLIC_PORT_OFFSET));
+const { host, ports } = getDevAddress();
 
 registerRootComponent(
   createApp({
     firebase: createEmulatorConnection(),
     geo: createDevGeoDependencies(),
-    webAppUrl: `http://${process.env.EXPO_PUBLIC_DEV_HOST}:${ports.web}`,
+    webAppUrl: `http://${host}:${ports.web}`,
     SignInAccessory: TestLoginPicker,
   }),
 );

@@ -11,11 +11,10 @@ import { OFFLINE_ENVIRONMENT } from "./environment";
 import { listenOnLoopback } from "./listenOnLoopback";
 import { checkPortIsFree } from "./prerequisites";
 
-/** Copies `public/`, which Expo refuses as a symbolic link, and returns the environment of the dev entry. */
-async function prepareDevApp(portOffset: number, host: string): Promise<Record<string, string>> {
+/** Expo refuses a symbolic link as `public/`. */
+async function copyPublicDirectory(): Promise<void> {
   await copyRecognitionAssets();
   await cp(resolveFromRoot("mobile/public"), resolveFromRoot("dev/public"), { recursive: true });
-  return { ...OFFLINE_ENVIRONMENT, EXPO_PUBLIC_DEV_HOST: host, EXPO_PUBLIC_PORT_OFFSET: String(portOffset) };
 }
 
 /** Serves the dev entry with Fast Refresh. */
@@ -23,11 +22,12 @@ export async function startMetro(portOffset: number, lanHost: string | undefined
   const port = getPorts(portOffset).web;
   const host = lanHost ?? LOOPBACK_HOST;
   await checkPortIsFree(port);
+  await copyPublicDirectory();
   const subprocess = execa("expo", ["start", "--port", String(port), lanHost ? "--lan" : "--localhost"], {
     cwd: resolveFromRoot("dev"),
     preferLocal: true,
     env: {
-      ...(await prepareDevApp(portOffset, host)),
+      ...OFFLINE_ENVIRONMENT,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
       NODE_OPTIONS: "--dns-result-order=ipv4first",
     },
@@ -52,7 +52,7 @@ export async function startMetro(portOffset: number, lanHost: string | undefined
 /** Exports the dev entry like a release, service worker included, and serves it. */
 export async function serveExportedApp(portOffset: number, runName: string): Promise<StopService> {
   const outputDirectory = resolveFromRoot(".local", runName, "web");
-  const environment = await prepareDevApp(portOffset, LOOPBACK_HOST);
+  await copyPublicDirectory();
   await exportApp({
     projectDirectory: resolveFromRoot("dev"),
     outputDirectory,
