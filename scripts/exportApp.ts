@@ -13,6 +13,7 @@ export interface ExportOptions {
   outputDirectory: string;
   platform: "android" | "ios" | "web";
   environment?: Record<string, string>;
+  hasSourceMaps?: boolean;
 }
 
 async function addServiceWorker(webDirectory: string): Promise<void> {
@@ -25,7 +26,7 @@ async function addServiceWorker(webDirectory: string): Promise<void> {
     globDirectory: webDirectory,
     globPatterns: ["**/*"],
     // The default ignores node_modules, which is where Expo exports the icon font.
-    globIgnores: ["metadata.json", "recognition/**"],
+    globIgnores: ["metadata.json", "**/*.map", "recognition/**"],
     // Recognition assets are large and only the scanner needs them, so they are cached on first use.
     runtimeCaching: [{ urlPattern: /\/recognition\//, handler: "StaleWhileRevalidate" }],
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
@@ -45,12 +46,21 @@ export async function exportApp({
   outputDirectory,
   platform,
   environment,
+  hasSourceMaps,
 }: ExportOptions): Promise<void> {
   // The Hermes compiler has no Linux build for Arm.
   const bytecodeOptions = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
   await execa(
     "expo",
-    ["export", "--platform", platform, "--output-dir", outputDirectory, ...bytecodeOptions],
+    [
+      "export",
+      "--platform",
+      platform,
+      "--output-dir",
+      outputDirectory,
+      ...bytecodeOptions,
+      ...(hasSourceMaps ? ["--source-maps", "external"] : []),
+    ],
     {
       cwd: projectDirectory,
       preferLocal: true,
