@@ -1,3 +1,10 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
-export const importRoutes: RouteDefinition[] = [];
+export const importRoutes: RouteDefinition[] = [
+  {
+    name: "ImportTransports",
+    path: "import",
+    audiences: ["dispatcher"],
+    loadScreen: () => import("./screens/ImportTransportsScreen"),
+  },
+];
