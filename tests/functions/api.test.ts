@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { LIMITS } from "@tallyway/domain/limits";
 import { setLicensedFeatures } from "@tallyway/functions/admin/companies";
 import { storeMedia } from "@tallyway/functions/media/mediaFiles";
@@ -157,6 +158,15 @@ it.each([
     results.push(response.body.results[0].result);
   }
   expect(results).toEqual(["created", "updated", "cancelled"]);
+});
+
+it("imports CSV, and changes nothing when it is sent again", async () => {
+  const text = await readFile("dev/seed/transports.csv", "utf8");
+  const path = "/v1/transports?carrier_id=carrier-1&decimal_separator=.";
+  for (const result of ["created", "unchanged"]) {
+    const { body } = await server.requestApi("POST", path, text, { "content-type": "text/csv" });
+    expect(body).toMatchObject({ results: Array(3).fill({ result }), ignored_columns: [] });
+  }
 });
 
 it("cancels once, however often it is asked", async () => {

@@ -12,7 +12,12 @@ const ENDPOINT_SETTINGS = { url: "https://tms.example.test/webhook" };
 
 /** Each operation on the resources of `principal-1`: its status for that principal and for `principal-2`. */
 const OPERATIONS = {
-  upsertTransport: { own: 200, other: 422, flag: "digital_intake", body: buildTransportRequest() },
+  upsertTransport: {
+    own: 201,
+    other: 422,
+    flag: "digital_intake",
+    body: buildTransportRequest({ external_id: undefined }),
+  },
   importTransports: { own: 200, other: 422, flag: "digital_intake", body: [buildTransportRequest()] },
   listTransports: { own: 200, other: 200 },
   getTransport: { own: 200, other: 404 },

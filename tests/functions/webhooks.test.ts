@@ -1,4 +1,5 @@
 import { webhookBodySchema } from "@tallyway/domain/webhooks/webhookSchemas";
+import { finalizeProof } from "@tallyway/functions/reports/processUploadedAttachment";
 import { submitReport } from "@tallyway/functions/reports/submitReport";
 import { changeTransport } from "@tallyway/functions/transports/changeTransport";
 import { deliverMessages } from "@tallyway/functions/webhooks/deliverMessages";
@@ -64,7 +65,7 @@ it("sends a whole transport once, in order, signed, and as the schema describes"
     external_id: "order-1",
     stops: [buildStopRequest("pickup"), buildStopRequest("delivery", { external_id: "unload" })],
   });
-  const { events } = await server.sendReports(transport.id, [
+  const { events, proofs } = await server.sendReports(transport.id, [
     buildEventInput("accepted"),
     buildHandoverInput(stops[0]),
     buildHandoverInput(stops[1], {
@@ -73,6 +74,7 @@ it("sends a whole transport once, in order, signed, and as the schema describes"
       signature: buildSignature({ file: buildFile({ remote_key: `driver-1/${"a".repeat(64)}` }) }),
     }),
   ]);
+  await finalizeProof(server.context, proofs[1]);
   await changeTransport(server.context, transport.id, (change) =>
     submitReport(change, buildEventInput("stop_reopened", stops[1], { note: "Wrong ramp" }), {
       id: "dispatcher-1",

@@ -35,7 +35,7 @@ export const IFTMIN_SEGMENTS = [
   "MEA+WT+G+LBR:1000",
 ];
 
-export const TENDER_SEGMENTS = [
+const TENDER_SEGMENTS = [
   "B2**ABCD**LOAD-7**PP",
   "B2A*00",
   "S5*1*CL*1000*L",
@@ -77,7 +77,7 @@ export function buildTender(segments = TENDER_SEGMENTS) {
 export async function readOrders(contentType, content) {
   const principal = buildPrincipal();
   try {
-    const candidates = await ORDER_FORMATS.get(contentType)({
+    const { candidates } = await ORDER_FORMATS.get(contentType)({
       bytes: Buffer.from(content),
       carrierId: "carrier-1",
       principal,

@@ -5,15 +5,6 @@ import { SegmentError, type Segment } from "./segments";
 const ISA_LENGTH = 106;
 const ISA_ELEMENT_COUNT = 16;
 
-/** The mapped elements are all simple ones, so a component separator in them is text. */
-function listElements(segment: FormattedSegment, componentSeparator: string): string[][] {
-  const componentsByElement: string[][] = [];
-  for (const [key, value] of Object.entries(segment)) {
-    if (key !== "name") (componentsByElement[Number.parseInt(key) - 1] ??= []).push(value);
-  }
-  return componentsByElement.map((components) => [components.join(componentSeparator)]);
-}
-
 /** Splits an interchange by the separators that its ISA declares. */
 export async function parseX12({ bytes, charset }: OrderBody): Promise<Segment[]> {
   const text = decodeText(bytes, charset).trimStart().replace(/\r\n?/g, "\n");
@@ -25,15 +16,11 @@ export async function parseX12({ bytes, charset }: OrderBody): Promise<Segment[]
       `Expected an ISA segment of exactly ${ISA_LENGTH} characters at the start`,
     );
 
-  const parser = new X12parser("utf8");
-  // Line breaks are not data: senders put them after segments or wrap at a fixed width.
-  parser.end(delimiters.segment === "\n" ? text : text.replaceAll("\n", ""));
-  const segments: FormattedSegment[] = await parser.toArray();
+  // No mapped element is a composite. With the element separator as ISA16, the parser splits no text into components.
+  const interchange = text.slice(0, ISA_LENGTH - 2) + delimiters.element + text.slice(ISA_LENGTH - 1);
+  const segments: FormattedSegment[] = await new X12parser("utf8").end(interchange).toArray();
   return segments
-    .filter((segment) => segment.name !== "" || "1" in segment)
-    .map((segment, index) => ({
-      tag: segment.name,
-      position: index + 1,
-      elements: listElements(segment, delimiters.component),
-    }));
+    .map(({ name, ...values }) => ({ tag: name, elements: Object.values(values).map((value) => [value]) }))
+    .filter(({ tag, elements }) => tag !== "" || elements.length > 0)
+    .map((segment, index) => ({ ...segment, position: index + 1 }));
 }

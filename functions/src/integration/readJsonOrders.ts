@@ -1,20 +1,13 @@
 import * as z from "zod";
 import { decodeText, type OrderBody } from "./orderBody";
 import type { OrderCandidate } from "./orderCandidates";
-import { createValidationProblem, Problem } from "./problems";
+import { parseJson } from "./parseInput";
+import { createValidationProblem } from "./problems";
 
 const batchSchema = z.union([
   z.object({ transports: z.array(z.unknown()) }).transform((body) => body.transports),
   z.array(z.unknown()),
 ]);
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    throw new Problem(400, `The body is not valid JSON. ${String(error)}`);
-  }
-}
 
 export function readJsonOrders({ bytes, charset, carrierId }: OrderBody): OrderCandidate[] {
   const requests = batchSchema.safeParse(parseJson(decodeText(bytes, charset))).data;

@@ -1,12 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import {
-  buildIftmin,
-  buildTender,
-  IFTMIN_SEGMENTS,
-  readOrders,
-  TENDER_SEGMENTS,
-} from "../../../../tests/support/ediFixtures";
+import { buildIftmin, buildTender, IFTMIN_SEGMENTS, readOrders } from "../../../../tests/support/ediFixtures";
 
 const readIftmin = (content) => readOrders("application/edifact", content);
 const readTender = (content) => readOrders("application/edi-x12", content);
@@ -113,7 +107,7 @@ describe("X12 204", () => {
           {
             kind: "pickup",
             address: "100 Main St, Memphis, TN 38103, US",
-            instructions: "Trailer>48 ft",
+            instructions: "Trailer > 48 ft",
             time_zone: "America/Chicago",
             window_from: "2027-07-01T13:00:00.000Z",
             window_to: "2027-07-01T15:00:00.000Z",

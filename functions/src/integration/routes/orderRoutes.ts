@@ -1,16 +1,12 @@
 import { MIMEType } from "node:util";
 import { createRoute } from "@hono/zod-openapi";
 import { LIMITS } from "@tallyway/domain/limits";
-import { idSchema } from "@tallyway/domain/model/common";
-import {
-  externalIdSchema,
-  listFieldErrors,
-  transportRequestSchema,
-} from "@tallyway/domain/transports/transportRequest";
+import { externalIdSchema, transportRequestSchema } from "@tallyway/domain/transports/transportRequest";
 import * as z from "zod";
 import { upsertTransport } from "../../transports/upsertTransports";
 import { buildOrderResult, orderResultSchema, upsertCandidates, type OrderResult } from "../orderCandidates";
-import { ORDER_FORMATS } from "../orderFormats";
+import { importQuerySchema, ORDER_FORMATS } from "../orderFormats";
+import { validateInput } from "../parseInput";
 import { createValidationProblem, Problem } from "../problems";
 import {
   describeJson,
@@ -37,10 +33,10 @@ const upsertRoute = createRoute({
   },
 });
 
-const importQuerySchema = z.strictObject({
-  carrier_id: idSchema.optional().describe("The carrier of orders that name none. Required for EDI."),
+const importResultSchema = z.object({
+  results: z.array(orderResultSchema),
+  ignored_columns: z.array(z.string()).optional().describe("text/csv: the columns that were not imported."),
 });
-const importResultSchema = z.object({ results: z.array(orderResultSchema) });
 
 const importRoute = createRoute({
   method: "post",
@@ -107,22 +103,22 @@ export function registerOrderRoutes(api: Api): void {
   api.openAPIRegistry.registerPath(importRoute);
   api.post(importRoute.path, requireFlag("digital_intake"), async (http) => {
     const { context, principal } = http.var;
-    const query = importQuerySchema.safeParse(http.req.query());
-    if (!query.success) throw createValidationProblem(listFieldErrors(query.error));
+    const query = validateInput(importQuerySchema, http.req.query());
     const contentType = parseContentType(http.req.header("content-type"));
     const readOrders = contentType && ORDER_FORMATS.get(contentType.essence);
     if (!readOrders)
       throw new Problem(415, `Content-Type must be one of ${[...ORDER_FORMATS.keys()].join(", ")}`);
 
-    const candidates = await readOrders({
+    const { candidates, ignoredColumns } = await readOrders({
       bytes: Buffer.from(await http.req.arrayBuffer()),
       charset: contentType.params.get("charset") ?? undefined,
-      carrierId: query.data.carrier_id,
+      carrierId: query.carrier_id,
+      query,
       principal,
     });
     const results = await upsertCandidates(context, principal, candidates);
     const failureCount = results.filter(({ result }) => result === "failed").length;
     if (failureCount === results.length) throw createRefusalProblem(results);
-    return http.json({ results }, failureCount > 0 ? 207 : 200);
+    return http.json({ results, ignored_columns: ignoredColumns }, failureCount > 0 ? 207 : 200);
   });
 }

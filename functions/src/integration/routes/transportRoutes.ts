@@ -8,6 +8,7 @@ import { getCollection } from "../../store/collections";
 import { cancelTransport } from "../../transports/cancelTransport";
 import { changeTransport } from "../../transports/changeTransport";
 import { createPageSchema, pageQuerySchema, readPage } from "../paging";
+import { parseJson, validateInput } from "../parseInput";
 import { Problem } from "../problems";
 import { requireTransport, transportParamsSchema } from "../requireTransport";
 import { describeJson, PROBLEM_RESPONSES, type Api } from "../routeDefinitions";
@@ -44,6 +45,8 @@ const detailRoute = createRoute({
   responses: { 200: describeJson("The transport.", transportDetailSchema), ...PROBLEM_RESPONSES },
 });
 
+const cancellationSchema = z.strictObject({ reason: z.string().trim().max(LIMITS.maxNoteLength).nullish() });
+
 const cancelRoute = createRoute({
   method: "post",
   path: "/v1/transports/{external_id}/cancel",
@@ -51,7 +54,7 @@ const cancelRoute = createRoute({
   summary: "Cancel a transport",
   request: {
     params: transportParamsSchema,
-    body: describeJson("", z.strictObject({ reason: z.string().trim().max(LIMITS.maxNoteLength).nullish() })),
+    body: describeJson("", cancellationSchema),
   },
   responses: {
     200: describeJson("The cancelled or rejected transport.", transportResourceSchema),
@@ -77,10 +80,16 @@ export function registerTransportRoutes(api: Api): void {
     return http.json(await readTransportDetail(http.var.context, http.var.principal, transport), 200);
   });
 
-  api.openapi(cancelRoute, async (http) => {
-    const { id } = await requireTransport(http.var, http.req.valid("param").external_id);
+  // Registered without the generated validator, which refuses an empty body that has a JSON content type.
+  api.openAPIRegistry.registerPath(cancelRoute);
+  api.post(cancelRoute.getRoutingPath(), async (http) => {
+    const { reason } = validateInput(cancellationSchema, parseJson((await http.req.text()) || "{}"));
+    const { id } = await requireTransport(
+      http.var,
+      validateInput(transportParamsSchema, http.req.param()).external_id,
+    );
     const transport = await changeTransport(http.var.context, id, async (change) => {
-      await cancelTransport(change, http.req.valid("json").reason || null);
+      await cancelTransport(change, reason || null);
       return change.state.transport;
     });
     if (transport.status === "completed") throw new Problem(409, "The transport is completed");
