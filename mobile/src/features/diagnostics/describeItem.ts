@@ -1,10 +1,5 @@
 import type { TFunction } from "i18next";
-import {
-  isEmptyReport,
-  isRefusedItem,
-  listPendingFiles,
-  type QueueItem,
-} from "../../services/queue/queueItem";
+import { isRefusedItem, listPendingFiles, type QueueItem } from "../../services/queue/queueItem";
 
 type Translate = TFunction<["sync", "common"]>;
 
@@ -34,7 +29,6 @@ export function describeReasons(item: QueueItem, t: Translate): string[] {
     if (item.stage !== "unsent" && listPendingFiles(item).length > 0) sentences.push(t("next.filesFollow"));
     return lastError ? [...sentences, t(`sendError.${lastError}`)] : sentences;
   }
-  if (isEmptyReport(item.report)) return [t("next.scanRefused")];
   const cause =
     failureReason === "driver_not_assigned"
       ? t("reassigned")

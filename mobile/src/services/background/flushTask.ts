@@ -15,7 +15,7 @@ export function registerFlushTask(): void {
   defineTask(FLUSH_TASK_NAME, async () => {
     try {
       const { loadEngine } = await import("../sync/activeEngine");
-      // Backoff timers stand still while the app is suspended, so their delays are skipped.
+      // The next run can be hours away, so no delay is waited for.
       await (await loadEngine())?.sender.retryNow({ restartsRequest: true });
       return BackgroundTaskResult.Success;
     } catch {

@@ -94,13 +94,15 @@ export class CacheUpdater {
       if (stage === "stored" || stage === "accepted") storedIds.add(report.transport_id);
     }
     // A closed transport rarely changes, so its listeners run only until the cache has caught up.
+    const isCached = (transport: Transport): boolean => {
+      const bundle = cache.getBundle(transport.id);
+      return (
+        dequal(bundle?.transport, transport) &&
+        !bundle?.attachments.some((file) => file.upload_state === "pending")
+      );
+    };
     const assignedIds = [...(this.assignedTransports?.values() ?? [])]
-      .filter(
-        (transport) =>
-          transport.is_open ||
-          queuedIds.has(transport.id) ||
-          !dequal(cache.getBundle(transport.id)?.transport, transport),
-      )
+      .filter((transport) => transport.is_open || queuedIds.has(transport.id) || !isCached(transport))
       .map(({ id }) => id);
     // The rules would end a listener on a scanned transport that the server does not have yet.
     const isOnServer = (id: string): boolean =>

@@ -3,18 +3,20 @@ import type { Clock } from "../sync/clock";
 export const MIN_BACKOFF_MS = 30_000;
 const MAX_BACKOFF_MS = 30 * 60_000;
 
-/** Exponential backoff per key. It uses timers, not deadlines, so a jump of the device clock has no effect. */
+/** Exponential backoff per key. A jump of the device clock can shorten a delay, but never lengthen it. */
 export class Backoff {
   private readonly failureCounts = new Map<string, number>();
-  private readonly waitingKeys = new Map<string, () => void>();
+  private readonly waitingKeys = new Map<string, { dueTime: number; cancelTimer: () => void }>();
 
   constructor(
     private readonly clock: Clock,
     private readonly onDue: () => void,
   ) {}
 
+  /** Also reads the clock, because timers stand still while the app is in the background. */
   isDue(key: string): boolean {
-    return !this.waitingKeys.has(key);
+    const delay = this.waitingKeys.get(key);
+    return !delay || this.clock.getTime() >= delay.dueTime;
   }
 
   recordFailure(key: string): void {
@@ -26,7 +28,7 @@ export class Backoff {
       this.waitingKeys.delete(key);
       this.onDue();
     }, delayMs);
-    this.waitingKeys.set(key, cancelTimer);
+    this.waitingKeys.set(key, { dueTime: this.clock.getTime() + delayMs, cancelTimer });
   }
 
   recordSuccess(key: string): void {
@@ -35,7 +37,7 @@ export class Backoff {
   }
 
   skipDelay(key: string): void {
-    this.waitingKeys.get(key)?.();
+    this.waitingKeys.get(key)?.cancelTimer();
     this.waitingKeys.delete(key);
   }
 

@@ -17,6 +17,8 @@ const TASK_SELECTORS = [
 ];
 
 const MAX_CONSECUTIVE_CONFLICTS = 3;
+/** A flush restarts an older task, whose timeout cannot fire while the app is in the background. */
+const MAX_TASK_AGE_MS = 5 * 60_000;
 
 const SEND_ERROR_BY_CODE: Record<string, SendError> = {
   unavailable: "unreachable",
@@ -33,6 +35,12 @@ export interface SenderStatus {
   isPaused: boolean;
 }
 
+interface ActiveTask {
+  task: SendTask;
+  controller: AbortController;
+  startTime: number;
+}
+
 interface SenderOptions extends SendContext {
   checkIsOnline: () => Promise<boolean>;
   onChange: () => void;
@@ -42,7 +50,7 @@ interface SenderOptions extends SendContext {
 export class Sender {
   private readonly backoff: Backoff;
   private readonly dueDecisionIds = new Set<string>();
-  private activeTask: { task: SendTask; controller: AbortController } | null = null;
+  private activeTask: ActiveTask | null = null;
   private activeFlush: Promise<void> | null = null;
   private cancelPollTimer: (() => void) | null = null;
   private isFlushRequested = false;
@@ -62,8 +70,7 @@ export class Sender {
   /** Resolves when nothing is due any more; it never rejects. New work skips the delay of its `backoffKey`. */
   flushQueue(backoffKey?: string): Promise<void> {
     if (backoffKey) this.backoff.skipDelay(backoffKey);
-    if (this.activeTask && !this.activeTask.task.isUrgent && this.selectTask()?.isUrgent)
-      this.activeTask.controller.abort();
+    if (this.activeTask && this.shouldAbort(this.activeTask)) this.activeTask.controller.abort();
     this.isFlushRequested = true;
     return (this.activeFlush ??= this.runFlushes());
   }
@@ -81,6 +88,11 @@ export class Sender {
     this.backoff.skipAllDelays();
     this.cancelPollTimer?.();
     this.activeTask?.controller.abort();
+  }
+
+  private shouldAbort({ task, startTime }: ActiveTask): boolean {
+    if (this.options.clock.getTime() - startTime > MAX_TASK_AGE_MS) return true;
+    return !task.isUrgent && this.selectTask()?.isUrgent === true;
   }
 
   private selectTask(): SendTask | null {
@@ -111,7 +123,7 @@ export class Sender {
 
   private async runTask(task: SendTask): Promise<void> {
     const controller = new AbortController();
-    this.activeTask = { task, controller };
+    this.activeTask = { task, controller, startTime: this.options.clock.getTime() };
     try {
       const result = task.run({ ...this.options, signal: controller.signal });
       this.options.onChange();

@@ -1,4 +1,5 @@
 import type { PositionPing } from "@tallyway/domain/model/positions";
+import { getCommitBackoffKey } from "./reportTasks";
 import { estimateByteCount, runRequest } from "./runRequest";
 import { isPermitted, type TaskContext, type TaskSelector } from "./sendTask";
 
@@ -8,7 +9,8 @@ const PING_BACKOFF_KEY = "pings";
 /** A denial is final: the stored position is newer, or the transport no longer takes the user's positions. */
 export const selectLatestPositionTask: TaskSelector = ({ pings, backend }, isDue) => {
   const position = pings.getUnsentLatestPosition();
-  if (!position || !isDue(POSITION_BACKOFF_KEY)) return null;
+  if (!position || ![POSITION_BACKOFF_KEY, getCommitBackoffKey(position.transport_id)].every(isDue))
+    return null;
   return {
     backoffKeys: [POSITION_BACKOFF_KEY, PING_BACKOFF_KEY],
     items: [],
@@ -20,8 +22,8 @@ export const selectLatestPositionTask: TaskSelector = ({ pings, backend }, isDue
 };
 
 /**
- * A denied chunk has arrived before, is no longer the user's to send, or ends after the transport closed.
- * In the last case its earlier pings are still accepted, so they go one by one up to the first denial.
+ * Of a denied chunk the rules can still accept a prefix (recorded before the transport closed) or a suffix
+ * (added after another tab sent the chunk), so its pings go one by one from each end up to the first denial.
  */
 async function sendPings(context: TaskContext, pings: readonly PositionPing[]): Promise<void> {
   const commitPings = (batch: readonly PositionPing[]): Promise<boolean> =>
@@ -30,15 +32,18 @@ async function sendPings(context: TaskContext, pings: readonly PositionPing[]): 
         context.backend.commitPings(batch),
       ),
     );
-  if (await commitPings(pings)) return;
-  for (const ping of pings.slice(0, -1)) {
-    if (!(await commitPings([ping]))) return;
+  if ((await commitPings(pings)) || pings.length === 1) return;
+  for (const sequence of [pings, [...pings].reverse()]) {
+    for (const ping of sequence) {
+      if (!(await commitPings([ping]))) break;
+    }
   }
 }
 
 export const selectPingTask: TaskSelector = ({ pings }, isDue) => {
   const chunk = pings.getOldestChunk();
-  if (!chunk || !isDue(PING_BACKOFF_KEY)) return null;
+  // Pings wait for their transport's reports: without them a scanned transport does not exist.
+  if (!chunk || ![PING_BACKOFF_KEY, getCommitBackoffKey(chunk.transport_id)].every(isDue)) return null;
   return {
     backoffKeys: [PING_BACKOFF_KEY],
     items: [],

@@ -1,5 +1,5 @@
 import type { Attachment } from "@tallyway/domain/model/reports";
-import { getStoredFields, isEmptyReport, isRefusedItem, type QueueItem } from "./queueItem";
+import { getStoredFields, isRefusedItem, type QueueItem } from "./queueItem";
 import { estimateByteCount, runRequest } from "./runRequest";
 import type { SendContext, SendTask, TaskContext, TaskSelector } from "./sendTask";
 
@@ -31,9 +31,7 @@ export async function fileItem(
 
 export const selectFilingTask: TaskSelector = ({ queue }, isDue) => {
   const getBackoffKey = ({ report }: QueueItem): string => `filing:${report.id}`;
-  const item = queue
-    .listItems()
-    .find((item) => item.stage === "refused" && !isEmptyReport(item.report) && isDue(getBackoffKey(item)));
+  const item = queue.listItems().find((item) => item.stage === "refused" && isDue(getBackoffKey(item)));
   if (!item) return null;
   return { backoffKeys: [getBackoffKey(item)], items: [item], run: (context) => fileItem(context, item) };
 };
