@@ -10,6 +10,11 @@ export function listReportDocuments(
   return [...report.events, ...report.incidents, ...report.proofs];
 }
 
+/** True for the report of a scan that has a typed reference and no pages. */
+export function isEmptyReport(report: Report): boolean {
+  return listReportDocuments(report).length + report.attachments.length === 0;
+}
+
 export function getFailedReportId(report: Pick<Report, "id" | "user_id">): string {
   return `${report.user_id}_${report.id}`;
 }

@@ -3,6 +3,7 @@ import type { FailedReport } from "@tallyway/domain/model/failedReports";
 import type { Report } from "@tallyway/domain/model/reports";
 import type { UserProfile } from "@tallyway/domain/model/users";
 import { isAcceptedDocument } from "@tallyway/domain/reports/projectReports";
+import { isEmptyReport } from "@tallyway/domain/reports/reportDocuments";
 import { createRefusalError, requireCarrierDispatcher } from "../calls/authorization";
 import type { ServerContext } from "../context";
 import { findDocument, getCollection, requireDocument } from "../store/collections";
@@ -74,9 +75,10 @@ export async function acceptFailedReport(
         isOwnPart(part) &&
         isAcceptedDocument(part.storedDocument),
     );
-    const failureReason = isAlreadyApplied
-      ? null
-      : await storeReport(change, report, failedReport.author_name, true);
+    const failureReason =
+      isAlreadyApplied || isEmptyReport(failedReport.report)
+        ? null
+        : await storeReport(change, report, failedReport.author_name, true);
     if (failureReason) throw createRefusalError(failureReason);
     resolveFailedReport(change, failedReport, "accepted", user);
   });

@@ -5,6 +5,7 @@ import type { UserProfile } from "@tallyway/domain/model/users";
 import { applyReport } from "@tallyway/domain/reports/applyReport";
 import {
   getFailedReportId,
+  isEmptyReport,
   isWellFormedReport,
   listReportDocuments,
 } from "@tallyway/domain/reports/reportDocuments";
@@ -19,11 +20,11 @@ import { addFailedReportFiles, buildFailedReport, fileFailedReport } from "./fil
 import { isOwnPart, readStoredParts } from "./submitReport";
 
 /** A filed report can later be accepted as it stands, so it may claim nothing that the rules would not allow. */
-function isOwnClientReport(user: UserProfile, report: Report): boolean {
+function isOwnClientReport(user: UserProfile, report: Report, scan: ScannedTransport | null): boolean {
   const channels = user.role === "dispatcher" ? ["app", "dispatcher"] : ["app"];
   return (
     report.user_id === user.id &&
-    isWellFormedReport(report) &&
+    (isEmptyReport(report) ? scan !== null : isWellFormedReport(report)) &&
     listReportDocuments(report).every((document) => channels.includes(document.channel)) &&
     report.events.every((event) => clientEventTypeSchema.safeParse(event.type).success) &&
     report.proofs.every((proof) => proof.status === "signed")
@@ -83,7 +84,7 @@ export function createFailedReport(
   scan: ScannedTransport | null,
 ): Promise<FailureReason | null> {
   return retryOnConflict(async () => {
-    if (user.carrier_id === null || !isOwnClientReport(user, report)) {
+    if (user.carrier_id === null || !isOwnClientReport(user, report, scan)) {
       throw new HttpsError(
         "permission-denied",
         `Report ${report.id} is not a well-formed report of user ${user.id}`,

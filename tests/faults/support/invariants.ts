@@ -1,7 +1,10 @@
 import assert from "node:assert/strict";
 import { isAcceptedDocument, projectReports } from "@tallyway/domain/reports/projectReports";
-import { getFailedReportId, listReportDocuments } from "@tallyway/domain/reports/reportDocuments";
-import { isEmptyReport } from "@tallyway/mobile/src/services/queue/queueItem";
+import {
+  getFailedReportId,
+  isEmptyReport,
+  listReportDocuments,
+} from "@tallyway/domain/reports/reportDocuments";
 import { ALL_FLAGS } from "../../support/domainFixtures";
 import { REPORT_PARTS } from "./memoryBackend";
 

@@ -16,7 +16,7 @@ const commandArbitrary = fc.oneof(
   buildCommand(24, "reportProgress", { ...app, transportIndex, fileCount, hasDeviation: fc.boolean() }),
   buildCommand(4, "reportIncident", { ...app, transportIndex, fileCount, failsStop: fc.boolean() }),
   buildCommand(2, "addProofDocument", { ...app, transportIndex }),
-  buildCommand(2, "scanDocument", { ...app, fileCount: fc.integer({ min: 1, max: 2 }) }),
+  buildCommand(2, "scanDocument", { ...app, fileCount }),
   buildCommand(2, "recordPings", { ...app, transportIndex, pingCount: fc.integer({ min: 1, max: 25 }) }),
   buildCommand(6, "passTime", { delayMs: fc.constantFrom(200, 2000, 35_000, 400_000) }),
   buildCommand(6, "receiveSnapshots", app),

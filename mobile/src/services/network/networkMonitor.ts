@@ -10,14 +10,19 @@ function storeNetworkState({ isConnected }: NetworkState): boolean {
 }
 
 /** Asks the platform, because a suspended app misses change events. */
-export async function checkIsOnline(): Promise<boolean> {
+async function refreshNetworkState(): Promise<boolean> {
   return storeNetworkState(await getNetworkStateAsync().catch(() => ({})));
+}
+
+/** Verifies only "offline": on iOS the query can block for seconds, which must not delay a report. */
+export async function checkIsOnline(): Promise<boolean> {
+  return useNetworkStore.getState().isOnline || refreshNetworkState();
 }
 
 export function startNetworkMonitor(): void {
   addNetworkStateListener(storeNetworkState);
   AppState.addEventListener("change", (appState) => {
-    if (appState === "active") void checkIsOnline();
+    if (appState === "active") void refreshNetworkState();
   });
-  void checkIsOnline();
+  void refreshNetworkState();
 }

@@ -45,10 +45,6 @@ export function isRefusedItem({ stage }: QueueItem): boolean {
   return stage === "refused" || stage === "filed";
 }
 
-export function isEmptyReport(report: Report): boolean {
-  return listReportDocuments(report).length + report.attachments.length === 0;
-}
-
 export function listPendingFiles({ report, remote_keys, file_errors }: QueueItem): Attachment[] {
   return report.attachments.filter(({ id }) => !(id in remote_keys) && !(id in file_errors));
 }

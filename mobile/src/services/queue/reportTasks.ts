@@ -1,8 +1,8 @@
 import { findUnlicensedFeature, removeUnlicensedParts } from "@tallyway/domain/access/licence";
 import type { Report } from "@tallyway/domain/model/reports";
-import { listReportDocuments } from "@tallyway/domain/reports/reportDocuments";
+import { isEmptyReport, listReportDocuments } from "@tallyway/domain/reports/reportDocuments";
 import { dequal } from "dequal";
-import { getStoredFields, isEmptyReport, type QueueItem } from "./queueItem";
+import { getStoredFields, type QueueItem } from "./queueItem";
 import { estimateByteCount, runRequest } from "./runRequest";
 import { isPermitted, type TaskContext, type TaskSelector } from "./sendTask";
 
