@@ -1,0 +1,100 @@
+import { initializeApp } from "firebase/app";
+import { connectFirestoreEmulator, getFirestore, setLogLevel } from "firebase/firestore/lite";
+import { LOOPBACK_HOST } from "../../../dev/ports";
+import { createTestServer, TEST_PORTS } from "../../support/testServer";
+import { DEFAULT_VARIANT, listCases } from "./cases";
+import { buildVariantDocuments, FIXED_DOCUMENTS, IDENTITIES } from "./dataset";
+
+const REFUSAL_CODES = ["unauthenticated", "permission-denied", "not-found"];
+const BATCH_SIZE = 16;
+
+/** Splits `cases`, in order, into batches that can run concurrently: refusals that share a variant. */
+function splitIntoBatches(cases) {
+  const batches = [];
+  for (const testCase of cases) {
+    const batch = batches.at(-1);
+    const canJoin =
+      batch?.length < BATCH_SIZE &&
+      batch[0].variantName === testCase.variantName &&
+      !batch[0].isAllowed &&
+      !testCase.isAllowed;
+    if (canJoin) batch.push(testCase);
+    else batches.push([testCase]);
+  }
+  return batches;
+}
+
+export function compareByVariant(left, right) {
+  return left.variantName.localeCompare(right.variantName) || left.isAllowed - right.isAllowed;
+}
+
+/** Stores the dataset in a project of its own and returns the means to run matrix cases on it. */
+export async function createMatrixEnvironment() {
+  setLogLevel("silent");
+  const server = createTestServer();
+  const { firestore } = server.context;
+  const documents = new Map([...FIXED_DOCUMENTS, ...buildVariantDocuments(DEFAULT_VARIANT)]);
+  const clients = new Map();
+  let variantName;
+
+  /** Undoes writes to `paths`, by default to every document of the dataset. */
+  async function restoreDocuments(paths = documents.keys()) {
+    const batch = firestore.batch();
+    for (const path of paths) {
+      if (documents.has(path)) batch.set(firestore.doc(path), documents.get(path));
+      else batch.delete(firestore.doc(path));
+    }
+    await batch.commit();
+  }
+
+  function getClient(identity) {
+    if (!clients.has(identity)) {
+      const { projectId } = server;
+      const client = getFirestore(initializeApp({ projectId }, `${projectId}-${clients.size}`));
+      const options = identity.isSignedOut ? {} : { mockUserToken: { sub: identity.id } };
+      connectFirestoreEmulator(client, LOOPBACK_HOST, TEST_PORTS.firestore, options);
+      clients.set(identity, client);
+    }
+    return clients.get(identity);
+  }
+
+  async function applyVariant(testCase) {
+    if (variantName === testCase.variantName) return;
+    variantName = testCase.variantName;
+    const variantDocuments = buildVariantDocuments(testCase.variant);
+    for (const [path, document] of variantDocuments) documents.set(path, document);
+    await restoreDocuments(variantDocuments.keys());
+  }
+
+  async function runCase({ row, identityName, title, isAllowed }) {
+    try {
+      await row.sendRequest(environment, IDENTITIES[identityName]);
+      return isAllowed ? [] : [`Unexpectedly allowed: ${title}`];
+    } catch (error) {
+      if (!REFUSAL_CODES.includes(error.code)) throw new Error(`${title} failed`, { cause: error });
+      return isAllowed ? [`Unexpectedly refused: ${title}`] : [];
+    }
+  }
+
+  /** Runs `cases` in order and describes each whose result differs from the matrix. */
+  async function runCases(cases, { stopsAtFirstMismatch = false } = {}) {
+    const mismatches = [];
+    for (const batch of splitIntoBatches(cases)) {
+      await applyVariant(batch[0]);
+      mismatches.push(...(await Promise.all(batch.map(runCase))).flat());
+      if (stopsAtFirstMismatch && mismatches.length > 0) break;
+    }
+    return mismatches;
+  }
+
+  const environment = {
+    ...server,
+    getClient,
+    restoreDocuments,
+    runCases,
+    getStoredDocument: (path) => documents.get(path),
+    findMismatches: (rows) => runCases(listCases(rows).sort(compareByVariant)),
+  };
+  await restoreDocuments();
+  return environment;
+}

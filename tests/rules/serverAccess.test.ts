@@ -1,0 +1,112 @@
+import { CALL_HANDLERS } from "@tallyway/functions/calls/routeCall";
+import { createMediaApp } from "@tallyway/functions/media/createMediaApp";
+import { processPendingReports } from "@tallyway/functions/transports/changeTransport";
+import { beforeEach, describe, expect, test } from "vitest";
+import { buildEventInput, buildFile } from "../support/domainFixtures";
+import { CALLABLE_ROWS } from "./matrix/callableRows";
+import { DEFAULT_VARIANT, listCases } from "./matrix/cases";
+import { buildUserReport, IDENTITIES, MEDIA_KEYS, RUNNING, USERS } from "./matrix/dataset";
+import { createMatrixEnvironment } from "./matrix/environment";
+import { MEDIA_ROWS } from "./matrix/mediaRows";
+
+let environment;
+
+beforeEach(async () => {
+  environment = await createMatrixEnvironment();
+});
+
+async function readDatabase() {
+  const { firestore } = environment.context;
+  const names = [...(await firestore.listCollections()).map(({ id }) => id), "stops", "lines", "messages"];
+  const results = await Promise.all(names.map((name) => firestore.collectionGroup(name).get()));
+  return Object.fromEntries(
+    results.flatMap(({ docs }) => docs.map((snapshot) => [snapshot.ref.path, snapshot.data()])),
+  );
+}
+
+describe("callable operations", () => {
+  test("each has a row in matrix/callableRows.ts", () => {
+    expect(new Set(CALLABLE_ROWS.map((row) => row.operationName))).toEqual(
+      new Set(CALL_HANDLERS.map(({ name }) => name)),
+    );
+  });
+
+  test("agree with the access matrix", async () => {
+    expect(await environment.findMismatches(CALLABLE_ROWS)).toEqual([]);
+  });
+
+  test("write nothing when they refuse a caller", async () => {
+    const refusals = listCases(CALLABLE_ROWS).filter(
+      ({ isAllowed, variant }) => !isAllowed && variant === DEFAULT_VARIANT,
+    );
+    const expectedDocuments = await readDatabase();
+
+    expect(await environment.runCases(refusals)).toEqual([]);
+    expect(await readDatabase()).toEqual(expectedDocuments);
+  });
+});
+
+describe("media routes", () => {
+  test("each has a row in matrix/mediaRows.ts", () => {
+    const routes = createMediaApp(environment.context).routes.filter(({ method }) => method !== "ALL");
+    expect(new Set(MEDIA_ROWS.map((row) => row.route))).toEqual(
+      new Set(routes.map(({ method, path }) => `${method} ${path}`)),
+    );
+  });
+
+  test("agree with the access matrix", async () => {
+    await environment.context.auth.importUsers(
+      [IDENTITIES.noProfile, ...Object.values(USERS)].map(({ id }) => ({ uid: id })),
+    );
+
+    expect(await environment.findMismatches(MEDIA_ROWS)).toEqual([]);
+  });
+});
+
+describe("references to another transport", () => {
+  test("a correction of its line changes nothing, even when a dispatcher accepts it", async () => {
+    const target = await environment.createTransport({
+      carrier_id: "carrier-2",
+      driverId: "driver-2",
+      reference: "TR-9",
+    });
+    const change = { line_id: target.lines[0].id, ordered_qty: 10, actual_qty: 0, reason: "short" };
+    const report = buildUserReport(USERS.driver, {
+      kind: "deviation",
+      stop_id: RUNNING.stops[1].id,
+      qty_changes: [change],
+    });
+
+    await environment.storeReport(report);
+    await processPendingReports(environment.context, RUNNING.id);
+    expect(await environment.readDocument(`events/${report.events[0].id}`)).toMatchObject({
+      failure_reason: "line_not_found",
+    });
+    await environment.callAs("dispatcher-1", "acceptFailedReport", {
+      failed_report_id: `driver-1_${report.id}`,
+    });
+
+    expect(await environment.readBundle(target.transport.id)).toEqual(target);
+    expect(await environment.listDocuments("deviations", { line_id: change.line_id })).toEqual([]);
+  });
+
+  test("a failed report cannot claim another user's remote_key", async () => {
+    const photos = [buildFile({ remote_key: MEDIA_KEYS.supportChat })];
+    const report = buildUserReport(
+      USERS.formerDriver,
+      buildEventInput("loaded", RUNNING.stops[0], { photos }),
+    );
+
+    await expect(environment.callAs("former-driver", "createFailedReport", { report })).rejects.toMatchObject(
+      { code: "permission-denied" },
+    );
+  });
+
+  test("a dispatcher cannot assign another carrier's driver", async () => {
+    const assignment = { transport_ids: [RUNNING.id], driver_id: "driver-2" };
+
+    await expect(environment.callAs("dispatcher-1", "assignDriver", assignment)).rejects.toMatchObject({
+      code: "failed-precondition",
+    });
+  });
+});
