@@ -54,6 +54,7 @@ const CALLS = [
     ({ id }) => ({ user_id: id, status: "active" }),
   ],
   ["rotateInviteCode", grantActive(["dispatcher", "otherDispatcher"]), {}],
+  ["listCarriers", grantActive(["stakeholder", "otherStakeholder", "stakeholderWithCarrierId"]), {}],
 
   ["markMessagesRead", grantViewers("chat"), { channel_id: RUNNING.id }],
   ["markMessagesRead", grantReporters(), { channel_id: SUPPORT_CHANNEL_ID }],
@@ -92,6 +93,12 @@ const CALLS = [
   ["markAttentionHandled", grantDispatcher(), { ...TRANSPORT, kind: "deviations", fingerprint: "1" }],
 ];
 
+/** Also deletes the new documents that would change the result of a later call. */
+async function undoCall({ context, datasetPaths, restoreDocuments }) {
+  const { docs: messages } = await context.firestore.collection("webhookMessages").select().get();
+  await restoreDocuments([...datasetPaths, "users/no-profile", ...messages.map(({ ref }) => ref.path)]);
+}
+
 export const CALLABLE_ROWS = CALLS.map(([operationName, grants, input], rowIndex) => ({
   name: `call ${operationName} (row ${rowIndex})`,
   operationName,
@@ -99,6 +106,6 @@ export const CALLABLE_ROWS = CALLS.map(([operationName, grants, input], rowIndex
   sendRequest: async (environment, identity) => {
     const uid = identity.isSignedOut ? null : identity.id;
     await environment.callAs(uid, operationName, typeof input === "function" ? input(identity) : input);
-    await environment.restoreDocuments();
+    await undoCall(environment);
   },
 }));

@@ -134,11 +134,10 @@ export const FAILED_REPORT = buildFailedReport({
 export const SUPPORT_CHANNEL_ID = `support_${USERS.driver.id}`;
 
 function buildStoredReportParts(collectionName) {
-  const buildDocument = DOCUMENT_BUILDERS[collectionName];
-  return [
-    replaceId(buildDocument(USERS.driver), "stored"),
-    replaceId(buildDocument(USERS.formerDriver), "former"),
-  ];
+  return Object.entries({ stored: USERS.driver, former: USERS.formerDriver }).map(([id, author]) => {
+    const document = replaceId(DOCUMENT_BUILDERS[collectionName](author), id);
+    return "received_at" in document ? { ...document, received_at: NOW } : document;
+  });
 }
 
 function buildThread(id, fields) {

@@ -37,8 +37,8 @@ export async function createMatrixEnvironment() {
   const clients = new Map();
   let variantName;
 
-  /** Undoes writes to `paths`, by default to every document of the dataset. */
-  async function restoreDocuments(paths = documents.keys()) {
+  /** Undoes writes to `paths`. */
+  async function restoreDocuments(paths) {
     const batch = firestore.batch();
     for (const path of paths) {
       if (documents.has(path)) batch.set(firestore.doc(path), documents.get(path));
@@ -89,12 +89,13 @@ export async function createMatrixEnvironment() {
 
   const environment = {
     ...server,
+    datasetPaths: [...documents.keys()],
     getClient,
     restoreDocuments,
     runCases,
     getStoredDocument: (path) => documents.get(path),
     findMismatches: (rows) => runCases(listCases(rows).sort(compareByVariant)),
   };
-  await restoreDocuments();
+  await restoreDocuments(documents.keys());
   return environment;
 }
