@@ -5,7 +5,7 @@ import ts from "typescript";
 
 const COLLECTION_FUNCTIONS = ["collection", "collectionGroup", "getCollection", "getTypedCollection"];
 const AGGREGATE_FUNCTIONS = ["aggregate", "getAggregateFromServer"];
-const INDEXED_CALLS = ["where", "orderBy", ...AGGREGATE_FUNCTIONS];
+const INDEXED_CALLS = ["query", "where", "orderBy", ...AGGREGATE_FUNCTIONS];
 const UNKNOWN_QUERY = {
   collection: null,
   queryScope: "COLLECTION",
@@ -93,7 +93,7 @@ export function extractQueries(sourcesByPath) {
     const isIndexNeutral =
       /^(limit|start(At|After)|end(At|Before))$/.test(name) ||
       (name && ts.isPropertyAccessExpression(node.expression));
-    return isIndexNeutral && name !== "limitToLast" ? queries : appendEach("filters", [null, null]);
+    return isIndexNeutral && name !== "limitToLast" ? queries : appendEach("filters", [[null, null]]);
   }
 
   function resolveVariable(identifier) {
