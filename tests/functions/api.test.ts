@@ -160,9 +160,18 @@ it.each([
   expect(results).toEqual(["created", "updated", "cancelled"]);
 });
 
+it("stores a batch in which one text ends in half a surrogate pair", async () => {
+  const stops = [buildStopRequest("pickup", { instructions: "Gate 2 \ud83d" })];
+  const { body } = await server.requestApi("POST", "/v1/transports", [
+    buildTransportRequest(),
+    buildTransportRequest({ external_id: "order-2", stops }),
+  ]);
+  expect(body.results).toMatchObject([{ result: "created" }, { result: "created" }]);
+});
+
 it("imports CSV, and changes nothing when it is sent again", async () => {
   const text = await readFile("dev/seed/transports.csv", "utf8");
-  const path = "/v1/transports?carrier_id=carrier-1&decimal_separator=.";
+  const path = "/v1/transports?carrier_id=carrier-1&decimal_separator=point";
   for (const result of ["created", "unchanged"]) {
     const { body } = await server.requestApi("POST", path, text, { "content-type": "text/csv" });
     expect(body).toMatchObject({ results: Array(3).fill({ result }), ignored_columns: [] });

@@ -228,6 +228,18 @@ it("sweeps up a lost trigger, a lost task and a task that died with its lease", 
   ).toEqual(transportIds.sort());
 });
 
+it("continues a queue whose lease a concurrent write took", async () => {
+  const endpoint = await addEndpoint();
+  await dispatchMessages(server.context, await reportEvents("arrived"));
+  const [{ id }] = await endpoint.readLog();
+  const reference = server.context.firestore.doc(`webhookDeliveries/${id}`);
+  await runNextTask({
+    postMessage: () => reference.update({ sweep_at: server.context.getNow() }).then(() => 204),
+  });
+  await server.runTasks();
+  expect(await endpoint.readLog()).toMatchObject([{ status: "delivered" }, { status: "delivered" }]);
+});
+
 it("sends pending deliveries to a changed URL, and none to a deleted endpoint", async () => {
   const [movedEndpoint, deletedEndpoint, receiver] = [
     await addEndpoint(),

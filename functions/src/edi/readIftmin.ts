@@ -182,6 +182,12 @@ function mapMessage(message: SegmentGroup): EdiOrder {
   if (mapCode(beginning, "message function", getValue(beginning, 3), IS_CANCELLATION_BY_FUNCTION))
     return { reference, stops: null };
 
+  const excessGroup = groups[LIMITS.maxLinesPerTransport];
+  if (excessGroup)
+    throw new SegmentError(
+      excessGroup.header,
+      `A transport has at most ${LIMITS.maxLinesPerTransport} lines`,
+    );
   const goodsItems: GoodsItem[] = groups
     .filter(({ header }) => header.tag === "GID")
     .map((group) => ({

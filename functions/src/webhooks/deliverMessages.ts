@@ -111,10 +111,9 @@ async function attemptDelivery(context: ServerContext, client: WebhookClient, le
   await enqueueDeliveryTask(context, delivery, backoffSeconds);
 }
 
-/** A replay, or a task that found the lease expired, has taken over the delivery. */
-function ignoreLostLease(error: unknown): void {
-  if (!(error instanceof Error && "code" in error && error.code === GrpcStatus.FAILED_PRECONDITION))
-    throw error;
+/** A replay, the sweep, or a task that found the lease expired has written the delivery. */
+function isLostLease(error: unknown): boolean {
+  return error instanceof Error && "code" in error && error.code === GrpcStatus.FAILED_PRECONDITION;
 }
 
 /** Sends one queue in `sequence_number` order until it is empty or an attempt fails. Safe to run concurrently. */
@@ -131,7 +130,10 @@ export async function deliverMessages(
   while (context.getNow() < addSeconds(startedAt, TASK_BUDGET_SECONDS)) {
     const lease = await retryOnConflict(() => leaseNextDelivery(context, task));
     if (!lease) return;
-    await attemptDelivery(context, client, lease).catch(ignoreLostLease);
+    await attemptDelivery(context, client, lease).catch((error: unknown) => {
+      if (!isLostLease(error)) throw error;
+      return enqueueDeliveryTask(context, task, LEASE_SECONDS);
+    });
   }
   await enqueueDeliveryTask(context, task);
 }

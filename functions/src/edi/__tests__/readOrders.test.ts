@@ -52,6 +52,11 @@ describe("IFTMIN", () => {
     expect(await readIftmin(convertedText)).toEqual(await readIftmin(text));
   });
 
+  it.each(["Київ", "東京", "Łódź 🚚"])("keeps the name %s", async (name) => {
+    const { orders } = await readIftmin(buildIftmin().replace("Plant 1", name));
+    expect(orders[0].stops[0].company_name).toBe(name);
+  });
+
   it("builds one stop per site of the goods items", async () => {
     const { orders } = await readIftmin(
       buildIftmin([
