@@ -241,3 +241,42 @@ test(
     expect(await server.listDocuments("positionPings")).toHaveLength(2);
   }),
 );
+
+function buildScan({ random: { createId } }) {
+  const [pickup, delivery] = [createId(), createId()].map((id) => ({ id, address: "" }));
+  return { id: createId(), principal_id: "principal-1", reference: "SCAN-1", pickup, delivery, goods: null };
+}
+
+test(
+  "a sent scan stays on the screen until its transport is cached",
+  withDriver(async ({ world, app }) => {
+    const scan = buildScan(world);
+    await app.engine.saveScan(scan, []);
+
+    await sleep(HOUR_MS);
+    expect(app.engine.getBundles().has(scan.id)).toBe(true);
+    await app.receiveSnapshots();
+
+    expect(app.engine.getBundles().has(scan.id)).toBe(true);
+    expect(app.engine.queue.listItems()).toEqual([]);
+  }),
+);
+
+test(
+  "a refused scan without pages is filed, and accepting it creates the transport",
+  withDriver(async ({ world, server, app }) => {
+    const scan = buildScan(world);
+    await server.setLicenceFlags("principal-1", { scan_intake: false });
+    await app.engine.saveScan(scan, []);
+    await sleep(5000);
+    await server.setLicenceFlags("principal-1", { scan_intake: true });
+    const [{ id }] = await server.listDocuments("failedReports");
+
+    await server.callAs("dispatcher-1", "acceptFailedReport", { failed_report_id: id });
+
+    expect(await server.readDocument(`transports/${scan.id}`)).toMatchObject({
+      reference: "SCAN-1",
+      driver_id: "driver-1",
+    });
+  }),
+);

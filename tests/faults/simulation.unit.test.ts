@@ -26,9 +26,11 @@ test(
   { timeout: RUN_COUNT * TIMEOUT_PER_RUN_MS },
   async () => {
     const totals = { accepted: 0, filed: 0, unreadable: 0 };
+    let runCount = 0;
     const property = fc.asyncProperty(createScenarioArbitrary(), async (scenario) => {
       for (const [outcome, count] of Object.entries(await simulateScenario(scenario)))
         totals[outcome] += count;
+      if (++runCount % 1000 === 0) console.info(`${runCount} runs passed`);
     });
     await fc.assert(property, { numRuns: RUN_COUNT, seed: SEED, includeErrorInReport: true });
 

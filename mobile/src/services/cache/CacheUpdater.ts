@@ -1,6 +1,7 @@
 import type { Transport, TransportBundle } from "@tallyway/domain/model/transports";
 import { dequal } from "dequal";
 import { SubscriptionMap } from "../firebase/SubscriptionMap";
+import { isStoredItem } from "../queue/queueItem";
 import type { SyncEngine } from "../sync/SyncEngine";
 import type { SnapshotResult } from "./transportListeners";
 
@@ -85,14 +86,10 @@ export class CacheUpdater {
 
   private listRequiredIds(): string[] {
     const { queue, cache } = this.options.engine;
-    const queuedIds = new Set<string>();
-    const storedIds = new Set<string>();
-    const scanIds = new Set<string>();
-    for (const { report, stage, scan } of queue.listItems()) {
-      queuedIds.add(report.transport_id);
-      if (scan) scanIds.add(scan.id);
-      if (stage === "stored" || stage === "accepted") storedIds.add(report.transport_id);
-    }
+    const items = queue.listItems();
+    const queuedIds = new Set(items.map(({ report }) => report.transport_id));
+    const scanIds = items.flatMap(({ scan }) => scan?.id ?? []);
+    const createdScanIds = items.filter(isStoredItem).flatMap(({ scan }) => scan?.id ?? []);
     // A closed transport rarely changes, so its listeners run only until the cache has caught up.
     const isCached = (transport: Transport): boolean => {
       const bundle = cache.getBundle(transport.id);
@@ -105,9 +102,8 @@ export class CacheUpdater {
       .filter((transport) => transport.is_open || queuedIds.has(transport.id) || !isCached(transport))
       .map(({ id }) => id);
     // The rules would end a listener on a scanned transport that the server does not have yet.
-    const isOnServer = (id: string): boolean =>
-      !scanIds.has(id) || storedIds.has(id) || Boolean(cache.getBundle(id));
-    return [...assignedIds, ...this.displayedIds.filter(isOnServer)];
+    const displayedIds = this.displayedIds.filter((id) => !scanIds.includes(id) || cache.getBundle(id));
+    return [...assignedIds, ...createdScanIds, ...displayedIds];
   }
 
   private async receiveList(result: SnapshotResult<Transport[]>): Promise<void> {
@@ -133,7 +129,7 @@ export class CacheUpdater {
       const status = result.status === "ready" && !bundle ? "denied" : result.status;
       if (bundle) await engine.receiveBundle(bundle);
       if (isActive) this.bundleStatuses.set(id, status);
-      if (status === "denied") await engine.removeBundles(({ transport }) => transport.id === id);
+      if (status === "denied") await engine.receiveDenial(id);
     };
     const unsubscribe = watchBundle(id, (result) => this.applyChange(receiveResult(result)));
     return () => {

@@ -41,6 +41,20 @@ export const queueItemSchema = z.object({
 });
 export type QueueItem = z.infer<typeof queueItemSchema>;
 
+export const NEW_ITEM_FIELDS = {
+  schema_version: 1,
+  stage: "unsent",
+  failure_reason: null,
+  remote_keys: {},
+  file_errors: {},
+  attempt_count: 0,
+  last_error: null,
+} as const;
+
+export function isStoredItem({ stage }: QueueItem): boolean {
+  return stage === "stored" || stage === "accepted";
+}
+
 export function isRefusedItem({ stage }: QueueItem): boolean {
   return stage === "refused" || stage === "filed";
 }

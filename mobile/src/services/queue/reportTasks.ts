@@ -59,8 +59,8 @@ async function commitReports(context: TaskContext, reports: readonly Report[]): 
   return isPermitted(runRequest(options, () => context.backend.commitReports(reports)));
 }
 
-/** The rules are create-only, so a denial can mean that an earlier attempt arrived. Returns the absent items. */
-async function readBackItems(context: TaskContext, items: readonly QueueItem[]): Promise<QueueItem[]> {
+/** The rules are create-only, so a denial can mean that an earlier attempt arrived. Returns how many did. */
+async function readBackItems(context: TaskContext, items: readonly QueueItem[]): Promise<number> {
   const options = { ...context, byteCount: estimateByteCount(items) };
   const receipts = await runRequest(options, () =>
     Promise.all(
@@ -72,7 +72,7 @@ async function readBackItems(context: TaskContext, items: readonly QueueItem[]):
   await updateUnsentItems(context, storedItems, ({ report }) =>
     getStoredFields(report, receiptsById.get(report.id) ?? null),
   );
-  return items.filter(({ report }) => !receiptsById.get(report.id));
+  return storedItems.length;
 }
 
 /** Sends a denied report again without its position or photos, if their flags went off since it was saved. */
@@ -87,17 +87,33 @@ async function resendLicensedParts(context: TaskContext, item: QueueItem): Promi
   }
 }
 
-async function sendItems(context: TaskContext, candidates: readonly QueueItem[]): Promise<void> {
+/** Commits those of `candidates` that are still unsent, and returns them if the rules deny the commit. */
+async function commitItems(context: TaskContext, candidates: readonly QueueItem[]): Promise<QueueItem[]> {
   const items = candidates.filter(({ report }) => context.queue.getItem(report.id)?.stage === "unsent");
   const reports = items.map((item) => item.report);
-  if (await commitReports(context, reports)) {
-    return updateUnsentItems(context, items, ({ report }) => getStoredFields(report, null));
+  if (!(await commitReports(context, reports))) return items;
+  await updateUnsentItems(context, items, ({ report }) => getStoredFields(report, null));
+  return [];
+}
+
+/** Commits each transport's part of a denied batch, so that one cancelled transport delays no other. */
+async function commitByTransport(context: TaskContext, items: QueueItem[]): Promise<QueueItem[]> {
+  const transportIds = new Set(items.map(({ report }) => report.transport_id));
+  if (transportIds.size === 1) return items;
+  const deniedItems: QueueItem[] = [];
+  for (const transportId of transportIds) {
+    const transportItems = items.filter(({ report }) => report.transport_id === transportId);
+    deniedItems.push(...(await commitItems(context, transportItems)));
   }
-  const absentItems = await readBackItems(context, items);
-  // Duplicates explain the denial; the next task sends the rest as one batch.
-  if (absentItems.length < items.length) return;
-  for (const item of absentItems) {
-    await (items.length === 1 ? resendLicensedParts(context, item) : sendItems(context, [item]));
+  return deniedItems;
+}
+
+async function sendItems(context: TaskContext, items: readonly QueueItem[]): Promise<void> {
+  const deniedItems = await commitItems(context, items);
+  // Duplicates explain a denial; the next task sends the rest as one batch.
+  if (deniedItems.length === 0 || (await readBackItems(context, deniedItems)) > 0) return;
+  for (const item of await commitByTransport(context, deniedItems)) {
+    await (deniedItems.length === 1 ? resendLicensedParts(context, item) : sendItems(context, [item]));
   }
 }
 

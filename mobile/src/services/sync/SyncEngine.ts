@@ -14,7 +14,7 @@ import { buildScanBundle, Projector, type UserContext } from "../cache/Projector
 import { TransportCache } from "../cache/TransportCache";
 import { PingStore } from "../queue/PingStore";
 import { POSITION_BACKOFF_KEY } from "../queue/pingTasks";
-import { isDeliveredItem, type QueueItem } from "../queue/queueItem";
+import { isDeliveredItem, isStoredItem, NEW_ITEM_FIELDS, type QueueItem } from "../queue/queueItem";
 import { QueueStore } from "../queue/QueueStore";
 import { getCommitBackoffKey } from "../queue/reportTasks";
 import { Sender } from "../queue/Sender";
@@ -167,6 +167,15 @@ export class SyncEngine {
     });
   }
 
+  /** The server does not let the user see the transport. */
+  receiveDenial(transportId: string): Promise<void> {
+    return this.changeCache(async () => {
+      const scanItems = this.queue.listItems().filter(({ scan }) => scan?.id === transportId);
+      await this.queue.updateItems(scanItems, (item) => (isStoredItem(item) ? { scan: null } : null));
+      await this.cache.removeBundle(transportId);
+    });
+  }
+
   /** While the cache is complete, a transport that it lacks is not shown, so its delivered items can go. */
   setCacheComplete(isComplete: boolean): Promise<void> {
     return this.changeCache(async () => void (this.isCacheComplete = isComplete));
@@ -185,7 +194,8 @@ export class SyncEngine {
   private async removeDeliveredItems(): Promise<void> {
     const isObsolete = (item: QueueItem): boolean => {
       const bundle = this.cache.getBundle(item.report.transport_id);
-      return bundle ? isItemInBundle(item, bundle) : this.isCacheComplete;
+      // A scan's items are the only source of its transport until a listener has answered for it.
+      return bundle ? isItemInBundle(item, bundle) : this.isCacheComplete && item.scan === null;
     };
     const items = this.queue.listItems().filter((item) => isDeliveredItem(item) && isObsolete(item));
     // An item that cannot be removed from the storage is removed after the next start.
@@ -224,19 +234,13 @@ export class SyncEngine {
   ): Promise<PrepareResult> {
     if (!result.ok) return result;
     await this.queue.addItem({
-      schema_version: 1,
+      ...NEW_ITEM_FIELDS,
       client_seq: clientSeq,
       saved_at: now,
       reference: transport.reference,
       principal_id: transport.principal_id,
       report: result.report,
       scan,
-      stage: "unsent",
-      failure_reason: null,
-      remote_keys: {},
-      file_errors: {},
-      attempt_count: 0,
-      last_error: null,
     });
     void this.sender.flushQueue(getCommitBackoffKey(transport.id));
     return result;
