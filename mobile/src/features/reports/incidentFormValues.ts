@@ -1,9 +1,5 @@
 import { timestampSchema } from "@tallyway/domain/model/common";
-import {
-  incidentDescriptionSchema,
-  incidentTypeSchema,
-  type IncidentType,
-} from "@tallyway/domain/model/reports";
+import { incidentDescriptionSchema, incidentTypeSchema } from "@tallyway/domain/model/reports";
 import { stopFailureReasonSchema } from "@tallyway/domain/model/stops";
 import type { TransportState } from "@tallyway/domain/model/transports";
 import type { IncidentInput } from "@tallyway/domain/reports/reportInput";
@@ -91,11 +87,9 @@ export function createIncidentFormSchema(
 }
 
 /** Drops the values of the fields that the form hides for the chosen type and stop. */
-export function buildIncidentInput(
-  state: TransportState,
-  type: IncidentType,
-  values: IncidentFormValues,
-): IncidentInput {
+export function buildIncidentInput(state: TransportState, values: IncidentFormValues): IncidentInput | null {
+  const { type } = values;
+  if (type === null) return null;
   const stop = state.stops.find((candidate) => candidate.id === values.stopId);
   return {
     kind: "incident",

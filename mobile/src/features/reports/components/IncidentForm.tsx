@@ -40,7 +40,7 @@ export default function IncidentForm({ bundle, flags, params, draft }: Props): R
     schema: createIncidentFormSchema(bundle, t),
     initialValues: createIncidentFormValues(bundle, params),
     draft,
-    buildInput: (values) => values.type && buildIncidentInput(bundle, values.type, values),
+    buildInput: (values) => buildIncidentInput(bundle, values),
   });
   const { control } = form;
   const [type, stopId] = useWatch({ control, name: ["type", "stopId"] });

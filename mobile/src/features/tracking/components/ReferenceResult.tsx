@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "../../../components/ui/EmptyState";
 import ErrorState from "../../../components/ui/ErrorState";
 import LoadingState from "../../../components/ui/LoadingState";
+import DispatchActions from "../../dispatch/components/DispatchActions";
 import TransportDetailView from "../../transports/components/TransportDetailView";
 import { useReferenceSearch } from "../hooks/useReferenceSearch";
 import TransportResults from "./TransportResults";
@@ -18,7 +19,12 @@ export default function ReferenceResult({ principalId, reference }: Props): Reac
     case "unavailable":
       return <ErrorState message={t("unavailable")} onRetry={retry} />;
     case "single":
-      return <TransportDetailView transportId={result.transport.id} />;
+      return (
+        <TransportDetailView
+          transportId={result.transport.id}
+          actions={(bundle) => <DispatchActions bundle={bundle} />}
+        />
+      );
     case "listed":
       return (
         <>

@@ -1,4 +1,5 @@
 import type { Transport, TransportBundle } from "@tallyway/domain/model/transports";
+import { isPromptPending } from "@tallyway/domain/positions/stopPrompts";
 import {
   getUnseenChange,
   groupTransports,
@@ -8,12 +9,13 @@ import {
 import { endOfDay } from "date-fns/endOfDay";
 import { isSameDay } from "date-fns/isSameDay";
 import { useMemo } from "react";
+import { useLocationStore } from "../../../store/locationStore";
 import { useProfile } from "../../../store/sessionStore";
 import { applySeenRevision, useSeenRevisions } from "../seenRevisionStore";
 
 export interface TransportOverview {
   sections: { key: TransportGroup; data: Transport[] }[];
-  /** The most urgent open transport. */
+  /** The transport with a detected arrival, else the most urgent open one. */
   currentBundle: TransportBundle | null;
   changedTransports: Transport[];
   remainingStopCount: number;
@@ -23,6 +25,14 @@ export interface TransportOverview {
 
 export function useTransportOverview(bundles: readonly TransportBundle[], now: string): TransportOverview {
   const seenRevisions = useSeenRevisions(useProfile().id);
+  const detectedTransportId = useLocationStore(
+    ({ trackers }) =>
+      bundles.find((bundle) =>
+        trackers[bundle.transport.id]?.prompts.some(
+          (prompt) => prompt.type === "arrived" && isPromptPending(prompt, bundle),
+        ),
+      )?.transport.id,
+  );
   const endOfToday = endOfDay(now).toISOString();
 
   return useMemo(() => {
@@ -31,7 +41,9 @@ export function useTransportOverview(bundles: readonly TransportBundle[], now: s
       endOfToday,
     );
     const pendingTransports = [...groups.today, ...groups.upcoming];
-    const transport = pendingTransports.find((candidate) => candidate.is_open);
+    const transport =
+      pendingTransports.find(({ id }) => id === detectedTransportId) ??
+      pendingTransports.find((candidate) => candidate.is_open);
     const bundle = bundles.find((candidate) => candidate.transport.id === transport?.id);
     return {
       sections: TRANSPORT_GROUPS.map((key) => ({ key, data: groups[key] })).filter(
@@ -48,5 +60,5 @@ export function useTransportOverview(bundles: readonly TransportBundle[], now: s
           status === "completed" && closed_at !== null && isSameDay(closed_at, endOfToday),
       ).length,
     };
-  }, [bundles, seenRevisions, endOfToday]);
+  }, [bundles, seenRevisions, detectedTransportId, endOfToday]);
 }

@@ -1,6 +1,6 @@
 import { canReportOnTransport } from "@tallyway/domain/access/visibility";
 import { getNextAction } from "@tallyway/domain/transports/nextAction";
-import { type ReactNode } from "react";
+import { lazy, Suspense, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Screen from "../../../components/Screen";
 import { useRouteParams } from "../../../navigation/useRouteParams";
@@ -8,6 +8,9 @@ import { useProfile } from "../../../store/sessionStore";
 import TransportDetailContent from "../components/detail/TransportDetailContent";
 import TransportNextAction from "../components/detail/TransportNextAction";
 import TransportBundleGate from "../components/TransportBundleGate";
+
+// Drivers never see these actions, so their web build does not load them.
+const DispatchActions = lazy(() => import("../../dispatch/components/DispatchActions"));
 
 export default function TransportDetailScreen(): ReactNode {
   const { t } = useTranslation("transports");
@@ -23,7 +26,13 @@ export default function TransportDetailScreen(): ReactNode {
             title={bundle.transport.reference}
             footer={action ? <TransportNextAction bundle={bundle} action={action} /> : undefined}
           >
-            <TransportDetailContent bundle={bundle} flags={flags} isReferenceHidden />
+            <TransportDetailContent bundle={bundle} flags={flags} isReferenceHidden>
+              {profile.role !== "driver" && (
+                <Suspense>
+                  <DispatchActions bundle={bundle} />
+                </Suspense>
+              )}
+            </TransportDetailContent>
           </Screen>
         );
       }}
