@@ -57,7 +57,7 @@ export async function serveExportedApp(portOffset: number, runName: string): Pro
     projectDirectory: resolveFromRoot("dev"),
     outputDirectory,
     platform: "web",
-    environment,
+    environment: OFFLINE_ENVIRONMENT,
   });
   return listenOnLoopback(getPorts(portOffset).web, sirv(outputDirectory, { single: true, etag: true }));
 }
