@@ -4,17 +4,30 @@ const BREAK_S = 45 * 60;
 const MAX_DRIVING_BEFORE_REST_S = 9 * 3600;
 const REST_S = 11 * 3600;
 const REDUCED_REST_S = 9 * 3600;
+/** A pause that begins this much driving before a limit counts towards the break or rest that is due. */
+const EARLY_PAUSE_S = 3600;
 
 export interface DrivingTime {
   since_break_s: number;
   since_rest_s: number;
+  /** Duration of the pause in progress. */
+  pause_s: number;
 }
 
-export const NO_DRIVING_TIME: DrivingTime = { since_break_s: 0, since_rest_s: 0 };
+export const NO_DRIVING_TIME: DrivingTime = { since_break_s: 0, since_rest_s: 0, pause_s: 0 };
 
 export function applyPause(drivingTime: DrivingTime, pauseSeconds: number): DrivingTime {
   if (pauseSeconds >= REDUCED_REST_S) return NO_DRIVING_TIME;
-  return pauseSeconds >= BREAK_S ? { ...drivingTime, since_break_s: 0 } : drivingTime;
+  const sinceBreak = pauseSeconds >= BREAK_S ? 0 : drivingTime.since_break_s;
+  return { ...drivingTime, since_break_s: sinceBreak, pause_s: pauseSeconds };
+}
+
+export function applyDriving(drivingTime: DrivingTime, seconds: number): DrivingTime {
+  return {
+    since_break_s: drivingTime.since_break_s + seconds,
+    since_rest_s: drivingTime.since_rest_s + seconds,
+    pause_s: 0,
+  };
 }
 
 /** Returns the duration of a leg of `drivingSeconds` with the breaks and daily rests that fall due on it. */
@@ -30,14 +43,12 @@ export function scheduleLeg(
     const untilRest = MAX_DRIVING_BEFORE_REST_S - drivingTime.since_rest_s;
     // Driving on past a limit shows that it does not bind: a van, a second driver or a split break.
     const stintSeconds = Math.min(remainingSeconds, ...[untilBreak, untilRest].filter((limit) => limit >= 0));
-    drivingTime = {
-      since_break_s: drivingTime.since_break_s + stintSeconds,
-      since_rest_s: drivingTime.since_rest_s + stintSeconds,
-    };
+    const elapsedPauseSeconds = stintSeconds <= EARLY_PAUSE_S ? drivingTime.pause_s : 0;
+    drivingTime = applyDriving(drivingTime, stintSeconds);
     remainingSeconds -= stintSeconds;
     if (remainingSeconds <= 0) return { durationSeconds, drivingTime };
     const pauseSeconds = Math.abs(untilRest - stintSeconds) < 1 ? REST_S : BREAK_S;
-    durationSeconds += pauseSeconds;
+    durationSeconds += Math.max(0, pauseSeconds - elapsedPauseSeconds);
     drivingTime = applyPause(drivingTime, pauseSeconds);
   }
 }

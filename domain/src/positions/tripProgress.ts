@@ -1,6 +1,6 @@
 import type { PositionFix } from "../model/positions";
 import { getDistanceMeters } from "./coordinates";
-import { applyPause, NO_DRIVING_TIME, type DrivingTime } from "./drivingTime";
+import { applyDriving, applyPause, NO_DRIVING_TIME, type DrivingTime } from "./drivingTime";
 import { STALE_POSITION_AGE_S } from "./staleness";
 import { getElapsedSeconds } from "./time";
 
@@ -121,9 +121,6 @@ export function advanceTripProgress(progress: TripProgress | null, position: Pos
       : { section: { start: position, road_m: 0 } }),
     position,
     standing_since: null,
-    driving_time: {
-      since_break_s: drivingTime.since_break_s + drivenSeconds,
-      since_rest_s: drivingTime.since_rest_s + drivenSeconds,
-    },
+    driving_time: applyDriving(drivingTime, drivenSeconds),
   };
 }
