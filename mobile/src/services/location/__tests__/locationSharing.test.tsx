@@ -42,6 +42,7 @@ jest.mock("../../notifications/localNotifier", () => ({
     showPrompt: jest.fn(),
     dismissPrompt: jest.fn(),
     dismissAllNotifications: jest.fn(),
+    subscribeToResponses: jest.fn(),
   },
 }));
 jest.mock("../../media/mediaAccess", () => ({ getMediaStore: () => ({}) }));
