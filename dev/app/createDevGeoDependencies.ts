@@ -1,4 +1,4 @@
-import { GOOGLE_MAPS_API_KEY } from "@tallyway/mobile/src/features/map/canvas/googleMapsSettings";
+import { hasGoogleMapsKey } from "@tallyway/mobile/src/features/map/canvas/googleMapsSettings";
 import { createGeoDependencies } from "@tallyway/mobile/src/features/map/createGeoDependencies";
 import type { GeoDependencies } from "@tallyway/mobile/src/features/map/geoDependencies";
 import { loadKeylessMap } from "./map/loadKeylessMap";
@@ -10,7 +10,7 @@ export function createDevGeoDependencies(): GeoDependencies {
   const production = createGeoDependencies();
   registerTruckShortcut();
   return {
-    loadMapCanvas: GOOGLE_MAPS_API_KEY ? production.loadMapCanvas : loadKeylessMap,
+    loadMapCanvas: hasGoogleMapsKey() ? production.loadMapCanvas : loadKeylessMap,
     loadLocationSource: async () => createTruckLocationSource(await production.loadLocationSource()),
     LocationSourceControls: TruckPanelHost,
   };

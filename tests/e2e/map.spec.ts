@@ -122,11 +122,9 @@ test("the simulated truck gets an estimate, a delay offer and an arrival prompt"
 
   await promptButton.click();
   await expect(page.getByText(/^Waiting for/)).toBeVisible();
-  await expect
-    .poll(readDelivery)
-    .toMatchObject({
-      status: "arrived",
-      arrival_source: "detected",
-      arrived_at: new Date(startTime + 60_000).toISOString(),
-    });
+  await expect.poll(readDelivery).toMatchObject({
+    status: "arrived",
+    arrival_source: "detected",
+    arrived_at: new Date(startTime + 60_000).toISOString(),
+  });
 });

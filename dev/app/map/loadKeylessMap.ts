@@ -6,4 +6,4 @@ import { Platform } from "react-native";
 export const loadKeylessMap: GeoDependencies["loadMapCanvas"] = () =>
   Platform.OS === "ios" || isRunningInExpoGo()
     ? import("@tallyway/mobile/src/features/map/canvas/NativeMapCanvas")
-    : Promise.reject(new Error("An Android build needs EXPO_PUBLIC_GOOGLE_MAPS_API_KEY"));
+    : Promise.reject(new Error("An Android build needs GOOGLE_MAPS_ANDROID_API_KEY"));

@@ -1,13 +1,13 @@
-import { GOOGLE_MAPS_API_KEY } from "./canvas/googleMapsSettings";
+import { hasGoogleMapsKey } from "./canvas/googleMapsSettings";
 import type { GeoDependencies } from "./geoDependencies";
 
 export function createGeoDependencies(): GeoDependencies {
   return {
     // The native Google Maps SDKs crash the app when they start without a key.
     loadMapCanvas: () =>
-      GOOGLE_MAPS_API_KEY
+      hasGoogleMapsKey()
         ? import("./canvas/GoogleMapCanvas")
-        : Promise.reject(new Error("EXPO_PUBLIC_GOOGLE_MAPS_API_KEY is not set")),
+        : Promise.reject(new Error("This build has no Google Maps API key")),
     loadLocationSource: async () =>
       (await import("../../services/location/deviceLocationSource")).deviceLocationSource,
   };

@@ -6,7 +6,18 @@ import { confirmStopPrompt } from "../../../services/location/confirmStopPrompt"
 import { localNotifier } from "../../../services/notifications/localNotifier";
 import type { NotificationResponse } from "../../../services/notifications/localNotifierTypes";
 
-/** Opens the transport of a tapped prompt notification, after reporting the prompt if it was confirmed. */
+/** A notification can launch the app, and then its response precedes the navigator. */
+function waitForNavigator(): Promise<void> {
+  return new Promise((resolve) => {
+    if (navigationRef.isReady()) return resolve();
+    const unsubscribe = navigationRef.addListener("ready", () => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/** Opens the transport of a tapped notification, after reporting the prompt if it was confirmed. */
 export function useNotificationResponses(): void {
   const { t } = useTranslation(["location", "common"]);
   const { navigate } = useAppNavigation();
@@ -18,7 +29,8 @@ export function useNotificationResponses(): void {
       } catch {
         showToast({ tone: "danger", message: t("common:errors.saveFailed") });
       }
-      if (navigationRef.isReady()) navigate("TransportDetail", { transportId });
+      await waitForNavigator();
+      navigate("TransportDetail", { transportId });
     }
     return localNotifier?.subscribeToResponses((response) => void handleResponse(response));
   }, [navigate, t]);

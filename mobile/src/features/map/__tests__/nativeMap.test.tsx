@@ -1,8 +1,11 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import Constants from "expo-constants";
 import { buildBundle, buildPrincipal, buildStopRequest } from "../../../../../tests/support/domainFixtures";
+import appConfig from "../../../../app.config";
 import { setDependencies } from "../../../dependencies";
 import { useSessionStore } from "../../../store/sessionStore";
 import GoogleMapCanvas from "../canvas/GoogleMapCanvas";
+import { hasGoogleMapsKey } from "../canvas/googleMapsSettings";
 import PinPicker from "../components/PinPicker";
 import { createGeoDependencies } from "../createGeoDependencies";
 import TransportMapScreen from "../screens/TransportMapScreen";
@@ -27,6 +30,7 @@ jest.mock("react-native-maps", () => {
   return { __esModule: true, default: MapView, Marker: View, Polyline: View, PROVIDER_GOOGLE: "google" };
 });
 jest.mock("@expo/vector-icons/Ionicons", () => () => null);
+jest.mock("expo-constants", () => ({ __esModule: true, default: { expoConfig: {} } }));
 jest.mock("../../location/api", () => ({}));
 jest.mock("../../../navigation/useAppNavigation", () => ({
   useAppNavigation: () => ({ navigate: mockNavigate }),
@@ -79,6 +83,16 @@ it("still lists every stop when no key is set", async () => {
   await renderWithLayout(<TransportMapScreen />);
   expect(screen.getByText("The map can't be shown right now.")).toBeTruthy();
   for (const { address } of mockBundle.stops) expect(screen.getByText(address)).toBeTruthy();
+});
+
+it("finds the platform's key under the option names of the app config", () => {
+  const [name, options] = appConfig.plugins.find((plugin) => plugin[0] === "react-native-maps");
+  const keys = Object.fromEntries(Object.keys(options).map((option) => [option, "test-key"]));
+  const replacedConfig = jest.replaceProperty(Constants, "expoConfig", {
+    plugins: ["expo-font", [name, keys]],
+  });
+  expect(hasGoogleMapsKey()).toBe(true);
+  replacedConfig.restore();
 });
 
 it("picks a position by a tap or by typing, and refuses other text", async () => {

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from "react";
 import { create } from "zustand";
 import { useTheme } from "../../../theme/useTheme";
 import { PATH_WIDTH, type MapCamera, type MapCanvasProps } from "./canvasTypes";
-import { GOOGLE_MAPS_API_KEY, GOOGLE_MAPS_MAP_ID } from "./googleMapsSettings";
+import { GOOGLE_MAPS_WEB_API_KEY, GOOGLE_MAPS_MAP_ID } from "./googleMapsSettings";
 
 // Google reports a refused key only through this global, once per page load.
 const useIsKeyRefused = create<boolean>(() => false);
@@ -33,7 +33,7 @@ export default function GoogleMapCanvas({
   }, [isKeyRefused, onError]);
 
   return (
-    <APIProvider apiKey={GOOGLE_MAPS_API_KEY} onError={onError}>
+    <APIProvider apiKey={GOOGLE_MAPS_WEB_API_KEY} onError={onError}>
       <GoogleMap
         style={{ position: "absolute", inset: 0 }}
         mapId={GOOGLE_MAPS_MAP_ID}

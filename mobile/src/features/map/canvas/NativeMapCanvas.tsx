@@ -37,6 +37,8 @@ function NativeMarker({ marker, appearanceKey }: { marker: MapMarker; appearance
       accessible
       accessibilityRole={marker.onPress ? "button" : "image"}
       accessibilityLabel={marker.label}
+      // Google Maps draws markers itself and gives screen readers only their title.
+      title={marker.label}
       onPress={marker.onPress}
     >
       {marker.content}
@@ -71,6 +73,8 @@ export default function NativeMapCanvas({
 
   return (
     <MapView
+      // Android reads `userInterfaceStyle` only when the map is created.
+      key={String(isDark)}
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       provider={provider}
