@@ -1,7 +1,7 @@
 import { sweepReports } from "@tallyway/functions/reports/sweepReports";
 import { cancelTransport } from "@tallyway/functions/transports/cancelTransport";
 import { changeTransport } from "@tallyway/functions/transports/changeTransport";
-import { getItemState } from "@tallyway/mobile/src/services/queue/queueSummary";
+import { getItemState } from "@tallyway/mobile/src/services/queue/queueItem";
 import { expect, test, vi } from "vitest";
 import { buildEventInput, buildHandoverInput } from "../support/domainFixtures";
 import { withDriver } from "./support/driverFixture";
@@ -278,5 +278,21 @@ test(
       reference: "SCAN-1",
       driver_id: "driver-1",
     });
+  }),
+);
+
+test(
+  "a report that another tab announces after the server's snapshot is shown once",
+  withDriver(async ({ server, device, transportId, saveReport }) => {
+    const secondTab = await device.openApp(1);
+    await saveReport({ kind: "incident", type: "damage", description: "A pallet is broken" });
+    await sleep(5000);
+    await sweepReports(server.context);
+    await secondTab.receiveSnapshots();
+    expect(secondTab.engine.getBundles().get(transportId).incidents).toHaveLength(1);
+
+    await secondTab.receiveStorageEvents();
+
+    expect(secondTab.engine.getBundles().get(transportId).incidents).toHaveLength(1);
   }),
 );

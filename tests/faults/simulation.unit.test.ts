@@ -40,7 +40,7 @@ test(
   },
 );
 
-const { updateItems, listItems } = QueueStore.prototype;
+const { updateItems, getIndex } = QueueStore.prototype;
 
 function removeItemsAtStage(stage) {
   return async function (items, getFields) {
@@ -91,11 +91,10 @@ test.each([
   },
   {
     defect: "sends the newest report first",
-    method: "listItems",
+    method: "getIndex",
     implementation() {
-      const items = listItems.call(this);
-      const newestUnsentItem = items.findLast(({ stage }) => stage === "unsent");
-      return items.filter((item) => item.stage !== "unsent" || item === newestUnsentItem);
+      const index = getIndex.call(this);
+      return { ...index, unsentItems: index.unsentItems.slice(-1) };
     },
     expected: /out of order/,
   },

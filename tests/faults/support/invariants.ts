@@ -5,6 +5,7 @@ import {
   isEmptyReport,
   listReportDocuments,
 } from "@tallyway/domain/reports/reportDocuments";
+import { isRefusedItem } from "@tallyway/mobile/src/services/queue/queueItem";
 import { ALL_FLAGS } from "../../support/domainFixtures";
 import { REPORT_PARTS } from "./memoryBackend";
 
@@ -68,6 +69,29 @@ export async function assertNoReportLost(run, { allowsFailedReports }) {
     counts[isAccepted ? "accepted" : "filed"]++;
   }
   return counts;
+}
+
+/** Holds at every moment: what the app shows equals a fresh projection of its queue, so nothing applies twice. */
+export function assertScreensAreCurrent({ engine, user }) {
+  const context = {
+    flags: user.principals["principal-1"].licence_flags,
+    now: new Date(Date.now()).toISOString(),
+  };
+  const reports = engine.queue.listItems().flatMap((item) => (isRefusedItem(item) ? [] : item.report));
+  const listEventIds = ({ events }) => events.map(({ id }) => id);
+  for (const bundle of engine.cache.listBundles()) {
+    const { id } = bundle.transport;
+    const expected = projectReports(
+      bundle,
+      reports.filter((report) => report.transport_id === id),
+      context,
+    );
+    assert.deepEqual(
+      listEventIds(engine.getBundles().get(id)),
+      listEventIds(expected),
+      `The screen of ${id} is wrong`,
+    );
+  }
 }
 
 export async function assertAppMatchesServer(server, app) {

@@ -3,7 +3,12 @@ import { createWebhookEndpoint } from "@tallyway/functions/webhooks/webhookEndpo
 import { ALL_FLAGS, buildUser } from "../../support/domainFixtures";
 import { COMMAND_HANDLERS } from "./commands";
 import { Device } from "./Device";
-import { assertAppMatchesServer, assertNoReportLost, assertTmsSawEachMessage } from "./invariants";
+import {
+  assertAppMatchesServer,
+  assertNoReportLost,
+  assertScreensAreCurrent,
+  assertTmsSawEachMessage,
+} from "./invariants";
 import { STORAGE_CAPACITY_BYTES } from "./MemoryStorage";
 import { TriggerRunner } from "./TriggerRunner";
 
@@ -80,6 +85,7 @@ export async function runScenario(world, scenario) {
       const device = run.devices[command.deviceIndex];
       const app = command.tabIndex === undefined ? undefined : await device.openApp(command.tabIndex);
       await COMMAND_HANDLERS[command.type]({ run, world, server, device, app }, command);
+      if (app) assertScreensAreCurrent(app);
       await world.passTime(world.random.getInteger(150));
     }
 

@@ -1,7 +1,6 @@
 import type { Transport, TransportBundle } from "@tallyway/domain/model/transports";
 import { dequal } from "dequal";
 import { SubscriptionMap } from "../firebase/SubscriptionMap";
-import { isStoredItem } from "../queue/queueItem";
 import type { SyncEngine } from "../sync/SyncEngine";
 import type { SnapshotResult } from "./transportListeners";
 
@@ -86,10 +85,8 @@ export class CacheUpdater {
 
   private listRequiredIds(): string[] {
     const { queue, cache } = this.options.engine;
-    const items = queue.listItems();
-    const queuedIds = new Set(items.map(({ report }) => report.transport_id));
-    const scanIds = items.flatMap(({ scan }) => scan?.id ?? []);
-    const createdScanIds = items.filter(isStoredItem).flatMap(({ scan }) => scan?.id ?? []);
+    const { transports: queues } = queue.getIndex();
+    const createdScanIds = [...queues].flatMap(([id, { isScanCreated }]) => (isScanCreated ? id : []));
     // A closed transport rarely changes, so its listeners run only until the cache has caught up.
     const isCached = (transport: Transport): boolean => {
       const bundle = cache.getBundle(transport.id);
@@ -99,10 +96,10 @@ export class CacheUpdater {
       );
     };
     const assignedIds = [...(this.assignedTransports?.values() ?? [])]
-      .filter((transport) => transport.is_open || queuedIds.has(transport.id) || !isCached(transport))
+      .filter((transport) => transport.is_open || queues.has(transport.id) || !isCached(transport))
       .map(({ id }) => id);
     // The rules would end a listener on a scanned transport that the server does not have yet.
-    const displayedIds = this.displayedIds.filter((id) => !scanIds.includes(id) || cache.getBundle(id));
+    const displayedIds = this.displayedIds.filter((id) => !queues.get(id)?.scanItem || cache.getBundle(id));
     return [...assignedIds, ...createdScanIds, ...displayedIds];
   }
 

@@ -8,7 +8,7 @@ import {
   createScannedTransportState,
   type ScannedTransport,
 } from "@tallyway/domain/transports/scannedTransport";
-import { isRefusedItem, type QueueItem } from "../queue/queueItem";
+import type { QueueIndex } from "../queue/QueueIndex";
 
 /** The user and the companies whose licences apply to them. */
 export interface UserContext {
@@ -20,7 +20,9 @@ export interface UserContext {
 interface Projection {
   /** Undefined for a scan that only this device knows. */
   serverBundle: TransportBundle | undefined;
+  /** The index's list, which can grow; `bundle` includes its first `reportCount` entries. */
   reports: Report[];
+  reportCount: number;
   flags: LicenceFlags;
   bundle: TransportBundle;
 }
@@ -41,11 +43,17 @@ export function buildScanBundle(
 
 /** Applies only the reports that follow `previous`. Returns null when `reports` does not extend it that way. */
 function extendProjection(previous: Projection, reports: Report[], now: string): TransportBundle | null {
-  if (!previous.reports.every((report, index) => report === reports[index])) return null;
-  const newReports = reports.slice(previous.reports.length);
+  const isExtension =
+    reports === previous.reports || previous.reports.every((report, index) => report === reports[index]);
+  if (!isExtension) return null;
+  const newReports = reports.slice(previous.reportCount);
   if (newReports.length === 0) return previous.bundle;
-  // Files that are added to an earlier document can only be projected beside it.
-  if (newReports.some((report) => listReportDocuments(report).length === 0)) return null;
+  // Added files need their owner beside them, and another tab's report can be on the server already.
+  const serverDocuments = listReportDocuments(previous.serverBundle ?? NO_DOCUMENTS);
+  const needsWholeBundle = (report: Report): boolean =>
+    listReportDocuments(report).length === 0 ||
+    serverDocuments.some(({ report_id }) => report_id === report.id);
+  if (newReports.some(needsWholeBundle)) return null;
   const { bundle, flags } = previous;
   const addition = projectReports({ ...bundle, ...NO_DOCUMENTS }, newReports, { flags, now });
   return {
@@ -66,22 +74,16 @@ export class Projector {
 
   projectBundles(
     serverBundles: readonly TransportBundle[],
-    items: readonly QueueItem[],
+    { transports }: QueueIndex,
     user: UserContext,
     now: string,
   ): Map<string, TransportBundle> {
-    const inputs = new Map<
-      string,
-      { serverBundle?: TransportBundle; scanItem?: QueueItem; reports: Report[] }
-    >(serverBundles.map((serverBundle) => [serverBundle.transport.id, { serverBundle, reports: [] }]));
-    for (const item of items) {
-      if (isRefusedItem(item)) continue;
-      if (item.scan && !inputs.has(item.scan.id)) inputs.set(item.scan.id, { scanItem: item, reports: [] });
-      inputs.get(item.report.transport_id)?.reports.push(item.report);
-    }
-
+    const serverBundlesById = new Map(serverBundles.map((bundle) => [bundle.transport.id, bundle]));
     const projections = new Map<string, Projection>();
-    for (const [id, { serverBundle, scanItem, reports }] of inputs) {
+    for (const id of new Set([...serverBundlesById.keys(), ...transports.keys()])) {
+      const serverBundle = serverBundlesById.get(id);
+      const reports = transports.get(id)?.reports ?? [];
+      const scanItem = !serverBundle && reports.length > 0 ? transports.get(id)?.scanItem : null;
       const principalId = serverBundle?.transport.principal_id ?? scanItem?.principal_id ?? "";
       const flags = user.principals[principalId]?.licence_flags;
       if (!flags) continue;
@@ -93,7 +95,7 @@ export class Projector {
         if (!base) continue;
         bundle = projectReports(base, reports, { flags, now });
       }
-      projections.set(id, { serverBundle, reports, flags, bundle });
+      projections.set(id, { serverBundle, reports, reportCount: reports.length, flags, bundle });
     }
     this.projections = projections;
     return new Map([...projections].map(([id, { bundle }]) => [id, bundle]));

@@ -4,6 +4,7 @@ import {
   parseStoredValue,
   type KeyValueStorage,
 } from "../storage/keyValueStorage";
+import { QueueIndex } from "./QueueIndex";
 import { queueItemSchema, type QueueItem } from "./queueItem";
 
 /**
@@ -14,6 +15,7 @@ import { queueItemSchema, type QueueItem } from "./queueItem";
 export class QueueStore {
   private items = new Map<string, QueueItem>();
   private readonly corruptIds = new Set<string>();
+  private index: QueueIndex | null = null;
   private lastClientSeq = 0;
 
   constructor(
@@ -22,8 +24,13 @@ export class QueueStore {
     private readonly onChange: () => void,
   ) {}
 
+  /** The result grows with each added item, and is replaced after any other change. */
+  getIndex(): QueueIndex {
+    return (this.index ??= new QueueIndex(this.items.values()));
+  }
+
   listItems(): QueueItem[] {
-    return [...this.items.values()];
+    return this.getIndex().items.slice();
   }
 
   getItem(id: string): QueueItem | undefined {
@@ -57,13 +64,14 @@ export class QueueStore {
       this.lastClientSeq = Math.max(this.lastClientSeq, item?.client_seq ?? 0);
     });
     this.items = new Map([...this.items].sort(([, left], [, right]) => left.client_seq - right.client_seq));
-    this.onChange();
+    this.invalidateIndex();
   }
 
   /** Rejects, adding nothing, when the storage fails. */
   async addItem(item: QueueItem): Promise<void> {
     await this.storage.setItem(this.getKey(item.report.id), JSON.stringify(item));
     this.items.set(item.report.id, item);
+    this.index?.appendItem(item);
     this.onChange();
   }
 
@@ -79,7 +87,7 @@ export class QueueStore {
       return id;
     });
     if (changedIds.length === 0) return;
-    this.onChange();
+    this.invalidateIndex();
     await Promise.allSettled(changedIds.map((id) => this.storeProgress(id)));
   }
 
@@ -89,7 +97,7 @@ export class QueueStore {
       this.items.delete(id);
       this.corruptIds.delete(id);
     }
-    this.onChange();
+    this.invalidateIndex();
     await Promise.all(ids.map((id) => this.storage.removeItem(this.getKey(id))));
   }
 
@@ -98,6 +106,11 @@ export class QueueStore {
     const isStored = (await this.storage.getItem(this.getKey(id))) !== null;
     const item = this.items.get(id);
     if (isStored && item) await this.storage.setItem(this.getKey(id), JSON.stringify(item));
+  }
+
+  private invalidateIndex(): void {
+    this.index = null;
+    this.onChange();
   }
 
   private getKey(id: string): string {

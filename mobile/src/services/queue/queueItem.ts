@@ -63,6 +63,15 @@ export function listPendingFiles({ report, remote_keys, file_errors }: QueueItem
   return report.attachments.filter(({ id }) => !(id in remote_keys) && !(id in file_errors));
 }
 
+/** `sent`: the server has the report and its files; the item only waits for the cache to include it. */
+export type ItemState = "queued" | "failed" | "sent";
+
+export function getItemState(item: QueueItem): ItemState {
+  if (item.stage === "unsent") return "queued";
+  if (isRefusedItem(item) || Object.keys(item.file_errors).length > 0) return "failed";
+  return listPendingFiles(item).length > 0 ? "queued" : "sent";
+}
+
 /** True when the server has accepted the report and holds all of its files. */
 export function isDeliveredItem({ stage, report, remote_keys }: QueueItem): boolean {
   return stage === "accepted" && report.attachments.every(({ id }) => id in remote_keys);

@@ -16,8 +16,8 @@ export function getCommitBackoffKey(transportId: string): string {
 }
 
 /** Returns a prefix of each transport's `items`, which keeps their order. */
-function selectBatch(items: readonly QueueItem[]): QueueItem[] {
-  const failureCount = items[0]?.attempt_count ?? 0;
+function selectBatch(items: readonly QueueItem[], isDue: (item: QueueItem) => boolean): QueueItem[] {
+  const failureCount = items.find(isDue)?.attempt_count ?? 0;
   // After a failure the batch shrinks, for a link that drops long requests, and isolates the first transport.
   const maxReportCount = Math.ceil(MAX_REPORTS_PER_COMMIT / 2 ** Math.min(failureCount, 6));
   const maxTransportCount = failureCount > 0 ? 1 : MAX_TRANSPORTS_PER_COMMIT;
@@ -26,7 +26,7 @@ function selectBatch(items: readonly QueueItem[]): QueueItem[] {
   let writeCount = 0;
   for (const item of items) {
     const { transport_id: transportId, attachments } = item.report;
-    if (!transportIds.has(transportId) && transportIds.size === maxTransportCount) continue;
+    if (!transportIds.has(transportId) && (transportIds.size === maxTransportCount || !isDue(item))) continue;
     writeCount += listReportDocuments(item.report).length + attachments.length;
     if (batch.length === maxReportCount || writeCount > MAX_WRITES_PER_COMMIT) break;
     transportIds.add(transportId);
@@ -131,10 +131,8 @@ async function sendScans(context: TaskContext, items: readonly QueueItem[]): Pro
 }
 
 export const selectCommitTask: TaskSelector = ({ queue }, isDue) => {
-  const items = selectBatch(
-    queue
-      .listItems()
-      .filter(({ stage, report }) => stage === "unsent" && isDue(getCommitBackoffKey(report.transport_id))),
+  const items = selectBatch(queue.getIndex().unsentItems, ({ report }) =>
+    isDue(getCommitBackoffKey(report.transport_id)),
   );
   if (items.length === 0) return null;
   return {

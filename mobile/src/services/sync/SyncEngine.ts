@@ -99,8 +99,8 @@ export class SyncEngine {
   /** Returns what screens show, by transport id: the server's state with the queue applied. */
   getBundles(): Map<string, TransportBundle> {
     const { getUser, clock } = this.options;
-    const items = this.queue.listItems();
-    return this.projector.projectBundles(this.cache.listBundles(), items, getUser(), getTimestamp(clock));
+    const index = this.queue.getIndex();
+    return this.projector.projectBundles(this.cache.listBundles(), index, getUser(), getTimestamp(clock));
   }
 
   /** A successful result means that the report is in durable storage. Rejects when it cannot be stored. */
@@ -109,7 +109,7 @@ export class SyncEngine {
       const context = this.createPrepareContext(transportId, this.getBundles().get(transportId), options);
       const scanItem = this.cache.getBundle(transportId)
         ? undefined
-        : this.queue.listItems().find(({ scan }) => scan?.id === transportId);
+        : this.queue.getIndex().transports.get(transportId)?.scanItem;
       return this.enqueueResult(prepareReport(input, context), context, scanItem?.scan ?? null);
     });
   }

@@ -9,7 +9,6 @@ import type { UserContext } from "../cache/Projector";
 import { createFirestoreBackend } from "../firebase/firestoreBackend";
 import { getMediaStore } from "../media/mediaAccess";
 import { checkIsOnline } from "../network/networkMonitor";
-import { countItems } from "../queue/queueSummary";
 import type { KeyValueStorage } from "../storage/keyValueStorage";
 import { SYSTEM_CLOCK } from "./clock";
 import { SyncEngine } from "./SyncEngine";
@@ -21,6 +20,7 @@ function publishState(engine: SyncEngine, userId: string): void {
   const bundles = engine.getBundles();
   const assignedBundles = [...bundles.values()].filter(({ transport }) => transport.driver_id === userId);
   const items = engine.queue.listItems();
+  const { counts } = engine.queue.getIndex();
   const corruptIds = engine.queue.listCorruptIds();
   useSyncStore.setState((state) => ({
     ...engine.sender.getStatus(),
@@ -31,8 +31,8 @@ function publishState(engine: SyncEngine, userId: string): void {
       : assignedBundles,
     items,
     corruptIds,
-    queuedCount: countItems(items, "queued"),
-    failedCount: countItems(items, "failed") + corruptIds.length,
+    queuedCount: counts.queued,
+    failedCount: counts.failed + corruptIds.length,
     pingCount: engine.pings.getPingCount(),
   }));
 }

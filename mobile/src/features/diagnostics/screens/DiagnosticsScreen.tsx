@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import Screen from "../../../components/Screen";
 import LoadingState from "../../../components/ui/LoadingState";
-import { getItemState } from "../../../services/queue/queueSummary";
+import { getItemState } from "../../../services/queue/queueItem";
 import { useSyncStore } from "../../../store/syncStore";
 import { createStyleHook } from "../../../theme/createStyleHook";
 import CorruptItemCard from "../components/CorruptItemCard";
