@@ -9,8 +9,7 @@ const NATIVE_BUILD_VARIABLES = [
   "EXPO_PUBLIC_FIREBASE_APP_ID",
   "EXPO_PUBLIC_FUNCTIONS_BASE_URL",
   "EXPO_PUBLIC_WEB_APP_URL",
-  "GOOGLE_MAPS_ANDROID_API_KEY",
-  "GOOGLE_MAPS_IOS_API_KEY",
+  "EXPO_PUBLIC_GOOGLE_MAPS_API_KEY",
 ];
 
 const environment = process.env;
@@ -19,6 +18,7 @@ if (environment.EAS_BUILD && missingNames.length > 0) {
   throw new Error(`A native build requires ${missingNames.join(", ")}. See mobile/.env.example.`);
 }
 
+const defaultMapsKey = environment.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY;
 const cameraPermission =
   "Tallyway uses the camera to scan transport documents and to photograph goods and signed papers.";
 const backgroundLocationPermission =
@@ -84,8 +84,8 @@ const config: ExpoConfig = {
     [
       "react-native-maps",
       {
-        androidGoogleMapsApiKey: environment.GOOGLE_MAPS_ANDROID_API_KEY,
-        iosGoogleMapsApiKey: environment.GOOGLE_MAPS_IOS_API_KEY,
+        androidGoogleMapsApiKey: environment.GOOGLE_MAPS_ANDROID_API_KEY || defaultMapsKey,
+        iosGoogleMapsApiKey: environment.GOOGLE_MAPS_IOS_API_KEY || defaultMapsKey,
       },
     ],
     "expo-localization",
