@@ -17,7 +17,10 @@ import { useSessionStore } from "./store/sessionStore";
 import { createTheme, type Theme } from "./theme/theme";
 import { ThemeContext } from "./theme/useTheme";
 
-const UserServicesHost = createLazyComponent(() => import("./UserServicesHost"), null);
+const UserServicesHost = createLazyComponent(
+  async () => ({ default: (await import("./accountModules")).UserServicesHost }),
+  null,
+);
 
 function useSelectedTheme(): Theme {
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";

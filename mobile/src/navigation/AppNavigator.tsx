@@ -11,7 +11,9 @@ import { navigationRef } from "./useAppNavigation";
 import type { NavigationScope } from "./useNavigationScope";
 
 const Stack = createNativeStackNavigator();
-const TabNavigator = createLazyScreen(() => import("./TabNavigator"));
+const TabNavigator = createLazyScreen(async () => ({
+  default: (await import("../accountModules")).TabNavigator,
+}));
 
 function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   const { background, card, text } = colors;

@@ -3,9 +3,8 @@ import { ErrorBoundary } from "react-error-boundary";
 import { createLazyComponent } from "../components/createLazyComponent";
 import LoadingState from "../components/ui/LoadingState";
 import CrashFallback from "./CrashFallback";
-import type { RouteDefinition } from "./routeTypes";
 
-export function createLazyScreen(loadScreen: RouteDefinition["loadScreen"]): ComponentType {
+export function createLazyScreen(loadScreen: () => Promise<{ default: ComponentType }>): ComponentType {
   const LazyComponent = createLazyComponent(loadScreen, <LoadingState />);
   return function LazyScreen(): ReactElement {
     return (

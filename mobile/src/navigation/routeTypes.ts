@@ -58,6 +58,6 @@ export interface RouteDefinition {
   path: string;
   /** `visitor` is signed out; `applicant` is signed in without an active profile. */
   audiences: readonly (Role | "visitor" | "applicant")[];
-  /** A dynamic import, so that the web build loads a screen's code on demand. Screens take no props. */
-  loadScreen: () => Promise<{ default: ComponentType }>;
+  /** Only for a screen that must work without `accountModules`. The others are in `ACCOUNT_SCREENS`. */
+  loadScreen?: () => Promise<{ default: ComponentType }>;
 }

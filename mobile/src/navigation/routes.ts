@@ -20,6 +20,12 @@ import type { RouteDefinition } from "./routeTypes";
 
 export type AppRoute = RouteDefinition & { component: ComponentType };
 
+async function loadAccountScreen(name: RouteDefinition["name"]): Promise<{ default: ComponentType }> {
+  const component = (await import("../accountModules")).ACCOUNT_SCREENS[name];
+  if (!component) throw new Error(`ACCOUNT_SCREENS has no entry for route ${name}`);
+  return { default: component };
+}
+
 export const ALL_ROUTES: AppRoute[] = [
   ...authRoutes,
   ...chatRoutes,
@@ -37,7 +43,10 @@ export const ALL_ROUTES: AppRoute[] = [
   ...teamRoutes,
   ...trackingRoutes,
   ...transportRoutes,
-].map((route) => ({ ...route, component: createLazyScreen(route.loadScreen) }));
+].map((route) => ({
+  ...route,
+  component: createLazyScreen(route.loadScreen ?? (() => loadAccountScreen(route.name))),
+}));
 
 export function listRoutes(audience: RouteDefinition["audiences"][number]): AppRoute[] {
   return ALL_ROUTES.filter((route) => route.audiences.includes(audience));

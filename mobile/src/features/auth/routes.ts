@@ -1,17 +1,18 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
+import AwaitingApprovalScreen from "./screens/AwaitingApprovalScreen";
+import SignInScreen from "./screens/SignInScreen";
 
 export const authRoutes: RouteDefinition[] = [
   {
     name: "SignIn",
     path: "sign-in",
     audiences: ["visitor"],
-    loadScreen: () => import("./screens/SignInScreen"),
+    loadScreen: async () => ({ default: SignInScreen }),
   },
   {
     name: "Register",
     path: "register",
     audiences: ["visitor", "applicant"],
-    loadScreen: () => import("./screens/RegisterScreen"),
   },
   {
     name: "ResetPassword",
@@ -23,6 +24,6 @@ export const authRoutes: RouteDefinition[] = [
     name: "AwaitingApproval",
     path: "approval",
     audiences: ["applicant"],
-    loadScreen: () => import("./screens/AwaitingApprovalScreen"),
+    loadScreen: async () => ({ default: AwaitingApprovalScreen }),
   },
 ];

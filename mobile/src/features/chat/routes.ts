@@ -3,6 +3,6 @@ import type { RouteDefinition } from "../../navigation/routeTypes";
 const audiences = ["driver", "dispatcher", "stakeholder"] as const;
 
 export const chatRoutes: RouteDefinition[] = [
-  { name: "Chats", path: "chats", audiences, loadScreen: () => import("./screens/ChatListScreen") },
-  { name: "Chat", path: "chats/:channelId", audiences, loadScreen: () => import("./screens/ChatScreen") },
+  { name: "Chats", path: "chats", audiences },
+  { name: "Chat", path: "chats/:channelId", audiences },
 ];

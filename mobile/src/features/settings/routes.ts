@@ -3,16 +3,6 @@ import type { RouteDefinition } from "../../navigation/routeTypes";
 const ROLES = ["driver", "dispatcher", "stakeholder"] as const;
 
 export const settingsRoutes: RouteDefinition[] = [
-  {
-    name: "Settings",
-    path: "settings",
-    audiences: ROLES,
-    loadScreen: () => import("./screens/SettingsScreen"),
-  },
-  {
-    name: "Privacy",
-    path: "privacy",
-    audiences: [...ROLES, "visitor", "applicant"],
-    loadScreen: () => import("./screens/PrivacyScreen"),
-  },
+  { name: "Settings", path: "settings", audiences: ROLES },
+  { name: "Privacy", path: "privacy", audiences: [...ROLES, "visitor", "applicant"] },
 ];
