@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, which i18next requires.
-import "intl-pluralrules";
+import "./polyfills";
 import type { Language } from "@tallyway/domain/model/languages";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
