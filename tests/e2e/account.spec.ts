@@ -127,7 +127,7 @@ test("a driver changes settings, signs out with an unsent report, exports and de
 
   await page.getByRole("tab", { name: "Settings" }).click();
   await page.getByRole("button", { name: "Theme" }).click();
-  await page.getByRole("radio", { name: "Dark" }).click();
+  await page.getByRole("radio", { name: "Dark" }).press("Space");
   await page.getByRole("button", { name: "Language" }).click();
   await page.getByRole("radio", { name: "Deutsch" }).click();
   await expect.poll(() => server.readDocument(`users/${driver.id}`)).toMatchObject({ language: "de" });
