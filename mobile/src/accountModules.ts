@@ -5,6 +5,11 @@
  * sign-in bundle therefore imports only this module dynamically, and any other `import()` target must be a
  * leaf, such as a library, that shares no large module with it.
  */
+import { addResources } from "./i18n/i18n";
+import englishResources from "./i18n/locales/en/resources";
+
+addResources("en", englishResources);
+
 export { getFirestore } from "./services/firebase/firestoreSdk";
 export { ACCOUNT_SCREENS } from "./navigation/accountScreens";
 export { default as TabNavigator } from "./navigation/TabNavigator";

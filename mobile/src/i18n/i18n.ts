@@ -2,8 +2,9 @@ import "./polyfills";
 import type { Language } from "@tallyway/domain/model/languages";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
+import { initialResources } from "./initialResources";
 import { findLanguage } from "./languages";
-import englishResources from "./locales/en/resources";
+import type englishResources from "./locales/en/resources";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -18,12 +19,17 @@ void i18n.use(initReactI18next).init({
   lng: "en",
   fallbackLng: "en",
   defaultNS: "common",
-  resources: { en: englishResources },
+  resources: { en: initialResources },
   initAsync: false,
   showSupportNotice: false,
   // React escapes text itself.
   interpolation: { escapeValue: false },
 });
+
+export function addResources(code: Language, resources: Record<string, object>): void {
+  for (const [namespace, bundle] of Object.entries(resources))
+    i18n.addResourceBundle(code, namespace, bundle);
+}
 
 let requestedLanguage: Language = "en";
 
@@ -31,9 +37,7 @@ export async function activateLanguage(code: Language): Promise<void> {
   requestedLanguage = code;
   const resources = await findLanguage(code)?.loadResources();
   if (!resources || requestedLanguage !== code) return;
-  for (const [namespace, bundle] of Object.entries(resources.default)) {
-    i18n.addResourceBundle(code, namespace, bundle);
-  }
+  addResources(code, resources.default);
   await i18n.changeLanguage(code);
 }
 

@@ -1,6 +1,7 @@
 import type { Language } from "@tallyway/domain/model/languages";
 import { getLocales } from "expo-localization";
-import englishResources from "./locales/en/resources";
+import { initialResources } from "./initialResources";
+import type englishResources from "./locales/en/resources";
 
 interface AppLanguage {
   code: Language;
@@ -8,9 +9,9 @@ interface AppLanguage {
   loadResources: () => Promise<{ default: Record<keyof typeof englishResources, object> }>;
 }
 
-/** The app's languages. English is the fallback and is in the main bundle; the others load on demand. */
+/** The app's languages. English is the fallback and ships with the code; the others load on demand. */
 export const APP_LANGUAGES: readonly AppLanguage[] = [
-  { code: "en", nativeName: "English", loadResources: () => Promise.resolve({ default: englishResources }) },
+  { code: "en", nativeName: "English", loadResources: () => Promise.resolve({ default: initialResources }) },
   { code: "de", nativeName: "Deutsch", loadResources: () => import("./locales/de/resources") },
 ];
 

@@ -1,10 +1,12 @@
 import type { ComponentType } from "react";
 import RegisterScreen from "../features/auth/screens/RegisterScreen";
+import ResetPasswordScreen from "../features/auth/screens/ResetPasswordScreen";
 import ChatListScreen from "../features/chat/screens/ChatListScreen";
 import ChatScreen from "../features/chat/screens/ChatScreen";
 import DiagnosticsScreen from "../features/diagnostics/screens/DiagnosticsScreen";
 import BoardScreen from "../features/dispatch/screens/BoardScreen";
 import EditTransportScreen from "../features/editor/screens/EditTransportScreen";
+import HelpScreen from "../features/help/screens/HelpScreen";
 import ImportTransportsScreen from "../features/imports/screens/ImportTransportsScreen";
 import TransportMapScreen from "../features/map/screens/TransportMapScreen";
 import FleetMapScreen from "../features/map/screens/FleetMapScreen";
@@ -27,6 +29,8 @@ import type { RouteDefinition } from "./routeTypes";
 /** The screens of the routes that have no `loadScreen`. */
 export const ACCOUNT_SCREENS: Partial<Record<RouteDefinition["name"], ComponentType>> = {
   Register: RegisterScreen,
+  ResetPassword: ResetPasswordScreen,
+  Help: HelpScreen,
   Chats: ChatListScreen,
   Chat: ChatScreen,
   Diagnostics: DiagnosticsScreen,

@@ -18,7 +18,6 @@ export const authRoutes: RouteDefinition[] = [
     name: "ResetPassword",
     path: "reset-password",
     audiences: ["visitor"],
-    loadScreen: () => import("./screens/ResetPasswordScreen"),
   },
   {
     name: "AwaitingApproval",

@@ -1,10 +1,5 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
 export const helpRoutes: RouteDefinition[] = [
-  {
-    name: "Help",
-    path: "help",
-    audiences: ["visitor", "applicant", "driver", "dispatcher", "stakeholder"],
-    loadScreen: () => import("./screens/HelpScreen"),
-  },
+  { name: "Help", path: "help", audiences: ["visitor", "applicant", "driver", "dispatcher", "stakeholder"] },
 ];

@@ -13,8 +13,8 @@ import { findLanguage } from "../../../i18n/languages";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { createStyleHook } from "../../../theme/createStyleHook";
 import { BRAND_COLORS } from "../../../theme/theme";
-import LanguageSheet from "../../settings/components/LanguageSheet";
 import { useSessionEndStore } from "../sessionEnd";
+import LanguageSheet from "./LanguageSheet";
 
 type Props = { title: string; children: ReactNode };
 

@@ -11,9 +11,8 @@ import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { useRouteParams } from "../../../navigation/useRouteParams";
 import { useSessionStore } from "../../../store/sessionStore";
 import AuthLayout from "../components/AuthLayout";
-import EmailField from "../components/EmailField";
-import PasswordField from "../components/PasswordField";
 import { describeAuthError } from "../describeAuthError";
+import { useCredentialFields } from "../hooks/useCredentialFields";
 import { isRefusedWith } from "../isRefusedWith";
 import {
   MIN_PASSWORD_LENGTH,
@@ -26,6 +25,7 @@ import { endSession } from "../sessionEnd";
 export default function RegisterScreen(): ReactElement {
   const { t } = useTranslation(["auth", "common"]);
   const { popTo } = useAppNavigation();
+  const { emailField, passwordField } = useCredentialFields();
   const code = useRouteParams("Register")?.code ?? "";
   const account = useSessionStore((state) => state.account);
   const { control, handleSubmit, setError, formState } = useSchemaForm(
@@ -79,8 +79,9 @@ export default function RegisterScreen(): ReactElement {
         <Notice message={t("register.resume", { email: account.email })} />
       ) : (
         <>
-          <EmailField control={control} name="email" />
-          <PasswordField
+          <FormTextField {...emailField} control={control} name="email" />
+          <FormTextField
+            {...passwordField}
             control={control}
             name="password"
             hint={t("common:validation.minLength", { count: MIN_PASSWORD_LENGTH })}

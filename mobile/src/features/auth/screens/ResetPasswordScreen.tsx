@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import FormTextField from "../../../components/form/FormTextField";
 import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
 import Notice from "../../../components/ui/Notice";
@@ -8,12 +9,13 @@ import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { sendPasswordReset } from "../../../services/auth/authActions";
 import { getErrorCode } from "../../../services/firebase/serverError";
 import AuthLayout from "../components/AuthLayout";
-import EmailField from "../components/EmailField";
 import { describeAuthError } from "../describeAuthError";
+import { useCredentialFields } from "../hooks/useCredentialFields";
 
 export default function ResetPasswordScreen(): ReactElement {
   const { t } = useTranslation(["auth", "common"]);
   const { popTo } = useAppNavigation();
+  const { emailField } = useCredentialFields();
   const [submittedEmail, setSubmittedEmail] = useState<string | null>(null);
   const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { email: "" } });
 
@@ -33,7 +35,8 @@ export default function ResetPasswordScreen(): ReactElement {
   return (
     <AuthLayout title={t("reset.title")}>
       <AppText color="secondaryText">{t("reset.introduction")}</AppText>
-      <EmailField
+      <FormTextField
+        {...emailField}
         control={control}
         name="email"
         rules={{ required: t("common:validation.required") }}

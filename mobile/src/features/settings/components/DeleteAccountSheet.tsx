@@ -2,20 +2,22 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../../../components/feedback/toast";
+import FormTextField from "../../../components/form/FormTextField";
 import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
 import Notice from "../../../components/ui/Notice";
 import Sheet from "../../../components/ui/Sheet";
 import { useQueueSummary } from "../../../hooks/useQueueSummary";
 import { useSessionStore } from "../../../store/sessionStore";
-import PasswordField from "../../auth/components/PasswordField";
 import { describeAuthError } from "../../auth/describeAuthError";
+import { useCredentialFields } from "../../auth/hooks/useCredentialFields";
 import { isRefusedWith } from "../../auth/isRefusedWith";
 import { deleteOwnAccount } from "../api";
 
 export default function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(["settings", "common"]);
   const { queuedCount, failedCount } = useQueueSummary();
+  const { passwordField } = useCredentialFields();
   const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { password: "" } });
   const unsentCount = queuedCount + failedCount;
   const errorMessage = formState.errors.root?.message;
@@ -55,7 +57,8 @@ export default function DeleteAccountSheet({ onClose }: { onClose: () => void })
       <AppText>{t("deletion.removed")}</AppText>
       <AppText color="secondaryText">{t("deletion.kept")}</AppText>
       {unsentCount > 0 && <Notice tone="warning" message={t("deletion.unsent", { count: unsentCount })} />}
-      <PasswordField
+      <FormTextField
+        {...passwordField}
         control={control}
         name="password"
         rules={{ required: t("common:validation.required") }}

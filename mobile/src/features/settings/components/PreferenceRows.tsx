@@ -7,7 +7,7 @@ import RowGroup from "../../../components/ui/RowGroup";
 import { findLanguage } from "../../../i18n/languages";
 import { updateOwnProfile } from "../../../services/auth/updateOwnProfile";
 import { selectTheme, THEME_PREFERENCES, usePreferencesStore } from "../../../store/preferencesStore";
-import LanguageSheet from "./LanguageSheet";
+import LanguageSheet from "../../auth/components/LanguageSheet";
 
 /** The device's preference decides the app's language, so the change also works offline. */
 function storeProfileLanguage(language: Language): void {
@@ -15,7 +15,7 @@ function storeProfileLanguage(language: Language): void {
 }
 
 export default function PreferenceRows(): ReactElement {
-  const { t, i18n } = useTranslation("settings");
+  const { t, i18n } = useTranslation(["settings", "common"]);
   const theme = usePreferencesStore((state) => state.theme);
   const [openSheet, setOpenSheet] = useState<"language" | "theme" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -24,7 +24,7 @@ export default function PreferenceRows(): ReactElement {
       <RowGroup>
         <MenuRow
           icon="language-outline"
-          label={t("language")}
+          label={t("common:language")}
           value={findLanguage(i18n.language)?.nativeName}
           onPress={() => setOpenSheet("language")}
         />

@@ -12,12 +12,12 @@ const OPTIONS = APP_LANGUAGES.map(({ code, nativeName }) => ({ value: code, labe
 type Props = { isVisible: boolean; onClose: () => void; onSelected?: (language: Language) => void };
 
 export default function LanguageSheet({ onSelected, ...sheetProps }: Props): ReactElement {
-  const { t } = useTranslation(["settings", "common"]);
+  const { t } = useTranslation();
 
   function handleChange(language: Language): void {
     selectLanguage(language).then(
       () => onSelected?.(language),
-      () => showToast({ tone: "danger", message: t("common:errors.unreachable") }),
+      () => showToast({ tone: "danger", message: t("errors.unreachable") }),
     );
   }
 

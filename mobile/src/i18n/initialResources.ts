@@ -1,0 +1,1 @@
+export { default as initialResources } from "./locales/en/resources";
