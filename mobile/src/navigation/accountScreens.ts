@@ -26,7 +26,7 @@ import TransportDetailScreen from "../features/transports/screens/TransportDetai
 import StopDetailScreen from "../features/transports/screens/StopDetailScreen";
 import type { RouteDefinition } from "./routeTypes";
 
-/** The screens of the routes that have no `loadScreen`. */
+/** Screens take no props. */
 export const ACCOUNT_SCREENS: Partial<Record<RouteDefinition["name"], ComponentType>> = {
   Register: RegisterScreen,
   ResetPassword: ResetPasswordScreen,

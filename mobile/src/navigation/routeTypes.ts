@@ -58,6 +58,6 @@ export interface RouteDefinition {
   path: string;
   /** `visitor` is signed out; `applicant` is signed in without an active profile. */
   audiences: readonly (Role | "visitor" | "applicant")[];
-  /** Only for a screen that must work without `accountModules`. The others are in `ACCOUNT_SCREENS`. */
+  /** @deprecated Ignored. List the screen in `ACCOUNT_SCREENS`. */
   loadScreen?: () => Promise<{ default: ComponentType }>;
 }

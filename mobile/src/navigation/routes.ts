@@ -1,5 +1,7 @@
 import type { ComponentType } from "react";
 import { authRoutes } from "../features/auth/routes";
+import AwaitingApprovalScreen from "../features/auth/screens/AwaitingApprovalScreen";
+import SignInScreen from "../features/auth/screens/SignInScreen";
 import { chatRoutes } from "../features/chat/routes";
 import { diagnosticsRoutes } from "../features/diagnostics/routes";
 import { dispatchRoutes } from "../features/dispatch/routes";
@@ -20,8 +22,14 @@ import type { RouteDefinition } from "./routeTypes";
 
 export type AppRoute = RouteDefinition & { component: ComponentType };
 
-async function loadAccountScreen(name: RouteDefinition["name"]): Promise<{ default: ComponentType }> {
-  const component = (await import("../accountModules")).ACCOUNT_SCREENS[name];
+/** The screens that work before `accountModules` has been downloaded. */
+const SIGN_IN_SCREENS: Partial<Record<RouteDefinition["name"], ComponentType>> = {
+  SignIn: SignInScreen,
+  AwaitingApproval: AwaitingApprovalScreen,
+};
+
+async function loadScreen(name: RouteDefinition["name"]): Promise<{ default: ComponentType }> {
+  const component = SIGN_IN_SCREENS[name] ?? (await import("../accountModules")).ACCOUNT_SCREENS[name];
   if (!component) throw new Error(`ACCOUNT_SCREENS has no entry for route ${name}`);
   return { default: component };
 }
@@ -45,7 +53,7 @@ export const ALL_ROUTES: AppRoute[] = [
   ...transportRoutes,
 ].map((route) => ({
   ...route,
-  component: createLazyScreen(route.loadScreen ?? (() => loadAccountScreen(route.name))),
+  component: createLazyScreen(() => loadScreen(route.name)),
 }));
 
 export function listRoutes(audience: RouteDefinition["audiences"][number]): AppRoute[] {
