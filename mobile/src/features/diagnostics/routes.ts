@@ -1,10 +1,5 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
 export const diagnosticsRoutes: RouteDefinition[] = [
-  {
-    name: "Diagnostics",
-    path: "diagnostics",
-    audiences: ["driver", "dispatcher"],
-    loadScreen: () => import("./screens/DiagnosticsScreen"),
-  },
+  { name: "Diagnostics", path: "diagnostics", audiences: ["driver", "dispatcher"] },
 ];

@@ -36,5 +36,5 @@ export async function reauthenticate(password: string): Promise<void> {
 export async function signOut({ erasesUnsentData = false } = {}): Promise<void> {
   const userId = useSessionStore.getState().account?.uid;
   await getAuth().signOut();
-  if (erasesUnsentData && userId) await (await import("../sync/localData")).eraseUserData(userId);
+  if (erasesUnsentData && userId) await (await import("../../accountModules")).eraseUserData(userId);
 }

@@ -17,7 +17,7 @@ function startSessionListeners(userId: string): () => void {
   let isStopped = false;
   let stopListeners: (() => void) | undefined;
   const loadListeners = (): void =>
-    void import("./watchSession").then(
+    void import("../../accountModules").then(
       ({ watchSession }) => {
         if (!isStopped) stopListeners = watchSession(userId);
       },
@@ -52,7 +52,7 @@ export function startSession(): void {
       status: account ? (session?.profile?.status ?? "loading") : "signed_out",
     });
     stopListeners = account ? startSessionListeners(account.uid) : undefined;
-    if (previousAccount) await (await import("../sync/localData")).clearCachedData(previousAccount.uid);
+    if (previousAccount) await (await import("../../accountModules")).clearCachedData(previousAccount.uid);
   };
 
   startNetworkMonitor();

@@ -29,7 +29,7 @@ export function createFirebaseConnection({
   return {
     app,
     auth: initializeAuth(app, { persistence: getAuthPersistence() }),
-    loadFirestore: async () => (await import("firebase/firestore")).getFirestore(app),
+    loadFirestore: async () => (await import("../../accountModules")).getFirestore(app),
     functionsBaseUrl: functionsBaseUrl.replace(/\/$/, ""),
     accountStorage: AsyncStorage,
   };

@@ -28,7 +28,10 @@ jest.mock("firebase/auth", () => ({
 jest.mock("firebase/firestore", () => ({}));
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(), getNetworkStateAsync: jest.fn() }));
-jest.mock("../watchSession", () => ({ watchSession: () => () => undefined }));
+jest.mock("../../../accountModules", () => ({
+  ...jest.requireActual("../../sync/localData"),
+  watchSession: () => () => undefined,
+}));
 
 const bundle = buildBundle();
 const session = {
