@@ -29,14 +29,19 @@ export async function loadFirestoreQuery(transportQuery: TransportQuery): Promis
   return buildFirestoreQuery(await getDependencies().firebase.loadFirestore(), transportQuery);
 }
 
+/** Skips cached results until the server has answered: they hold only what other listeners have loaded. */
 export function watchTransports(
   transportQuery: TransportQuery,
   rowLimit: number,
   listener: WatchListener<Transport[]>,
 ): () => void {
+  let hasServerResult = false;
   return watchQuery<Transport>(
     (firestore) => query(buildFirestoreQuery(firestore, transportQuery), limit(rowLimit)),
-    listener,
+    (state) => {
+      hasServerResult ||= state.status === "ready" && !state.isFromCache;
+      if (hasServerResult || state.status !== "ready") listener(state);
+    },
   );
 }
 

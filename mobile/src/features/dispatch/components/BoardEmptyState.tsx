@@ -18,8 +18,8 @@ export default function BoardEmptyState({
   const flags = useLicenceFlags(useProfile().principal_id ?? "");
   if (flags && !flags.tracking)
     return <EmptyState icon="lock-closed-outline" message={t("empty.notLicensed")} />;
-  if (page.status === "loading") return <LoadingState />;
-  if (page.status === "failed")
+  if (page.status === "loading" && isOnline) return <LoadingState />;
+  if (page.status !== "ready")
     return (
       <ErrorState
         message={t(isOnline ? "common:errors.unreachable" : "common:errors.offline")}

@@ -6,7 +6,6 @@ import { View } from "react-native";
 import Button from "../../../components/ui/Button";
 import MenuRow from "../../../components/ui/MenuRow";
 import RowGroup from "../../../components/ui/RowGroup";
-import Sheet from "../../../components/ui/Sheet";
 import { useNow } from "../../../components/useNow";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { useLicenceFlags, useProfile } from "../../../store/sessionStore";
@@ -20,7 +19,7 @@ import TransportAttentionEntry from "./TransportAttentionEntry";
 
 const CLOCK_INTERVAL_MS = 30_000;
 
-type SheetName = "menu" | "assign" | "reopen" | "pin" | "reports";
+type SheetName = "assign" | "reopen" | "pin" | "reports";
 
 /** What staff can do with a transport, and what about it needs a dispatcher's attention. */
 export default function DispatchActions({ bundle }: { bundle: TransportBundle }): ReactNode {
@@ -32,6 +31,7 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
   const now = useNow(CLOCK_INTERVAL_MS);
   const isDispatcher = useProfile().role === "dispatcher";
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (!isDispatcher || !flags) return null;
 
   const closeSheet = (): void => setOpenSheet(null);
@@ -70,13 +70,13 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
         )}
         <Button
           variant="secondary"
-          icon="ellipsis-horizontal"
+          icon={isMenuOpen ? "chevron-up" : "chevron-down"}
           label={t("actions.more")}
           style={styles.button}
-          onPress={() => setOpenSheet("menu")}
+          onPress={() => setIsMenuOpen(!isMenuOpen)}
         />
       </View>
-      <Sheet isVisible={openSheet === "menu"} title={transport.reference} onClose={closeSheet}>
+      {isMenuOpen && (
         <RowGroup>
           {canReopen && (
             <MenuRow
@@ -95,7 +95,7 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
             onPress={() => setOpenSheet("reports")}
           />
         </RowGroup>
-      </Sheet>
+      )}
       {openSheet === "assign" && <AssignSheet transports={[transport]} onClose={closeSheet} />}
       {openSheet === "reopen" && <ReopenStopSheet state={bundle} onClose={closeSheet} />}
       {openSheet === "pin" && <StopPinSheet state={bundle} onClose={closeSheet} />}

@@ -1,17 +1,22 @@
 import type { Transport } from "@tallyway/domain/model/transports";
 import { dequal } from "dequal";
 import { useCallback, useState } from "react";
+import { useDebounce } from "use-debounce";
 import { useSubscription } from "../../../hooks/useSubscription";
 import type { WatchListener } from "../../../services/firebase/watch";
 import { watchTransports } from "../api/transportQueries";
 import type { TransportQuery } from "../boardQuery";
 
 const FIRST_PAGE_SIZE = 25;
+/** The SDK also reports `fromCache` for a moment while it resolves a changed result. */
+const DISCONNECT_DEBOUNCE_MS = 3000;
 const NO_TRANSPORTS: Transport[] = [];
 
 export interface PagedTransports {
   status: "loading" | "ready" | "failed";
   transports: Transport[];
+  /** The rows are no longer live. */
+  isDisconnected: boolean;
   hasMore: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
@@ -40,7 +45,8 @@ export function usePagedTransports(listKey: string, transportQuery: TransportQue
       query ? watchTransports(query, limit, listener) : () => undefined,
     [query, limit],
   );
-  const { data, status, retry } = useSubscription(subscribe);
+  const { data, status, isFromCache, retry } = useSubscription(subscribe);
+  const [isDisconnected] = useDebounce(isFromCache && data !== undefined, DISCONNECT_DEBOUNCE_MS);
   const isLoading = query !== null && status === "loading";
   const rows = query === null ? NO_TRANSPORTS : isLoading ? list.rows : data;
 
@@ -51,6 +57,7 @@ export function usePagedTransports(listKey: string, transportQuery: TransportQue
   return {
     status: rows ? "ready" : isLoading ? "loading" : "failed",
     transports: rows ?? NO_TRANSPORTS,
+    isDisconnected,
     hasMore,
     isLoadingMore: isLoading && rows?.length === limit / 2,
     loadMore: () => {

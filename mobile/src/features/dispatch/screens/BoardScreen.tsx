@@ -75,7 +75,9 @@ export default function BoardScreen(): ReactNode {
   const searchField = <BoardSearchField search={filters.search} inputRef={searchRef} />;
   const controls = (
     <View style={styles.controls}>
-      {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t("offline")} />}
+      {(!isOnline || board.page.isDisconnected) && (
+        <Notice tone="warning" icon="cloud-offline-outline" message={t("offline")} />
+      )}
       {isDispatcher && <AttentionStrip attention={board.attention} view={filters.view} />}
       {!isWide && searchField}
       <FilterBar filters={filters} />

@@ -62,7 +62,9 @@ export default function FigureCard({ name, buckets, filters }: Props): ReactNode
         />
       </View>
       <View>
-        <AppText variant="title">{formatFigure(name, totals)}</AppText>
+        <AppText role="status" variant="title">
+          {formatFigure(name, totals)}
+        </AppText>
         <AppText variant="small" color="secondaryText">
           {getFigureValue(name, totals) === null ? t("noData") : captions[name]}
         </AppText>
