@@ -2,7 +2,7 @@ import { getAggregateFromServer, sum } from "firebase/firestore";
 import { countTransports, loadFirestoreQuery } from "../dispatch/api/transportQueries";
 import { buildListQuery, type StaffScope } from "../dispatch/boardQuery";
 import type { DayRange } from "../dispatch/days";
-import type { Totals } from "./figures";
+import { SUMMED_FIELDS, type Totals } from "./figures";
 import { splitDayRange, type OverviewFilters } from "./overviewFilters";
 
 export interface Bucket {
@@ -16,11 +16,11 @@ export async function loadTotals(scope: StaffScope, filters: OverviewFilters): P
   const transportsQuery = await loadFirestoreQuery(buildListQuery(scope, boardFilters));
   const [sums, completedCount, notInFullCount] = await Promise.all([
     getAggregateFromServer(transportsQuery, {
-      incidentCount: sum("incident_count"),
-      onTimeStopCount: sum("on_time_stop_count"),
-      timedStopCount: sum("timed_stop_count"),
-      waitedStopCount: sum("waited_stop_count"),
-      waitingMinutes: sum("waiting_minutes"),
+      incidentCount: sum(SUMMED_FIELDS.incidentCount),
+      onTimeStopCount: sum(SUMMED_FIELDS.onTimeStopCount),
+      timedStopCount: sum(SUMMED_FIELDS.timedStopCount),
+      waitedStopCount: sum(SUMMED_FIELDS.waitedStopCount),
+      waitingMinutes: sum(SUMMED_FIELDS.waitingMinutes),
     }),
     countTransports(buildListQuery(scope, { ...boardFilters, status: "completed" })),
     countTransports(buildListQuery(scope, { ...boardFilters, figure: "not_in_full" })),

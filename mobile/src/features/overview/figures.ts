@@ -1,4 +1,4 @@
-import type { FigureKey } from "@tallyway/domain/model/transports";
+import type { FigureKey, Transport } from "@tallyway/domain/model/transports";
 
 /** Sums over a set of transports. */
 export interface Totals {
@@ -10,6 +10,15 @@ export interface Totals {
   waitedStopCount: number;
   waitingMinutes: number;
 }
+
+/** Five, which is Firestore's limit on the aggregates of one query. */
+export const SUMMED_FIELDS = {
+  incidentCount: "incident_count",
+  onTimeStopCount: "on_time_stop_count",
+  timedStopCount: "timed_stop_count",
+  waitedStopCount: "waited_stop_count",
+  waitingMinutes: "waiting_minutes",
+} satisfies Record<string, keyof Transport>;
 
 /** Each is also the name of its Help topic. */
 export const FIGURE_NAMES = ["on_time", "in_full", "incidents", "waiting_time"] as const;

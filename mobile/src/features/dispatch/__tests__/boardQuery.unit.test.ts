@@ -1,6 +1,8 @@
 import { describe, expect, it } from "vitest";
-import { indexes } from "../../../../../firestore.indexes.json";
+import indexConfig from "../../../../../firestore.indexes.json";
+import { findMissingIndexes } from "../../../../../tests/rules/indexes/findMissingIndexes";
 import { buildUser, NOW } from "../../../../../tests/support/domainFixtures";
+import { SUMMED_FIELDS } from "../../overview/figures";
 import { ATTENTION_TOPICS, parseBoardFilters } from "../boardFilters";
 import { buildBoardQuery, buildLatestChangeQuery } from "../boardQuery";
 
@@ -30,26 +32,11 @@ function listQueries(role) {
     .flatMap((params) => buildQuery(role, params) ?? []);
 }
 
-/** Firestore merges the indexes that end in the sort field and hold only fields of equality conditions. */
-function listUnindexedFields({ conditions, order: [orderField, direction] }) {
-  const operators = new Map(conditions.filter(([field]) => field !== orderField));
-  const indexedFields = indexes
-    .filter(
-      ({ collectionGroup, fields }) =>
-        collectionGroup === "transports" &&
-        fields.at(-1).fieldPath === orderField &&
-        fields.at(-1).order.startsWith(direction.toUpperCase()),
-    )
-    .map(({ fields }) => fields.slice(0, -1))
-    .filter((prefix) =>
-      prefix.every(
-        ({ fieldPath, arrayConfig }) => operators.get(fieldPath) === (arrayConfig ? "array-contains" : "=="),
-      ),
-    )
-    .flatMap((prefix) => prefix.map(({ fieldPath }) => fieldPath));
-  return [...operators.keys()]
-    .filter((field) => !indexedFields.includes(field))
-    .map((field) => `${field}, ${orderField} ${direction}`);
+function listMissingIndexes({ conditions, order }, summedFields = []) {
+  return findMissingIndexes(
+    { collection: "transports", filters: conditions, orders: [order], summedFields },
+    indexConfig,
+  );
 }
 
 describe("buildBoardQuery", () => {
@@ -73,7 +60,16 @@ describe("buildBoardQuery", () => {
         ({ conditions }) => conditions.filter(([, operator]) => operator === "array-contains").length > 1,
       ),
     ).toEqual([]);
-    expect([...new Set(queries.flatMap(listUnindexedFields))]).toEqual([]);
+    expect(queries.flatMap((query) => listMissingIndexes(query))).toEqual([]);
+  });
+
+  it.each([
+    ["dispatcher", {}],
+    ["stakeholder", {}],
+    ["stakeholder", { carrier: "carrier-2" }],
+  ])("has indexes for the overview's sums of a %s with %j", (role, params) => {
+    const query = buildQuery(role, { view: "all", from: "2027-01-01", ...params });
+    expect(listMissingIndexes(query, Object.values(SUMMED_FIELDS))).toEqual([]);
   });
 
   it("searches closed transports too, ignoring case and surrounding space", () => {
