@@ -47,4 +47,11 @@ export function writeChangedTransport(
   const fields = { ...state.transport, write_id: context.createId() };
   batch.update(getCollection(context, "transports").doc(state.transport.id), fields, { lastUpdateTime });
   writeChildren(context, batch, storedState, state);
+
+  // A position that outlived its trip would stay in the board's query for stale positions.
+  const { id, status, driver_id: driverId } = storedState.transport;
+  const hasTripEnded = !state.transport.is_open || state.transport.driver_id !== driverId;
+  if (status === "in_progress" && driverId !== null && hasTripEnded) {
+    batch.delete(getCollection(context, "latestPositions").doc(`${id}_${driverId}`));
+  }
 }
