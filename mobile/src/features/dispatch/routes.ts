@@ -1,10 +1,5 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
 export const dispatchRoutes: RouteDefinition[] = [
-  {
-    name: "Board",
-    path: "board",
-    audiences: ["dispatcher", "stakeholder"],
-    loadScreen: () => import("./screens/BoardScreen"),
-  },
+  { name: "Board", path: "board", audiences: ["dispatcher", "stakeholder"] },
 ];

@@ -1,10 +1,5 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
 export const editorRoutes: RouteDefinition[] = [
-  {
-    name: "EditTransport",
-    path: "editor/:transportId?",
-    audiences: ["dispatcher"],
-    loadScreen: () => import("./screens/EditTransportScreen"),
-  },
+  { name: "EditTransport", path: "editor/:transportId?", audiences: ["dispatcher"] },
 ];

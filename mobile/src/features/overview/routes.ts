@@ -1,10 +1,5 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
 export const overviewRoutes: RouteDefinition[] = [
-  {
-    name: "Overview",
-    path: "overview",
-    audiences: ["dispatcher", "stakeholder"],
-    loadScreen: () => import("./screens/OverviewScreen"),
-  },
+  { name: "Overview", path: "overview", audiences: ["dispatcher", "stakeholder"] },
 ];

@@ -1,5 +1,3 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
-export const teamRoutes: RouteDefinition[] = [
-  { name: "Team", path: "team", audiences: ["dispatcher"], loadScreen: () => import("./screens/TeamScreen") },
-];
+export const teamRoutes: RouteDefinition[] = [{ name: "Team", path: "team", audiences: ["dispatcher"] }];
