@@ -1,5 +1,5 @@
 import type { Cell, Sheet } from "@tallyway/domain/spreadsheets/sheet";
-import ExcelJS, { type CellValue } from "exceljs";
+import type { CellValue } from "exceljs";
 
 /** A workbook's dates have no time zone; the library returns their wall-clock time as UTC. */
 function convertDate(date: Date): string {
@@ -21,6 +21,7 @@ function convertValue(value: CellValue, numberFormat = ""): Cell {
 }
 
 export async function readWorkbook(bytes: ArrayBuffer): Promise<Sheet[]> {
+  const { default: ExcelJS } = await import("exceljs");
   const workbook = await new ExcelJS.Workbook().xlsx.load(bytes, {
     ignoreNodes: ["dataValidations", "conditionalFormatting", "drawing", "picture"],
   });

@@ -1,10 +1,5 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
 export const importRoutes: RouteDefinition[] = [
-  {
-    name: "ImportTransports",
-    path: "import",
-    audiences: ["dispatcher"],
-    loadScreen: () => import("./screens/ImportTransportsScreen"),
-  },
+  { name: "ImportTransports", path: "import", audiences: ["dispatcher"] },
 ];

@@ -1,5 +1,4 @@
 import type { ImportField } from "@tallyway/domain/spreadsheets/columns";
-import ExcelJS from "exceljs";
 import { shareFile } from "../../services/files/shareFile";
 
 const XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
@@ -24,6 +23,7 @@ const TEMPLATE_COLUMNS: Partial<Record<ImportField, string>> = {
 };
 
 export async function saveTemplate(): Promise<void> {
+  const { default: ExcelJS } = await import("exceljs");
   const workbook = new ExcelJS.Workbook();
   const worksheet = workbook.addWorksheet("Transports", { views: [{ state: "frozen", ySplit: 1 }] });
   worksheet.columns = Object.entries(TEMPLATE_COLUMNS).map(([header, numFmt]) => ({
