@@ -6,8 +6,8 @@ const GRID_SPACING = 64;
 const MIN_GRID_ZOOM = 9;
 const LIGHT_PALETTE = {
   water: "#C5DDF0",
-  land: "#F1F3EC",
-  urban: "#E3E2DA",
+  land: "#F0F4EC",
+  urban: "#EAE8E0",
   grid: "#1F29330D",
   border: "#AAB4BE",
   label: "#56606B",
@@ -15,7 +15,7 @@ const LIGHT_PALETTE = {
 const DARK_PALETTE = {
   water: "#101C2A",
   land: "#252A2F",
-  urban: "#32383F",
+  urban: "#2D3339",
   grid: "#FFFFFF0A",
   border: "#4D5863",
   label: "#AEB6BE",
@@ -53,19 +53,18 @@ function drawLand(tile: Tile): void {
 
   context.save();
   context.clip(outline);
+  context.fillStyle = palette.urban;
   for (const { point, radius } of CITIES) {
     const [x, y] = toTilePixels(tile, point);
-    const extent = 1.5 * radius * 2 ** tile.zoom;
+    const extent = radius * 2 ** tile.zoom;
     if (
       extent < 3 ||
       Math.max(Math.abs(x - TILE_SIZE / 2), Math.abs(y - TILE_SIZE / 2)) > TILE_SIZE / 2 + extent
     )
       continue;
-    const gradient = context.createRadialGradient(x, y, extent / 2, x, y, extent);
-    gradient.addColorStop(0, palette.urban);
-    gradient.addColorStop(1, `${palette.urban}00`);
-    context.fillStyle = gradient;
-    context.fillRect(x - extent, y - extent, 2 * extent, 2 * extent);
+    context.beginPath();
+    context.arc(x, y, extent, 0, 2 * Math.PI);
+    context.fill();
   }
   context.restore();
 

@@ -5,12 +5,6 @@ export const mapRoutes: RouteDefinition[] = [
     name: "TransportMap",
     path: "transports/:transportId/map",
     audiences: ["driver", "dispatcher", "stakeholder"],
-    loadScreen: () => import("./screens/TransportMapScreen"),
   },
-  {
-    name: "FleetMap",
-    path: "fleet",
-    audiences: ["dispatcher", "stakeholder"],
-    loadScreen: () => import("./screens/FleetMapScreen"),
-  },
+  { name: "FleetMap", path: "fleet", audiences: ["dispatcher", "stakeholder"] },
 ];

@@ -3,8 +3,8 @@ import type { MapCamera } from "./canvasTypes";
 
 const WORLD_SIZE = 256;
 const MAX_MERCATOR_LATITUDE = 85;
-/** Room for a marker at the edge. */
-const EDGE_PADDING = 56;
+/** Room at each edge for a marker, and at the sides also for its caption and the zoom buttons. */
+const EDGE_PADDING = { horizontal: 80, vertical: 52 };
 const MAX_FIT_ZOOM = 13;
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 19;
@@ -28,10 +28,10 @@ export function fitCamera(
   const [west, east] = [Math.min(...longitudes), Math.max(...longitudes)];
   const [south, north] = [Math.min(...projectedLatitudes), Math.max(...projectedLatitudes)];
   const getFittingZoom = (length: number, worldFraction: number): number =>
-    Math.log2(Math.max(1, length - 2 * EDGE_PADDING) / (WORLD_SIZE * worldFraction));
+    Math.log2(Math.max(1, length) / (WORLD_SIZE * worldFraction));
   const zoom = Math.min(
-    getFittingZoom(size.width, (east - west) / 360),
-    getFittingZoom(size.height, north - south),
+    getFittingZoom(size.width - 2 * EDGE_PADDING.horizontal, (east - west) / 360),
+    getFittingZoom(size.height - 2 * EDGE_PADDING.vertical, north - south),
   );
   return {
     center: {

@@ -59,9 +59,12 @@ export function useMapCamera(points: readonly Coordinates[]): MapCameraControlle
       if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
     },
     handleCameraChange: (visibleCamera) => {
+      // A resized map reports its previous view once more before it applies the new camera.
+      const knownCameras = [camera, visibleCameraRef.current];
+      const isGesture = !knownCameras.some((known) => known && isSameView(known, visibleCamera));
       visibleCameraRef.current = visibleCamera;
       setVisibleZoomLevel(Math.floor(visibleCamera.zoom + 0.01));
-      if (camera && !isSameView(camera, visibleCamera)) setFixedCamera((fixed) => fixed ?? camera);
+      if (isGesture) setFixedCamera((fixed) => fixed ?? camera);
     },
   };
 }
