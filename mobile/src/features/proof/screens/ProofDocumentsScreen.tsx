@@ -7,19 +7,17 @@ import TransportBundleGate from "../../transports/components/TransportBundleGate
 import ProofDocumentsForm from "../components/ProofDocumentsForm";
 
 export default function ProofDocumentsScreen(): ReactElement {
-  const { t } = useTranslation(["proof", "common"]);
+  const { t } = useTranslation("proof");
   const { transportId, proofId } = useRouteParams("ProofDocuments");
   return (
-    <TransportBundleGate transportId={transportId} title={t("documents.title")}>
-      {(bundle, flags) => {
+    <TransportBundleGate transportId={transportId} title={t("documents.title")} feature="proof">
+      {(bundle) => {
         const proof = bundle.proofs.find((candidate) => candidate.id === proofId);
-        return proof && flags.proof ? (
+        return proof ? (
           <ProofDocumentsForm key={proof.id} bundle={bundle} proof={proof} />
         ) : (
           <Screen title={t("documents.title")}>
-            <ErrorState
-              message={t(flags.proof ? "errors.proofNotFound" : "common:failureReason.feature_not_licensed")}
-            />
+            <ErrorState message={t("errors.proofNotFound")} />
           </Screen>
         );
       }}
