@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { LIMITS } from "@tallyway/domain/limits";
 import type { ReportFile } from "@tallyway/domain/reports/reportInput";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
@@ -31,9 +32,10 @@ export default function ScanCamera({
   onBarcode,
   onContinue,
   onClose,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const { t } = useTranslation(["scan", "photos", "common"]);
   const { sizes, spacing } = useTheme();
+  const isFocused = useIsFocused();
   const isFull = retakeIndex === null && pages.length >= LIMITS.maxPhotosPerReport;
   const hasResult = pages.length > 0 || latestBarcode !== undefined;
   const aimMessage = latestBarcode ? t("camera.barcode", { barcode: latestBarcode }) : t("camera.aim");
@@ -42,6 +44,8 @@ export default function ScanCamera({
     if (latestBarcode) notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
   }, [latestBarcode]);
 
+  // A covered screen stays mounted, and must not keep the camera and the torch on.
+  if (!isFocused) return null;
   return (
     <CameraCapture
       title={retakeIndex === null ? t("title") : t("pages.retake", { number: retakeIndex + 1 })}
