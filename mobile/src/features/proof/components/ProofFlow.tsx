@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { LicenceFlags } from "@tallyway/domain/model/companies";
 import type { Stop } from "@tallyway/domain/model/stops";
 import type { TransportState } from "@tallyway/domain/model/transports";
@@ -33,6 +34,7 @@ interface Props {
 export default function ProofFlow({ state, flags, stop }: Props): ReactElement {
   const { t } = useTranslation(["proof", "common"]);
   const { goBack } = useAppNavigation();
+  const screenNavigation = useNavigation();
   const { id: userId } = useProfile();
   const { transport } = state;
   // The attempt count is in the key, so that a reopened stop does not inherit an earlier signature.
@@ -84,7 +86,8 @@ export default function ProofFlow({ state, flags, stop }: Props): ReactElement {
       return updateDraft({ step: "signature" });
     }
     if (!(await finishHandover(draft, quantities.qty_changes))) return;
-    goBack();
+    // The user can leave while the summary renders.
+    if (screenNavigation.isFocused()) goBack();
     await clearDraft();
   }
 
