@@ -2,7 +2,7 @@ import { useEffect, useImperativeHandle, useRef, type CSSProperties, type ReactE
 import { drawOnCanvas, encodeCanvas } from "../files/canvas";
 import { getPhotoSize } from "../files/photoEncoding";
 import type { CameraPreviewProps } from "./cameraTypes";
-import { decodeBarcodes } from "./zxingReader";
+import { decodeBarcodes, loadZxingReader } from "./zxingReader";
 
 // The MediaStream Image Capture members that TypeScript's DOM library lacks.
 declare global {
@@ -14,7 +14,9 @@ declare global {
   }
 }
 
-const BARCODE_INTERVAL_MS = 600;
+const MIN_BARCODE_DELAY_MS = 500;
+/** Decoding blocks the main thread, so the delay grows with it and keeps a slow phone's shutter responsive. */
+const DELAY_TO_DECODE_RATIO = 4;
 const VIDEO_STYLE: CSSProperties = {
   position: "absolute",
   width: "100%",
@@ -39,6 +41,24 @@ function hasTorch(track: MediaStreamTrack | undefined): boolean {
 
 function drawFrame(video: HTMLVideoElement): CanvasRenderingContext2D {
   return drawOnCanvas(video, getPhotoSize({ width: video.videoWidth, height: video.videoHeight }));
+}
+
+async function watchBarcodes(
+  video: HTMLVideoElement,
+  onBarcode: (text: string) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  let delayMs = MIN_BARCODE_DELAY_MS;
+  while (!signal.aborted) {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    if (signal.aborted || video.videoWidth === 0) continue;
+    await loadZxingReader();
+    const startedAt = performance.now();
+    const frame = drawFrame(video);
+    const barcodes = await decodeBarcodes(frame.getImageData(0, 0, frame.canvas.width, frame.canvas.height));
+    delayMs = Math.max(MIN_BARCODE_DELAY_MS, (performance.now() - startedAt) * DELAY_TO_DECODE_RATIO);
+    if (!signal.aborted) barcodes.forEach((barcode) => onBarcode(barcode));
+  }
 }
 
 export default function CameraPreview({
@@ -77,22 +97,11 @@ export default function CameraPreview({
   }, [isTorchOn, onStatusChange]);
 
   useEffect(() => {
-    if (!onBarcode) return;
-    let isDecoding = false;
-    const interval = setInterval(() => {
-      if (isDecoding || !videoRef.current?.videoWidth) return;
-      isDecoding = true;
-      const frame = drawFrame(videoRef.current);
-      decodeBarcodes(frame.getImageData(0, 0, frame.canvas.width, frame.canvas.height)).then(
-        (barcodes) => {
-          isDecoding = false;
-          if (videoRef.current) barcodes.forEach((barcode) => onBarcode(barcode));
-        },
-        // Without the decoder, which is downloaded on first use, capturing and typing still work.
-        () => clearInterval(interval),
-      );
-    }, BARCODE_INTERVAL_MS);
-    return () => clearInterval(interval);
+    if (!onBarcode || !videoRef.current) return;
+    const controller = new AbortController();
+    // Without the decoder, which is downloaded on first use, capturing and typing still work.
+    watchBarcodes(videoRef.current, onBarcode, controller.signal).catch(() => undefined);
+    return () => controller.abort();
   }, [onBarcode]);
 
   useImperativeHandle(ref, () => ({
