@@ -1,10 +1,5 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
 export const scanRoutes: RouteDefinition[] = [
-  {
-    name: "ScanDocument",
-    path: "scan",
-    audiences: ["driver", "dispatcher"],
-    loadScreen: () => import("./screens/ScanDocumentScreen"),
-  },
+  { name: "ScanDocument", path: "scan", audiences: ["driver", "dispatcher"] },
 ];
