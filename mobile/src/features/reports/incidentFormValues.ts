@@ -1,6 +1,10 @@
 import { timestampSchema } from "@tallyway/domain/model/common";
-import { incidentDescriptionSchema, incidentTypeSchema } from "@tallyway/domain/model/reports";
-import { stopFailureReasonSchema } from "@tallyway/domain/model/stops";
+import {
+  incidentDescriptionSchema,
+  incidentTypeSchema,
+  type IncidentType,
+} from "@tallyway/domain/model/reports";
+import { stopFailureReasonSchema, type Stop } from "@tallyway/domain/model/stops";
 import type { TransportState } from "@tallyway/domain/model/transports";
 import type { IncidentInput } from "@tallyway/domain/reports/reportInput";
 import { isActiveStatus } from "@tallyway/domain/transports/nextAction";
@@ -29,6 +33,22 @@ export function canFailStop({ transport, stops }: TransportState, stopId: string
   );
 }
 
+/** A delay concerns a stop that the driver has not reached, as long as there is one. */
+export function listIncidentStops(stops: readonly Stop[], type: IncidentType | null): readonly Stop[] {
+  const unreachedStops = stops.filter((stop) => stop.status === "open");
+  return type === "delay" && unreachedStops.length > 0 ? unreachedStops : stops;
+}
+
+/** Returns the stop `stopId` if an incident of `type` can concern it. A delay falls back to the next unreached stop. */
+export function getIncidentStop(
+  stops: readonly Stop[],
+  type: IncidentType | null,
+  stopId: string | null,
+): Stop | undefined {
+  const candidates = listIncidentStops(stops, type);
+  return candidates.find((stop) => stop.id === stopId) ?? (type === "delay" ? candidates[0] : undefined);
+}
+
 /** Adds `delayMinutes` to the arrival expected so far at the delayed stop, or to `now` when that has passed. */
 export function getDelayedArrival(
   state: TransportState,
@@ -37,8 +57,7 @@ export function getDelayedArrival(
   now: string,
 ): string {
   const { eta, eta_stop_id: etaStopId } = state.transport;
-  const unreachedStops = state.stops.filter((stop) => stop.status === "open");
-  const stop = unreachedStops.find((candidate) => candidate.id === stopId) ?? unreachedStops[0];
+  const stop = getIncidentStop(state.stops, "delay", stopId);
   const expectedArrival = (stop?.id === etaStopId ? eta : stop?.window_from) ?? now;
   const startMinute = Math.ceil(Math.max(Date.parse(expectedArrival), Date.parse(now)) / MINUTE_MS);
   return new Date((startMinute + delayMinutes) * MINUTE_MS).toISOString();
@@ -90,7 +109,7 @@ export function createIncidentFormSchema(
 export function buildIncidentInput(state: TransportState, values: IncidentFormValues): IncidentInput | null {
   const { type } = values;
   if (type === null) return null;
-  const stop = state.stops.find((candidate) => candidate.id === values.stopId);
+  const stop = getIncidentStop(state.stops, type, values.stopId);
   return {
     kind: "incident",
     type,

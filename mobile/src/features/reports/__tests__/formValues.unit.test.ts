@@ -107,6 +107,10 @@ describe("buildIncidentInput", () => {
     });
   });
 
+  it("moves a delay from a finished stop to the next unreached one", () => {
+    expect(buildIncidentInput(pickedUp, { ...values, type: "delay" })?.stop_id).toBe(delivery.id);
+  });
+
   it("does not fail a stop through a hidden field", () => {
     expect(buildIncidentInput(accepted, { ...values, type: "delay" })?.stop_failure_reason).toBeNull();
     expect(buildIncidentInput(pickedUp, values)?.stop_failure_reason).toBeNull();

@@ -3,10 +3,10 @@ import { incidentTypeSchema } from "@tallyway/domain/model/reports";
 import type { TransportBundle } from "@tallyway/domain/model/transports";
 import { getStopLines } from "@tallyway/domain/reports/quantities";
 import type { ReactNode } from "react";
-import { FormProvider, useWatch } from "react-hook-form";
+import { FormProvider, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import FormChoiceGroup from "../../../components/form/FormChoiceGroup";
-import FormSelectField from "../../../components/form/FormSelectField";
+import SelectField from "../../../components/ui/SelectField";
 import type { StackParams } from "../../../navigation/routeTypes";
 import { useStopLabels } from "../../transports/hooks/useStopLabels";
 import { INCIDENT_APPEARANCE } from "../../transports/reportAppearance";
@@ -16,6 +16,8 @@ import {
   canFailStop,
   createIncidentFormSchema,
   createIncidentFormValues,
+  getIncidentStop,
+  listIncidentStops,
   type IncidentFormValues,
 } from "../incidentFormValues";
 import AffectedLinesField from "./AffectedLinesField";
@@ -43,7 +45,9 @@ export default function IncidentForm({ bundle, flags, params, draft }: Props): R
     buildInput: (values) => buildIncidentInput(bundle, values),
   });
   const { control } = form;
-  const [type, stopId] = useWatch({ control, name: ["type", "stopId"] });
+  const type = useWatch({ control, name: "type" });
+  const { field: stopField } = useController({ control, name: "stopId" });
+  const stopId = getIncidentStop(stops, type, stopField.value)?.id ?? null;
   const typeOptions = incidentTypeSchema.options
     .filter((value) => value !== "delay" || transport.is_open)
     .map((value) => ({
@@ -56,11 +60,11 @@ export default function IncidentForm({ bundle, flags, params, draft }: Props): R
     <FormProvider {...form}>
       <ReportFormLayout title={t("incident.title")} transport={transport} flags={flags} actions={actions}>
         <FormChoiceGroup control={control} name="type" label={t("incident.type")} options={typeOptions} />
-        <FormSelectField
-          control={control}
-          name="stopId"
+        <SelectField
           label={t("fields.stop")}
-          options={stops.map(getStopOption)}
+          options={listIncidentStops(stops, type).map(getStopOption)}
+          value={stopId}
+          onChange={stopField.onChange}
         />
         {type === "delay" && <DelayField control={control} state={bundle} stopId={stopId} />}
         {type !== "delay" && canFailStop(bundle, stopId) && <StopFailureField control={control} />}

@@ -1,16 +1,14 @@
 import { canReportOnTransport } from "@tallyway/domain/access/visibility";
 import { getNextAction } from "@tallyway/domain/transports/nextAction";
-import { lazy, Suspense, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Screen from "../../../components/Screen";
 import { useRouteParams } from "../../../navigation/useRouteParams";
 import { useProfile } from "../../../store/sessionStore";
+import DispatchActions from "../../dispatch/components/DispatchActions";
 import TransportDetailContent from "../components/detail/TransportDetailContent";
 import TransportNextAction from "../components/detail/TransportNextAction";
 import TransportBundleGate from "../components/TransportBundleGate";
-
-// Drivers never see these actions, so their web build does not load them.
-const DispatchActions = lazy(() => import("../../dispatch/components/DispatchActions"));
 
 export default function TransportDetailScreen(): ReactNode {
   const { t } = useTranslation("transports");
@@ -27,11 +25,7 @@ export default function TransportDetailScreen(): ReactNode {
             footer={action ? <TransportNextAction bundle={bundle} action={action} /> : undefined}
           >
             <TransportDetailContent bundle={bundle} flags={flags} isReferenceHidden>
-              {profile.role !== "driver" && (
-                <Suspense>
-                  <DispatchActions bundle={bundle} />
-                </Suspense>
-              )}
+              {profile.role !== "driver" && <DispatchActions bundle={bundle} />}
             </TransportDetailContent>
           </Screen>
         );

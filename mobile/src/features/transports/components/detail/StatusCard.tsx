@@ -1,4 +1,5 @@
 import type { TransportBundle } from "@tallyway/domain/model/transports";
+import { isStopFinished } from "@tallyway/domain/transports/stopProgress";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -28,8 +29,10 @@ export default function StatusCard({ bundle: { transport, stops }, isReferenceHi
   const lastStop = stops.at(-1);
   const hasPlannedArrival =
     transport.is_open && lastStop && (lastStop.window_from ?? lastStop.window_to) !== null;
+  const isEstimateReportedEta = transport.estimate?.stops[0]?.source === "reported_delay";
+  const isEtaPending = transport.is_open && !(etaStop && isStopFinished(etaStop));
   const etaTime =
-    transport.is_open && transport.eta !== null ? formatDateTime(transport.eta, etaStop?.time_zone) : null;
+    isEtaPending && transport.eta !== null ? formatDateTime(transport.eta, etaStop?.time_zone) : null;
 
   return (
     <Card edgeTone={tone}>
@@ -70,7 +73,7 @@ export default function StatusCard({ bundle: { transport, stops }, isReferenceHi
           }
         />
       )}
-      <EstimateBadge transport={transport} />
+      {!isEstimateReportedEta && <EstimateBadge transport={transport} />}
       <LastPositionLine transport={transport} />
       <DetailLine icon="flag-outline" text={progressText} />
       <ProgressBar

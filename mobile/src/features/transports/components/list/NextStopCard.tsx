@@ -51,7 +51,14 @@ export default function NextStopCard({ bundle }: Props): ReactNode {
           text={t("hero.transport", { reference: transport.reference, principal: transport.principal_name })}
         />
         <StopWindowLine stop={stop} />
-        {stop.instructions !== null && (
+        {isRequested && stops.length > 1 && transport.destination !== "" && (
+          <DetailLine
+            icon="flag-outline"
+            color="text"
+            text={t("hero.destination", { address: transport.destination })}
+          />
+        )}
+        {!isRequested && stop.instructions !== null && (
           <DetailLine icon="information-circle-outline" numberOfLines={2} text={stop.instructions} />
         )}
         <EstimateBadge transport={transport} stopId={stop.id} timeZone={stop.time_zone} />

@@ -35,6 +35,9 @@ export default function StopDetailContent({ bundle, flags, stop }: Props): React
       {stop.instructions !== null && (
         <Notice tone="info" title={t("stop.instructions")} message={stop.instructions} />
       )}
+      {canReportOnTransport(profile, transport) && (
+        <StopActions transport={transport} stop={stop} flags={flags} />
+      )}
       <Section title={t("lines.title")}>
         <Card>
           {lines.length > 0 ? (
@@ -44,9 +47,6 @@ export default function StopDetailContent({ bundle, flags, stop }: Props): React
           )}
         </Card>
       </Section>
-      {canReportOnTransport(profile, transport) && (
-        <StopActions transport={transport} stop={stop} flags={flags} />
-      )}
       <ProofSection entries={entries} transport={transport} flags={flags} />
       {entries.length > 0 && <TimelineSection entries={entries} flags={flags} />}
     </>
