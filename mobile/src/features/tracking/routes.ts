@@ -1,10 +1,5 @@
 import type { RouteDefinition } from "../../navigation/routeTypes";
 
 export const trackingRoutes: RouteDefinition[] = [
-  {
-    name: "Tracking",
-    path: "tracking",
-    audiences: ["stakeholder"],
-    loadScreen: () => import("./screens/TrackingScreen"),
-  },
+  { name: "Tracking", path: "tracking", audiences: ["stakeholder"] },
 ];
