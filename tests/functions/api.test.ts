@@ -87,6 +87,12 @@ it("names each invalid field in a problem and writes nothing", async () => {
     [422, "PUT", "/v1/transports/order-2", buildTransportRequest()],
     [422, "PUT", ORDER_PATH, buildTransportRequest({ carrier_id: "unknown" })],
     [400, "PUT", ORDER_PATH, "{"],
+    [
+      400,
+      "PUT",
+      ORDER_PATH,
+      Buffer.from(JSON.stringify(buildTransportRequest({ reference: "Köln-1" })), "latin1"),
+    ],
     [415, "PUT", ORDER_PATH, "reference=1", { "content-type": "text/plain" }],
     [415, "POST", "/v1/transports", "<a/>", { "content-type": "application/xml" }],
     [422, "POST", "/v1/transports", buildIftmin(), { "content-type": "application/edifact" }],
@@ -167,6 +173,31 @@ it("stores a batch in which one text ends in half a surrogate pair", async () =>
     buildTransportRequest({ external_id: "order-2", stops }),
   ]);
   expect(body.results).toMatchObject([{ result: "created" }, { result: "created" }]);
+});
+
+it("reads the common spellings of a time", async () => {
+  const times = [
+    "2027-03-01 08:00:00",
+    "2027-03-01T08:00+01:00",
+    "2027-03-01T02:00:00-0500",
+    "2027-03-01 07:00Z",
+  ];
+  const stops = times.map((window_from) => buildStopRequest("pickup", { window_from }));
+  await server.requestApi("PUT", ORDER_PATH, buildTransportRequest({ stops }));
+  expect((await getBody(ORDER_PATH)).stops).toMatchObject(
+    times.map(() => ({ window_from: "2027-03-01T07:00:00.000Z" })),
+  );
+});
+
+it("stores a callable's text that ends in half a surrogate pair", async () => {
+  const { transport, stops } = await server.createTransport({ external_id: "order-1" });
+  await server.sendReports(transport.id, [buildEventInput("accepted"), buildHandoverInput(stops[0])]);
+  await server.callAs("dispatcher-1", "reopenStop", {
+    transport_id: transport.id,
+    stop_id: stops[0].id,
+    reason: "Wrong ramp \ud83d",
+  });
+  expect((await getBody(`${ORDER_PATH}/events`)).data.at(-1).note).toBe("Wrong ramp \ufffd");
 });
 
 it("imports CSV, and changes nothing when it is sent again", async () => {

@@ -13,10 +13,11 @@ const ENDPOINT_SETTINGS = { url: "https://tms.example.test/webhook" };
 /** Each operation on the resources of `principal-1`: its status for that principal and for `principal-2`. */
 const OPERATIONS = {
   upsertTransport: {
-    own: 201,
+    path: "/v1/transports/order-1",
+    own: 200,
     other: 422,
     flag: "digital_intake",
-    body: buildTransportRequest({ external_id: undefined }),
+    body: buildTransportRequest(),
   },
   importTransports: { own: 200, other: 422, flag: "digital_intake", body: [buildTransportRequest()] },
   listTransports: { own: 200, other: 200 },
@@ -77,7 +78,10 @@ beforeAll(async () => {
     Object.entries(document.paths).flatMap(([path, operations]) =>
       Object.entries(operations).map(([method, { operationId }]) => [
         operationId,
-        [method.toUpperCase(), path.replace(/{(\w+)}/g, (_, name) => parameters[name])],
+        [
+          method.toUpperCase(),
+          OPERATIONS[operationId]?.path ?? path.replace(/{(\w+)}/g, (_, name) => parameters[name]),
+        ],
       ]),
     ),
   );

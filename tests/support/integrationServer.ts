@@ -49,7 +49,7 @@ export function createIntegrationServer({ rateLimits, client = createLoopbackWeb
         ...(body !== undefined && { "content-type": "application/json" }),
         ...headers,
       },
-      body: typeof body === "string" ? body : JSON.stringify(body),
+      body: typeof body === "string" || Buffer.isBuffer(body) ? body : JSON.stringify(body),
     });
     const isJson = response.headers.get("content-type")?.includes("json");
     const responseBody = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());

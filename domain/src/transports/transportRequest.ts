@@ -13,12 +13,24 @@ import { transportStatusSchema } from "../model/transports";
 
 export const externalIdSchema = z.string().trim().min(1).max(LIMITS.maxIdLength);
 
-const dateTimeSchema = z.iso
-  .datetime({
-    offset: true,
-    local: true,
-    error: "Expected an ISO 8601 date and time such as 2027-01-07T08:00:00+01:00",
-  })
+/** Accepts a space for the `T`, an offset without a colon, and an offset after a time without seconds. */
+function normalizeDateTime(text: string): string {
+  return text
+    .replace(/^(\d{4}-\d\d-\d\d) /, "$1T")
+    .replace(/([+-]\d\d)(\d\d)$/, "$1:$2")
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00");
+}
+
+const dateTimeSchema = z
+  .string()
+  .overwrite(normalizeDateTime)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      local: true,
+      error: "Expected an ISO 8601 date and time such as 2027-01-07T08:00:00+01:00",
+    }),
+  )
   .describe("ISO 8601. Without an offset it is local time in the stop's time_zone.");
 
 /** A field of the stored model that only the server sets. A request may carry it; any other unknown key is an error. */

@@ -5,6 +5,7 @@ import { companyCalls } from "../companies/companyCalls";
 import type { ServerContext } from "../context";
 import { linkCalls } from "../links/linkCalls";
 import { reportCalls } from "../reports/reportCalls";
+import { replaceLoneSurrogates } from "../store/replaceLoneSurrogates";
 import { transportCalls } from "../transports/transportCalls";
 import { userCalls } from "../users/userCalls";
 import type { Caller } from "./defineCallHandler";
@@ -18,7 +19,7 @@ export const CALL_HANDLERS = [
   ...companyCalls,
 ];
 
-const envelopeSchema = z.object({ name: z.string(), input: z.unknown() });
+const envelopeSchema = z.object({ name: z.string(), input: z.unknown().optional() });
 
 export async function routeCall(
   context: ServerContext,
@@ -26,7 +27,9 @@ export async function routeCall(
   data: unknown,
 ): Promise<unknown> {
   if (!caller) throw new HttpsError("unauthenticated", "The request has no valid ID token");
-  const envelope = envelopeSchema.safeParse(data).data;
+  const envelope = envelopeSchema.safeParse(
+    JSON.parse(JSON.stringify(data ?? null), replaceLoneSurrogates),
+  ).data;
   const handler = CALL_HANDLERS.find(({ name }) => name === envelope?.name);
   if (!handler)
     throw new HttpsError("invalid-argument", "Expected { name, input } with a known operation name");

@@ -14,7 +14,7 @@ const partnerIdSchema = z
   .regex(/^[A-Za-z0-9.-]{2,15}$/, "Expected 2 to 15 letters, digits, '.' or '-'");
 
 export const endpointSettingsSchema = z.strictObject({
-  url: z.url({ protocol: /^https?$/ }).max(2000),
+  url: z.url({ protocol: /^https?$/, normalize: true }).max(2000),
   format: z.enum(["json", "edifact", "x12"]).default("json"),
   event_types: z
     .array(messageTypeSchema)

@@ -2,11 +2,13 @@ import { MIMEType } from "node:util";
 import { createRoute } from "@hono/zod-openapi";
 import { LIMITS } from "@tallyway/domain/limits";
 import { externalIdSchema, transportRequestSchema } from "@tallyway/domain/transports/transportRequest";
+import type { HonoRequest } from "hono";
 import * as z from "zod";
 import { upsertTransport } from "../../transports/upsertTransports";
+import { decodeText, type OrderBody } from "../orderBody";
 import { buildOrderResult, orderResultSchema, upsertCandidates, type OrderResult } from "../orderCandidates";
 import { importQuerySchema, ORDER_FORMATS } from "../orderFormats";
-import { validateInput } from "../parseInput";
+import { parseJson, validateInput } from "../parseInput";
 import { createValidationProblem, Problem } from "../problems";
 import {
   describeJson,
@@ -16,15 +18,17 @@ import {
   type Api,
 } from "../routeDefinitions";
 
+const upsertParamsSchema = z.object({ external_id: externalIdSchema });
+const upsertBodySchema = transportRequestSchema.partial({ external_id: true });
+
 const upsertRoute = createRoute({
   method: "put",
   path: "/v1/transports/{external_id}",
   operationId: "upsertTransport",
   summary: "Create or update a transport",
-  middleware: requireFlag("digital_intake"),
   request: {
-    params: z.object({ external_id: externalIdSchema }),
-    body: describeJsonBody(transportRequestSchema.partial({ external_id: true })),
+    params: upsertParamsSchema,
+    body: describeJsonBody(upsertBodySchema),
   },
   responses: {
     200: describeJson("Updated, unchanged or cancelled.", orderResultSchema),
@@ -74,6 +78,17 @@ function parseContentType(header = ""): MIMEType | null {
   }
 }
 
+async function readBody(
+  request: HonoRequest,
+): Promise<Pick<OrderBody, "bytes" | "charset"> & { mediaType: string }> {
+  const contentType = parseContentType(request.header("content-type"));
+  return {
+    mediaType: contentType?.essence ?? "",
+    charset: contentType?.params.get("charset") ?? undefined,
+    bytes: Buffer.from(await request.arrayBuffer()),
+  };
+}
+
 function createRefusalProblem(results: OrderResult[]): Problem {
   return new Problem(
     Math.max(...results.map((result) => result.status)),
@@ -85,11 +100,18 @@ function createRefusalProblem(results: OrderResult[]): Problem {
   );
 }
 
+/** Uses no generated validator, which would ignore `charset` and refuse a whole batch for one invalid order. */
 export function registerOrderRoutes(api: Api): void {
-  api.openapi(upsertRoute, async (http) => {
+  api.openAPIRegistry.registerPath(upsertRoute);
+  api.put(upsertRoute.getRoutingPath(), requireFlag("digital_intake"), async (http) => {
     const { context, principal } = http.var;
-    const { external_id } = http.req.valid("param");
-    const request = { external_id, ...http.req.valid("json") };
+    const { external_id } = validateInput(upsertParamsSchema, http.req.param());
+    const { mediaType, bytes, charset } = await readBody(http.req);
+    if (mediaType !== "application/json") throw new Problem(415, "Content-Type must be application/json");
+    const request = {
+      external_id,
+      ...validateInput(upsertBodySchema, parseJson(decodeText(bytes, charset))),
+    };
     if (request.external_id !== external_id)
       throw createValidationProblem([
         { field: "external_id", message: `Expected ${external_id}, as in the path` },
@@ -99,19 +121,17 @@ export function registerOrderRoutes(api: Api): void {
     return http.json(result, result.result === "created" ? 201 : 200);
   });
 
-  // Registered without the generated validator, which would refuse the whole batch for one invalid order.
   api.openAPIRegistry.registerPath(importRoute);
   api.post(importRoute.path, requireFlag("digital_intake"), async (http) => {
     const { context, principal } = http.var;
     const query = validateInput(importQuerySchema, http.req.query());
-    const contentType = parseContentType(http.req.header("content-type"));
-    const readOrders = contentType && ORDER_FORMATS.get(contentType.essence);
+    const { mediaType, ...body } = await readBody(http.req);
+    const readOrders = ORDER_FORMATS.get(mediaType);
     if (!readOrders)
       throw new Problem(415, `Content-Type must be one of ${[...ORDER_FORMATS.keys()].join(", ")}`);
 
     const { candidates, ignoredColumns } = await readOrders({
-      bytes: Buffer.from(await http.req.arrayBuffer()),
-      charset: contentType.params.get("charset") ?? undefined,
+      ...body,
       carrierId: query.carrier_id,
       query,
       principal,
