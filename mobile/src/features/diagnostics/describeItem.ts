@@ -19,9 +19,14 @@ export function isFiledWhole({ stage, report, remote_keys }: QueueItem): boolean
   return stage === "filed" && report.attachments.every(({ id }) => id in remote_keys);
 }
 
+function describeRefusal({ failure_reason: reason }: QueueItem, t: Translate): string {
+  if (reason === null) return t("refused");
+  return reason === "driver_not_assigned" ? t("reassigned") : t(`common:failureReason.${reason}`);
+}
+
 /** Returns sentences that say why `item` is still on the device, and what happens next. */
 export function describeReasons(item: QueueItem, t: Translate): string[] {
-  const { failure_reason: failureReason, last_error: lastError } = item;
+  const { last_error: lastError } = item;
   const sentences = [...new Set(Object.values(item.file_errors))].map((error): string =>
     t(`fileError.${error}`),
   );
@@ -29,10 +34,6 @@ export function describeReasons(item: QueueItem, t: Translate): string[] {
     if (item.stage !== "unsent" && listPendingFiles(item).length > 0) sentences.push(t("next.filesFollow"));
     return lastError ? [...sentences, t(`sendError.${lastError}`)] : sentences;
   }
-  const cause =
-    failureReason === "driver_not_assigned"
-      ? t("reassigned")
-      : t(`common:failureReason.${failureReason ?? "permission_denied"}`);
   const isFiled = item.stage === "filed" && listPendingFiles(item).length === 0;
-  return [cause, ...sentences, t(isFiled ? "next.filed" : "next.filing")];
+  return [describeRefusal(item, t), ...sentences, t(isFiled ? "next.filed" : "next.filing")];
 }

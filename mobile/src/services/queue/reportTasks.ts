@@ -44,12 +44,9 @@ function updateUnsentItems(
   return queue.updateItems(items, (item) => (item.stage === "unsent" ? getFields(item) : null));
 }
 
+/** The rules give no reason; the server supplies it when the item is filed. */
 function refuseItems(context: TaskContext, items: readonly QueueItem[]): Promise<void> {
-  return updateUnsentItems(context, items, () => ({
-    stage: "refused",
-    failure_reason: "permission_denied",
-    last_error: null,
-  }));
+  return updateUnsentItems(context, items, () => ({ stage: "refused", last_error: null }));
 }
 
 /** Returns false when the rules deny the commit. */
