@@ -8,6 +8,20 @@ import { RUNTIME_QUERIES } from "./runtimeQueries";
 
 const CONFIG = JSON.parse(readRootFile("firestore.indexes.json"));
 
+function listKnownFields({ filters = [], orders = [], summedFields = [] }) {
+  return [...filters, ...orders]
+    .map(([fieldPath]) => fieldPath)
+    .concat(summedFields)
+    .filter(Boolean);
+}
+
+/** True when a declaration for the query's file has every field that the source does name. */
+function isDeclaredQuery(query) {
+  return (RUNTIME_QUERIES[query.path] ?? []).some((declaration) =>
+    listKnownFields(query).every((fieldPath) => listKnownFields(declaration).includes(fieldPath)),
+  );
+}
+
 describe("firestore.indexes.json", () => {
   const sourceQueries = extractQueries({
     ...readSourceFiles("functions/src"),
@@ -32,7 +46,7 @@ describe("firestore.indexes.json", () => {
 
   test("a query that the source does not spell out is declared in runtimeQueries.ts", () => {
     const undeclaredQueries = sourceQueries.filter(
-      (query) => !isResolvedQuery(query) && !(query.path in RUNTIME_QUERIES),
+      (query) => !isResolvedQuery(query) && !isDeclaredQuery(query),
     );
 
     expect(undeclaredQueries).toEqual([]);

@@ -40,4 +40,14 @@ export const RUNTIME_QUERIES = {
       buildTransportQuery(["carrier_id", "attention_kinds"], [name, "asc"]),
     ),
   ],
+  "mobile/src/features/overview/api.ts": ["carrier_id", "principal_id"].map((name) => ({
+    ...buildTransportQuery([name], ["scheduled_at", "desc"]),
+    summedFields: [
+      "incident_count",
+      "on_time_stop_count",
+      "timed_stop_count",
+      "waited_stop_count",
+      "waiting_minutes",
+    ],
+  })),
 };

@@ -25,8 +25,15 @@ function buildQuery(client, collectionPath, filters) {
   return query(collection(client, collectionPath), ...constraints);
 }
 
+const latestWritesByPath = new Map();
+
+/** Writes to one path run one at a time, because even a refused write locks its document in the emulator. */
 async function sendWrite(environment, identity, path, writeDocument) {
-  await writeDocument(doc(environment.getClient(identity), path));
+  const write = Promise.allSettled([latestWritesByPath.get(path)]).then(() =>
+    writeDocument(doc(environment.getClient(identity), path)),
+  );
+  latestWritesByPath.set(path, write);
+  await write;
   await environment.restoreDocuments([path]);
 }
 

@@ -19,14 +19,18 @@ async function loadRules(projectId, rules) {
   await (await initializeTestEnvironment({ projectId, firestore })).cleanup();
 }
 
-/** Orders `cases` by how likely they kill `mutant`: refusals, in its collection, that name its fields or flag. */
+/**
+ * Orders `cases` by how likely they kill `mutant`: refusals, in its collection, that name its fields or flag,
+ * and that differ little from an allowed request.
+ */
 function prioritizeCases(cases, { collectionName, original, replacement }) {
-  const keywords =
-    replacement === "true" ? (original.match(/(?<=\.)\w{3,}/g) ?? []) : ["overwrite", "delete"];
+  const isWidened = replacement !== "true";
+  const keywords = isWidened ? ["overwrite"] : (original.match(/(?<=\.)\w{3,}/g) ?? []);
   const computeScore = ({ isAllowed, row, title, variant }) =>
-    8 * !isAllowed +
-    4 * (collectionName !== null && row.name.includes(collectionName)) +
-    2 * keywords.some((keyword) => title.includes(keyword === "status" ? "blocked" : keyword)) +
+    16 * !isAllowed +
+    8 * (collectionName !== null && row.name.includes(collectionName)) +
+    4 * (isWidened || row.grants.length > 0 || row.identityNames !== undefined) +
+    2 * keywords.some((keyword) => title.includes(original.includes("'active'") ? "blocked" : keyword)) +
     (variant === DEFAULT_VARIANT);
   return cases
     .map((testCase) => ({ ...testCase, score: computeScore(testCase) }))
