@@ -84,9 +84,8 @@ service cloud.firestore {
     }
 
     function canUseChat(channelId) {
-      return isSupportChannel(channelId)
-        ? canUseSupportChat(channelId.replace('^support_', ''))
-        : canUseTransportChat(getTransport(channelId));
+      return (isSupportChannel(channelId) && canUseSupportChat(channelId.replace('^support_', '')))
+        || canUseTransportChat(getTransport(channelId));
     }
 
     // Values

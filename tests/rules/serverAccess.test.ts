@@ -4,7 +4,7 @@ import { processPendingReports } from "@tallyway/functions/transports/changeTran
 import { beforeEach, describe, expect, test } from "vitest";
 import { buildEventInput, buildFile } from "../support/domainFixtures";
 import { CALLABLE_ROWS } from "./matrix/callableRows";
-import { DEFAULT_VARIANT, listCases } from "./matrix/cases";
+import { DEFAULT_VARIANT, describeMismatch, listCases } from "./matrix/cases";
 import { buildUserReport, IDENTITIES, MEDIA_KEYS, RUNNING, USERS } from "./matrix/dataset";
 import { createMatrixEnvironment } from "./matrix/environment";
 import { MEDIA_ROWS } from "./matrix/mediaRows";
@@ -41,7 +41,7 @@ describe("callable operations", () => {
     );
     const expectedDocuments = await readDatabase();
 
-    expect(await environment.runCases(refusals)).toEqual([]);
+    expect((await environment.runCases(refusals)).map(describeMismatch)).toEqual([]);
     expect(await readDatabase()).toEqual(expectedDocuments);
   });
 });

@@ -79,3 +79,7 @@ export function evaluatePredicate({ row, identityName, variant }) {
     buildLicenceFlags(variant.enabledFlags),
   );
 }
+
+export function describeMismatch({ isAllowed, title }) {
+  return `Unexpectedly ${isAllowed ? "refused" : "allowed"}: ${title}`;
+}

@@ -211,6 +211,12 @@ export const COLLECTION_ROWS = [
     ...access,
     sendRequest: buildAggregateRequest("transports", filters, "waiting_minutes"),
   })),
+  {
+    name: "get a support channel without its prefix",
+    grants: [],
+    identityNames: ["driver", "dispatcher"],
+    sendRequest: buildGetRequest("chats/driver-1"),
+  },
   ...["stops", "lines", "messages"].map((name) => ({
     name: `list the collection group ${name}`,
     ...NOBODY,

@@ -2,7 +2,7 @@ import { initializeApp } from "firebase/app";
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from "firebase/firestore/lite";
 import { LOOPBACK_HOST } from "../../../dev/ports";
 import { createTestServer, TEST_PORTS } from "../../support/testServer";
-import { DEFAULT_VARIANT, listCases } from "./cases";
+import { DEFAULT_VARIANT, describeMismatch, listCases } from "./cases";
 import { buildVariantDocuments, FIXED_DOCUMENTS, IDENTITIES } from "./dataset";
 
 const REFUSAL_CODES = ["unauthenticated", "permission-denied", "not-found"];
@@ -24,7 +24,7 @@ function splitIntoBatches(cases) {
   return batches;
 }
 
-export function compareByVariant(left, right) {
+function compareByVariant(left, right) {
   return left.variantName.localeCompare(right.variantName) || left.isAllowed - right.isAllowed;
 }
 
@@ -66,22 +66,23 @@ export async function createMatrixEnvironment() {
     await restoreDocuments(variantDocuments.keys());
   }
 
-  async function runCase({ row, identityName, title, isAllowed }) {
+  async function isRequestAllowed({ row, identityName, title }) {
     try {
       await row.sendRequest(environment, IDENTITIES[identityName]);
-      return isAllowed ? [] : [`Unexpectedly allowed: ${title}`];
+      return true;
     } catch (error) {
-      if (!REFUSAL_CODES.includes(error.code)) throw new Error(`${title} failed`, { cause: error });
-      return isAllowed ? [`Unexpectedly refused: ${title}`] : [];
+      if (REFUSAL_CODES.includes(error.code)) return false;
+      throw new Error(`${title} failed`, { cause: error });
     }
   }
 
-  /** Runs `cases` in order and describes each whose result differs from the matrix. */
+  /** Runs `cases`, grouped by variant, and returns those whose result differs from the matrix. */
   async function runCases(cases, { stopsAtFirstMismatch = false } = {}) {
     const mismatches = [];
-    for (const batch of splitIntoBatches(cases)) {
+    for (const batch of splitIntoBatches([...cases].sort(compareByVariant))) {
       await applyVariant(batch[0]);
-      mismatches.push(...(await Promise.all(batch.map(runCase))).flat());
+      const results = await Promise.all(batch.map(isRequestAllowed));
+      mismatches.push(...batch.filter(({ isAllowed }, index) => results[index] !== isAllowed));
       if (stopsAtFirstMismatch && mismatches.length > 0) break;
     }
     return mismatches;
@@ -94,7 +95,7 @@ export async function createMatrixEnvironment() {
     restoreDocuments,
     runCases,
     getStoredDocument: (path) => documents.get(path),
-    findMismatches: (rows) => runCases(listCases(rows).sort(compareByVariant)),
+    findMismatches: async (rows) => (await runCases(listCases(rows))).map(describeMismatch),
   };
   await restoreDocuments(documents.keys());
   return environment;

@@ -48,6 +48,13 @@ function findCollectionName(maskedSource, offset) {
   return blocks.findLast((name) => name && name !== "databases") ?? null;
 }
 
+/** Returns the document fields that callers pass to the function around `offset`. */
+function listArgumentFields(maskedSource, offset) {
+  const functionName = maskedSource.slice(0, offset).match(/function (\w+)[^}]*$/)?.[1];
+  const calls = maskedSource.matchAll(/(\w+)\(data\.(\w+)/g);
+  return [...calls].filter(([, name]) => name === functionName).map(([, , field]) => field);
+}
+
 /**
  * Returns one mutant of the rules per condition, replaced with `true`, and one per `allow` statement, widened to
  * more operations. Functions named `get…` return data, not a condition.
@@ -70,6 +77,7 @@ export function listMutants(source) {
     .map(({ start, end, replacement }) => ({
       lineNumber: source.slice(0, start).split("\n").length,
       collectionName: findCollectionName(maskedSource, start),
+      argumentFields: listArgumentFields(maskedSource, start),
       original: source.slice(start, end),
       replacement,
       rules: source.slice(0, start) + replacement + source.slice(end),
