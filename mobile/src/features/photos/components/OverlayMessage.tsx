@@ -1,6 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import AppText from "../../../components/ui/AppText";
 import { CAPTURE_COLORS } from "../../../theme/captureColors";
 import { createStyleHook } from "../../../theme/createStyleHook";
@@ -23,7 +23,7 @@ export default function OverlayMessage({ icon, title, message, children }: Props
         {title}
       </AppText>
       {message && <AppText style={styles.text}>{message}</AppText>}
-      {children}
+      <View style={styles.actions}>{children}</View>
     </ScrollView>
   );
 }
@@ -36,5 +36,6 @@ const useStyles = createStyleHook(({ spacing }) => ({
     gap: spacing.lg,
     padding: spacing.xxl,
   },
+  actions: { width: "100%", maxWidth: 320, gap: spacing.md },
   text: { maxWidth: 420, textAlign: "center", color: CAPTURE_COLORS.foreground },
 }));

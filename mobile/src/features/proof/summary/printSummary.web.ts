@@ -1,5 +1,6 @@
 import type { MediaType } from "@tallyway/domain/model/reports";
 import { domToBlob } from "modern-screenshot";
+import { CAPTURE_COLORS } from "../../../theme/captureColors";
 
 const A4_WIDTH_PIXELS = 794;
 const MARGIN_PIXELS = 48;
@@ -18,7 +19,14 @@ export async function printSummary(html: string): Promise<{ uri: string; mime: M
     if (!page) throw new Error("The summary iframe has no contentDocument");
     page.documentElement.style.overflow = "hidden";
     page.body.style.padding = `${MARGIN_PIXELS}px`;
-    const blob = await domToBlob(page.body, { type: "image/png", scale: SCALE, font: false });
+    const blob = await domToBlob(page.body, {
+      type: "image/png",
+      scale: SCALE,
+      font: false,
+      backgroundColor: CAPTURE_COLORS.paper,
+      // The cloned body would otherwise regain the default margin.
+      style: { margin: "0" },
+    });
     return { uri: URL.createObjectURL(blob), mime: "image/png" };
   } finally {
     frame.remove();

@@ -44,7 +44,7 @@ const useStyles = createStyleHook(({ spacing, radius }) => ({
     position: "absolute",
     width: CORNER_LENGTH,
     height: CORNER_LENGTH,
-    borderColor: CAPTURE_COLORS.foreground,
+    borderColor: CAPTURE_COLORS.highlight,
   },
   message: {
     position: "absolute",
