@@ -23,6 +23,7 @@ import { isOwnPart, readStoredParts } from "./submitReport";
 function isOwnClientReport(user: UserProfile, report: Report, scan: ScannedTransport | null): boolean {
   const channels = user.role === "dispatcher" ? ["app", "dispatcher"] : ["app"];
   return (
+    user.role !== "stakeholder" &&
     report.user_id === user.id &&
     (isEmptyReport(report) ? scan !== null : isWellFormedReport(report)) &&
     listReportDocuments(report).every((document) => channels.includes(document.channel)) &&

@@ -25,7 +25,11 @@ export const transportCalls: CallHandler[] = [
     skipped_transport_ids: await assignDriver(context, user, assignment),
   })),
 
-  defineCallHandler(createScannedTransportCallable, createScannedTransport),
+  defineCallHandler(createScannedTransportCallable, (context, user, scan) => {
+    if (user.role === "stakeholder")
+      throw new HttpsError("permission-denied", `User ${user.id} is not a driver or dispatcher`);
+    return createScannedTransport(context, user, scan);
+  }),
 
   defineCallHandler(upsertTransportsCallable, async (context, user, { principal_id, requests }) => {
     requireCarrierDispatcher(user, user.carrier_id);
