@@ -14,7 +14,7 @@ import FleetRow from "./FleetRow";
 import MapFrame from "./MapFrame";
 import MapLayout from "./MapLayout";
 
-const VEHICLE_ZOOM = 10;
+const VEHICLE_ZOOM = 11;
 
 export default function FleetView({
   vehicles,
