@@ -101,7 +101,12 @@ export async function startEmulators(options: EmulatorOptions): Promise<StopServ
   ];
   const subprocess = execa("firebase", cliArguments, {
     cwd: runDirectory,
-    env: { ...OFFLINE_ENVIRONMENT, XDG_CONFIG_HOME: cliDirectory, TMPDIR: cliDirectory },
+    env: {
+      ...OFFLINE_ENVIRONMENT,
+      FUNCTIONS_DISCOVERY_TIMEOUT: "120",
+      XDG_CONFIG_HOME: cliDirectory,
+      TMPDIR: cliDirectory,
+    },
     // Outside the terminal's process group: Ctrl-C would end the emulators before the data is exported.
     detached: isInteractive,
     killSignal: "SIGINT",

@@ -9,6 +9,9 @@ import { createTestCompany } from "./testCompany";
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
 
+/** The Firestore SDK tries this image after losing its connection. The attempt is tolerated only if it is blocked. */
+const FIRESTORE_PROBE_URL = "https://www.google.com/images/cleardot.gif";
+
 export { expect };
 
 export const test = baseTest.extend({
@@ -38,7 +41,11 @@ export const test = baseTest.extend({
       });
       contexts.push(context);
       context.on("weberror", (webError) => faults.push(`Uncaught ${webError.error().stack}`));
+      context.on("requestfinished", (request) => {
+        if (request.url().startsWith(FIRESTORE_PROBE_URL)) faults.push(`Response from ${request.url()}`);
+      });
       context.on("request", (request) => {
+        if (request.url().startsWith(FIRESTORE_PROBE_URL)) return;
         const { protocol, hostname } = new URL(request.url());
         if (protocol.startsWith("http") && hostname !== LOOPBACK_HOST)
           faults.push(`Request to ${request.url()}`);
