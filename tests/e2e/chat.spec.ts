@@ -19,6 +19,7 @@ const getMessageList = (page) => page.getByRole("log", { name: "Messages" });
 
 /** Writes a valid message as `user` through the security rules, without the app. */
 async function writeMessageDirectly(user, channelId, id) {
+  setLogLevel("silent");
   const app = initializeApp({ projectId: "demo-tallyway" }, id);
   const firestore = getFirestore(app);
   connectFirestoreEmulator(firestore, LOOPBACK_HOST, getPorts(TEST_PORT_OFFSET).firestore, {

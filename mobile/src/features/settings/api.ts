@@ -1,5 +1,6 @@
 import { collectUserData } from "@tallyway/domain/callables/collectUserData";
 import { deleteAccountCallable, exportUserDataCallable } from "@tallyway/domain/callables/users";
+import { Mutex } from "async-mutex";
 import { reauthenticate } from "../../services/auth/authActions";
 import { callServer } from "../../services/firebase/callServer";
 import { shareFile } from "../../services/files/shareFile";
@@ -8,7 +9,11 @@ import { endSession, useSessionEndStore } from "../auth/sessionEnd";
 const CALL_OPTIONS = { timeoutMs: 120_000 };
 
 export async function exportOwnData(): Promise<void> {
-  const sections = await collectUserData((input) => callServer(exportUserDataCallable, input, CALL_OPTIONS));
+  // Parallel requests would each start a function instance and share a weak connection.
+  const mutex = new Mutex();
+  const sections = await collectUserData((input) =>
+    mutex.runExclusive(() => callServer(exportUserDataCallable, input, CALL_OPTIONS)),
+  );
   await shareFile("tallyway-data.json", JSON.stringify(sections, null, 2), "application/json");
 }
 

@@ -52,7 +52,7 @@ export default function AuthLayout({ title, children }: Props): ReactElement {
                 </AppText>
               </View>
             </View>
-            <View style={styles.card}>
+            <View role="form" style={styles.card}>
               <AppText role="heading" variant="counter">
                 {isDeletingAccount ? t("deletingAccount") : title}
               </AppText>
