@@ -6,6 +6,7 @@ import {
   getFirestore,
   serverTimestamp,
   setDoc,
+  setLogLevel,
 } from "firebase/firestore/lite";
 import { getPorts, LOOPBACK_HOST } from "../../dev/ports";
 import { TEST_PORT_OFFSET } from "../../dev/stack/environment";

@@ -1,6 +1,5 @@
 import type { IncidentType } from "@tallyway/domain/model/reports";
 import type { Role } from "@tallyway/domain/model/users";
-import type { ComponentType } from "react";
 
 type TransportParams = { transportId: string };
 type StopParams = TransportParams & { stopId: string };
@@ -51,13 +50,11 @@ export type StackParams = {
   ImportTransports: undefined;
 };
 
-/** A feature lists its screens in its `routes.ts`; the navigators and the URL mapping are built from these. */
+/** A feature lists its routes in its `routes.ts`; the navigators and the URL mapping are built from these. */
 export interface RouteDefinition {
   name: keyof TabParams | keyof StackParams;
   /** URL pattern, such as `transports/:transportId`. */
   path: string;
   /** `visitor` is signed out; `applicant` is signed in without an active profile. */
   audiences: readonly (Role | "visitor" | "applicant")[];
-  /** @deprecated Ignored. List the screen in `ACCOUNT_SCREENS`. */
-  loadScreen?: () => Promise<{ default: ComponentType }>;
 }
