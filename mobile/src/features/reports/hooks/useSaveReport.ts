@@ -8,6 +8,7 @@ import { requestConfirmation } from "../../../components/feedback/confirmation";
 import { showToast } from "../../../components/feedback/toast";
 import { saveReport } from "../../../services/sync/syncActions";
 import { useIsOnline } from "../../../store/networkStore";
+import { startDoubleTapGuard } from "../doubleTapGuard";
 import { isFutureTime } from "../reportFormFields";
 
 type SaveOptions = Parameters<typeof saveReport>[2];
@@ -64,6 +65,7 @@ export function useSaveReport(transportId: string): ReportSaver {
       const result = await saveInConfirmedOrder(input, options);
       if (result === null) return null;
       if (!result.ok) return showError(t(`common:failureReason.${result.reason}`));
+      startDoubleTapGuard();
       playHaptic(NotificationFeedbackType.Success);
       showToast({ message: t("saved.title"), description: isOnline ? undefined : t("saved.offline") });
       return result.report;
