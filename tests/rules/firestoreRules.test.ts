@@ -16,6 +16,10 @@ beforeEach(async () => {
   environment = await createMatrixEnvironment();
 });
 
+function getOperation(row) {
+  return row.name.split(" ")[0];
+}
+
 describe("access matrix", () => {
   test("covers every collection of the rules and of the server", () => {
     const matches = readRootFile("firestore.rules").matchAll(/match \/(?!databases)([^/\s]+)/g);
@@ -26,7 +30,10 @@ describe("access matrix", () => {
   });
 
   test.each([
-    ["each operation on each collection", COLLECTION_ROWS],
+    ...[...new Set(COLLECTION_ROWS.map(getOperation))].map((operation) => [
+      `${operation} for each collection`,
+      COLLECTION_ROWS.filter((row) => getOperation(row) === operation),
+    ]),
     ["each kind of report, position and message", WRITE_ROWS],
     ["forged, missing and oversized fields", FIELD_ROWS],
   ])("the rules agree on %s", async (_description, rows) => {

@@ -25,14 +25,16 @@ async function readDatabase() {
 }
 
 describe("callable operations", () => {
+  const operationNames = new Set(CALLABLE_ROWS.map((row) => row.operationName));
+
   test("each has a row in matrix/callableRows.ts", () => {
-    expect(new Set(CALLABLE_ROWS.map((row) => row.operationName))).toEqual(
-      new Set(CALL_HANDLERS.map(({ name }) => name)),
-    );
+    expect(operationNames).toEqual(new Set(CALL_HANDLERS.map(({ name }) => name)));
   });
 
-  test("agree with the access matrix", async () => {
-    expect(await environment.findMismatches(CALLABLE_ROWS)).toEqual([]);
+  test.each([...operationNames])("%s agrees with the access matrix", async (operationName) => {
+    const rows = CALLABLE_ROWS.filter((row) => row.operationName === operationName);
+
+    expect(await environment.findMismatches(rows)).toEqual([]);
   });
 
   test("write nothing when they refuse a caller", async () => {

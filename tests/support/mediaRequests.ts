@@ -12,7 +12,7 @@ export function computeSha256(bytes) {
 }
 
 /** The Admin SDK accepts an unsigned token from the Auth emulator, provided that its user exists there. */
-function buildIdToken(projectId, uid) {
+export function buildIdToken(projectId, uid) {
   const iat = Math.floor(Date.now() / 1000);
   const claims = {
     iss: `https://securetoken.google.com/${projectId}`,

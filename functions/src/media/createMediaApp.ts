@@ -21,7 +21,7 @@ import { canViewMedia, isMediaInUse } from "./mediaAccess";
 import { getUploadStatus, readMedia, receiveChunk, type Upload } from "./mediaFiles";
 import { createMediaUrl, getRemainingValidity, MEDIA_URL_TTL_SECONDS } from "./mediaUrls";
 
-const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
+export const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
 const FILE_ROUTE = `${MEDIA_ROUTES.files}/:ownerId/:sha256` as const;
 
 const integerHeaderSchema = z
@@ -51,7 +51,7 @@ function parseUpload(request: HonoRequest, user: UserProfile): Upload {
   };
 }
 
-async function requireActiveUser(context: ServerContext, request: HonoRequest): Promise<UserProfile> {
+export async function requireActiveUser(context: ServerContext, request: HonoRequest): Promise<UserProfile> {
   const idToken = request.header("authorization")?.replace(/^Bearer /, "") ?? "";
   const { uid } = await context.auth.verifyIdToken(idToken).catch(() => {
     throw new HTTPException(401, { message: "The Authorization header has no valid ID token" });
