@@ -4,7 +4,7 @@ import { SubscriptionMap } from "../firebase/SubscriptionMap";
 import type { SyncEngine } from "../sync/SyncEngine";
 import type { SnapshotResult } from "./transportListeners";
 
-export type ListenerStatus = "loading" | SnapshotResult<unknown>["status"];
+type ListenerStatus = "loading" | SnapshotResult<unknown>["status"];
 
 export interface ListenerStatuses {
   listStatus: ListenerStatus;

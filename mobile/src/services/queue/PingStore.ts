@@ -27,7 +27,7 @@ const pingChunkSchema = z.object({
   principal_id: idSchema,
   fixes: z.array(positionFixSchema).min(1),
 });
-export type PingChunk = z.infer<typeof pingChunkSchema>;
+type PingChunk = z.infer<typeof pingChunkSchema>;
 
 /** The unsent pings of one user, in chunks that are stored and committed as a unit. */
 export class PingStore {
