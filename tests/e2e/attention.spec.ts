@@ -120,6 +120,15 @@ test("each attention topic is counted, opens its fix and can be handled", async 
     await expect(sheet).toContainText("Signed by Test Signer");
     await expect(sheet.locator("img")).toHaveJSProperty("naturalWidth", 1);
     await sheet.getByRole("button", { name: "Dismiss" }).click();
+    await expect(page.getByText("Report dismissed")).toBeVisible();
+    await expect(sheet).toBeHidden();
+    await page.getByRole("button", { name: "Open", exact: true }).click();
+    await openBoardRow(page, "SWAP-1");
+    await page.getByRole("button", { name: "More", exact: true }).click();
+    await page
+      .getByRole("region", { name: "Details" })
+      .getByRole("button", { name: "Failed reports" })
+      .click();
     await expect(sheet.getByText("Dismissed")).toBeVisible();
     await sheet.getByRole("button", { name: "Accept report" }).click();
     await expect(sheet.getByText("Accepted", { exact: true })).toBeVisible();
@@ -128,9 +137,6 @@ test("each attention topic is counted, opens its fix and can be handled", async 
   });
 
   await test.step("reopening that stop and moving its pin", async () => {
-    await page.getByRole("button", { name: "Open", exact: true }).click();
-    await openBoardRow(page, "SWAP-1");
-    await page.getByRole("button", { name: "More", exact: true }).click();
     await page.getByRole("button", { name: "Reopen a stop" }).click();
     await sheet.getByRole("button", { name: "Reopen stop" }).click();
     await expect(sheet).toContainText("Fill in this field.");

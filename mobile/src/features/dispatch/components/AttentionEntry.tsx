@@ -6,6 +6,7 @@ import Button from "../../../components/ui/Button";
 import Icon from "../../../components/ui/Icon";
 import IconButton from "../../../components/ui/IconButton";
 import { createStyleHook } from "../../../theme/createStyleHook";
+import { useIsWideLayout } from "../../../theme/useIsWideLayout";
 import { ATTENTION_STYLES } from "../attentionStyles";
 import type { AttentionTopic } from "../boardFilters";
 import { useServerAction } from "../hooks/useServerAction";
@@ -22,6 +23,7 @@ interface Props {
 export default function AttentionEntry({ topic, title, description, fix, markHandled }: Props): ReactNode {
   const { t } = useTranslation("dispatch");
   const styles = useStyles();
+  const isWide = useIsWideLayout();
   const { runAction, isPending } = useServerAction("toast");
   const { icon, tone } = ATTENTION_STYLES[topic];
   return (
@@ -39,7 +41,17 @@ export default function AttentionEntry({ topic, title, description, fix, markHan
       </View>
       <View style={styles.actions}>
         {fix && <Button variant="text" label={fix.label} style={styles.fix} onPress={fix.run} />}
-        {markHandled && (
+        {markHandled && isWide && (
+          <Button
+            variant="text"
+            icon="checkmark-done"
+            label={t("attention.handled")}
+            accessibilityLabel={t("attention.markHandled")}
+            isLoading={isPending}
+            onPress={() => runAction(markHandled)}
+          />
+        )}
+        {markHandled && !isWide && (
           <IconButton
             icon="checkmark-done"
             label={t("attention.markHandled")}

@@ -33,6 +33,33 @@ function CellText({
   );
 }
 
+/** Truncates the part before the first comma first, so that the town stays readable. */
+function AddressLine({
+  address,
+  isDestination = false,
+}: {
+  address: string;
+  isDestination?: boolean;
+}): ReactNode {
+  const { t } = useTranslation("dispatch");
+  const styles = useStyles();
+  const text = address || t("row.noAddress");
+  const streetLength = text.indexOf(",") + 1;
+  return (
+    <View style={styles.inline}>
+      <Icon name={isDestination ? "location" : "ellipse-outline"} size={12} />
+      {streetLength > 0 && (
+        <AppText variant="small" color="secondaryText" numberOfLines={1} style={styles.street}>
+          {text.slice(0, streetLength)}
+        </AppText>
+      )}
+      <AppText variant="small" numberOfLines={1} style={styles.town}>
+        {text.slice(streetLength).trim()}
+      </AppText>
+    </View>
+  );
+}
+
 function AttentionSummary({ items }: { items: readonly AttentionItem[] }): ReactNode {
   const { t } = useTranslation("dispatch");
   const styles = useStyles();
@@ -69,8 +96,8 @@ export default function BoardRowCells({ transport, attentionItems, layout }: Pro
   const statusBadge = <TransportStatusBadge status={transport.status} outcome={transport.outcome} />;
   const route = (
     <>
-      <CellText>{transport.origin || t("row.noAddress")}</CellText>
-      <CellText>→ {transport.destination || t("row.noAddress")}</CellText>
+      <AddressLine address={transport.origin} />
+      <AddressLine address={transport.destination} isDestination />
     </>
   );
   const nextStop = (
@@ -136,6 +163,8 @@ export default function BoardRowCells({ transport, attentionItems, layout }: Pro
 
 const useStyles = createStyleHook(({ spacing }) => ({
   inline: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  street: { flexShrink: 1 },
+  town: { maxWidth: "80%" },
   attentionLabel: { flexShrink: 1, fontWeight: "700" },
   statusCell: { gap: spacing.xs / 2 },
   card: { flex: 1, gap: spacing.xs, paddingVertical: spacing.xs },

@@ -5,6 +5,7 @@ import { listReportDocuments } from "@tallyway/domain/reports/reportDocuments";
 import { useCallback, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { showToast } from "../../../components/feedback/toast";
 import AppText from "../../../components/ui/AppText";
 import Badge from "../../../components/ui/Badge";
 import Button from "../../../components/ui/Button";
@@ -43,7 +44,13 @@ function FailedReportCard({
   const { formatDateTime } = useFormat();
   const { runAction, isPending, errorMessage } = useServerAction("inline");
   const { status } = failedReport;
-  const input = { failed_report_id: failedReport.id };
+  // The toast outlasts the sheet, which closes with its attention item.
+  const resolveReport = (resolution: "accepted" | "dismissed"): Promise<void> =>
+    runAction(async () => {
+      const callable = resolution === "accepted" ? acceptFailedReportCallable : dismissFailedReportCallable;
+      await callServer(callable, { failed_report_id: failedReport.id });
+      showToast({ message: t(`failedReports.done.${resolution}`) });
+    });
   return (
     <Card edgeTone={STATUS_TONES[status]}>
       <View style={styles.row}>
@@ -67,14 +74,14 @@ function FailedReportCard({
                 variant="secondary"
                 label={t("failedReports.dismiss")}
                 isDisabled={isPending}
-                onPress={() => runAction(() => callServer(dismissFailedReportCallable, input))}
+                onPress={() => resolveReport("dismissed")}
               />
             )}
             <Button
               label={t("failedReports.accept")}
               isLoading={isPending}
               style={styles.grow}
-              onPress={() => runAction(() => callServer(acceptFailedReportCallable, input))}
+              onPress={() => resolveReport("accepted")}
             />
           </View>
         </>

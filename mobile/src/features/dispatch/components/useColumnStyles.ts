@@ -9,8 +9,8 @@ export const useColumnStyles = createStyleHook(({ sizes, spacing }) => ({
   inset: { width: spacing.md },
   cells: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md, paddingRight: spacing.lg },
   reference: { flex: 4 },
-  route: { flex: 6 },
+  route: { flex: 6.5 },
   driver: { flex: 3.5 },
-  nextStop: { flex: 5.5 },
-  status: { flex: 4.5 },
+  nextStop: { flex: 6.5 },
+  status: { flex: 4 },
 }));
