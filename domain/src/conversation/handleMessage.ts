@@ -1,0 +1,124 @@
+import { LIMITS } from "../limits";
+import { selectPositionStamp } from "../reports/positionStamp";
+import type { ReportFile, ReportInput } from "../reports/reportInput";
+import { isActiveStatus } from "../transports/nextAction";
+import {
+  keepDialog,
+  moveToStep,
+  type ChatPost,
+  type ConversationResult,
+  type ConversationState,
+  type Step,
+} from "./conversationState";
+import { getCurrentDialog } from "./getPrompt";
+import { handleText } from "./handleText";
+import { canReportIncident, startIncident } from "./incidentFlow";
+import type { Message } from "./messages";
+import { recordReport } from "./recordReport";
+import { runAction } from "./runAction";
+import { createText } from "./texts";
+
+type MessageOfKind<Kind> = Extract<Message, { kind: Kind }>;
+
+function listDraftPhotos(step: Step): ReportFile[] {
+  if (step.name === "incident") return step.incident.photos;
+  return "quantities" in step ? [...step.quantities.photos, ...step.quantities.documents] : [];
+}
+
+function listReportedPhotos(input: ReportInput | undefined): ReportFile[] {
+  if (!input || !("photos" in input)) return [];
+  const documents = input.kind === "handover" ? input.signature?.documents : undefined;
+  return [...(input.photos ?? []), ...(documents ?? [])];
+}
+
+function createPhotoPost(photo: ReportFile): ChatPost {
+  return { text: "", remote_key: photo.remote_key ?? null };
+}
+
+function declineFile(state: ConversationState): ConversationResult {
+  return { ...keepDialog(state), isFileDeclined: true };
+}
+
+function handlePhoto(state: ConversationState, photo: ReportFile): ConversationResult {
+  const dialog = getCurrentDialog(state);
+  const { step } = dialog;
+  const receipt = createText("notice.photoAdded");
+  const isLicensed = step.name === "paper" || state.flags.photos;
+  if (!isLicensed || listDraftPhotos(step).length >= LIMITS.maxPhotosPerReport) return declineFile(state);
+  if (step.name === "incident")
+    return moveToStep(
+      { ...step, incident: { ...step.incident, photos: [...step.incident.photos, photo] } },
+      receipt,
+    );
+  if ("quantities" in step) {
+    const field = step.name === "paper" ? "documents" : "photos";
+    const quantities = { ...step.quantities, [field]: [...step.quantities[field], photo] };
+    return moveToStep({ ...step, quantities }, receipt);
+  }
+  if (state.flags.chat)
+    return { dialog, replies: [createText("notice.forwarded")], chatPosts: [createPhotoPost(photo)] };
+  return canReportIncident(state) ? startIncident(state, { photos: [photo] }) : declineFile(state);
+}
+
+function handleSignature(
+  state: ConversationState,
+  message: MessageOfKind<"signature">,
+  file: ReportFile,
+): ConversationResult {
+  const { step } = state.dialog;
+  const { stop_id, qty_changes, signer_name, signer_role, remarks, point_count } = message;
+  const draft = "quantities" in step && step.quantities.stop_id === stop_id ? step.quantities : undefined;
+  const signature = { signer_name, signer_role, remarks, point_count, file, documents: draft?.documents };
+  return recordReport(
+    state,
+    { kind: "handover", stop_id, qty_changes, signature, photos: draft?.photos },
+    { occurredAt: message.sent_at, receipt: createText("notice.stopDone") },
+  );
+}
+
+function handlePosition(state: ConversationState, message: MessageOfKind<"position">): ConversationResult {
+  const { lat, lng, accuracy_m, sent_at } = message;
+  if (!state.flags.gps || !isActiveStatus(state.transport.status))
+    return keepDialog(state, createText("notice.outdated"));
+  const fix = selectPositionStamp({ lat, lng, accuracy_m, recorded_at: sent_at }, sent_at);
+  if (!fix) return keepDialog(state, createText("notice.inaccurate"));
+  return recordReport(
+    state,
+    { kind: "event", type: "position" },
+    { occurredAt: sent_at, fix, receipt: createText("notice.position") },
+  );
+}
+
+function routeMessage(state: ConversationState, message: Message): ConversationResult {
+  switch (message.kind) {
+    case "text":
+      return handleText({ ...state, dialog: getCurrentDialog(state) }, message.text, message.sent_at);
+    case "choice":
+      return runAction(state, message.action, message.sent_at);
+    case "position":
+      return handlePosition(state, message);
+    case "photo":
+      return message.file ? handlePhoto(state, message.file) : declineFile(state);
+    case "signature":
+      return message.file ? handleSignature(state, message, message.file) : declineFile(state);
+  }
+}
+
+/**
+ * Advances a driver's conversation by one message, for every conversational channel. Pure: the caller stores
+ * `dialog`, submits `report`, posts `chatPosts`, and shows `replies` followed by `getPrompt` of the new state.
+ */
+export function handleMessage(state: ConversationState, message: Message): ConversationResult {
+  const result = routeMessage(state, message);
+  if (!state.flags.chat || !state.flags.photos) return result;
+
+  // The browser no longer holds an uploaded photo, so those of a draft that ends without a report go to the chat.
+  const keptPhotos = [...listDraftPhotos(result.dialog.step), ...listReportedPhotos(result.report?.input)];
+  const orphanedPhotos = listDraftPhotos(state.dialog.step).filter((photo) => !keptPhotos.includes(photo));
+  if (orphanedPhotos.length === 0) return result;
+  return {
+    ...result,
+    replies: [...result.replies, createText("notice.photosForwarded")],
+    chatPosts: [...orphanedPhotos.map(createPhotoPost), ...(result.chatPosts ?? [])],
+  };
+}
