@@ -5,6 +5,7 @@ import { startMockTms } from "./mockTms/startMockTms";
 import { getFunctionsBaseUrl, getPorts, LOOPBACK_HOST } from "./ports";
 import accounts from "./seed/accounts.json" with { type: "json" };
 import { seedCompanies } from "./seed/seedCompanies";
+import { seedLinks } from "./seed/seedLinks";
 import { seedWorkingDay } from "./seed/seedWorkingDay";
 import { startMetro } from "./stack/devApp";
 import { createEmulatorContext } from "./stack/emulatorContext";
@@ -16,6 +17,7 @@ const portOffset = Number(process.env.TALLYWAY_PORT_OFFSET ?? 0);
 const lanHost = process.env.TALLYWAY_LAN_HOST || undefined;
 const ports = getPorts(portOffset);
 const apiBaseUrl = `${getFunctionsBaseUrl(LOOPBACK_HOST, ports)}/api`;
+const linkBaseUrl = `${getFunctionsBaseUrl(lanHost ?? LOOPBACK_HOST, ports)}/link`;
 const tmsUrl = `http://${LOOPBACK_HOST}:${ports.tms}`;
 
 async function seedEmptyDatabase(): Promise<void> {
@@ -24,6 +26,7 @@ async function seedEmptyDatabase(): Promise<void> {
   console.log("Seeding a working day...");
   await seedCompanies(context);
   await seedWorkingDay(context);
+  await seedLinks(context);
   await createWebhookEndpoint(context, accounts.principal_id, { url: `${tmsUrl}/webhook` });
 }
 
@@ -32,6 +35,8 @@ function printAddresses(): void {
 Tallyway is running. Ctrl-C stops it and keeps the data; delete .local/dev to start afresh.
 
   App          http://${lanHost ?? LOOPBACK_HOST}:${ports.web}${lanHost ? ` (Expo Go: exp://${lanHost}:${ports.web})` : ""}
+  Driver link  ${linkBaseUrl}/driver/${accounts.driver_link_token} (as text: npm run gateway)
+  Tracking     ${linkBaseUrl}/tracking/${accounts.tracking_link_token}
   Mock TMS     ${tmsUrl}
   API          ${apiBaseUrl}/v1
   API key      ${accounts.api_key}

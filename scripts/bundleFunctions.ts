@@ -1,6 +1,7 @@
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { context, type BuildContext } from "esbuild";
+import { pageBundlesPlugin } from "./bundlePages";
 import { resolveFromRoot } from "./paths";
 
 /** Installed at deployment instead of bundled. */
@@ -40,6 +41,7 @@ export async function bundleFunctions(entryFile: string, outputDirectory: string
     format: "cjs",
     target: "node20",
     sourcemap: "external",
+    plugins: [pageBundlesPlugin],
     external: EXTERNAL_PACKAGES,
   });
   await buildContext.rebuild();

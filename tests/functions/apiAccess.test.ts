@@ -1,13 +1,20 @@
 import { issueApiKey, revokeApiKey } from "@tallyway/functions/admin/apiKeys";
+import { createDriverLink, createTrackingLink } from "@tallyway/functions/links/manageLinks";
 import { dispatchMessages } from "@tallyway/functions/webhooks/dispatchMessages";
 import { createWebhookEndpoint } from "@tallyway/functions/webhooks/webhookEndpoints";
 import { info as logInfo } from "firebase-functions/logger";
 import { beforeAll, expect, it, vi } from "vitest";
-import { buildEventInput, buildHandoverInput, buildTransportRequest } from "../support/domainFixtures";
+import {
+  buildEventInput,
+  buildHandoverInput,
+  buildTransportRequest,
+  buildUser,
+} from "../support/domainFixtures";
 import { createSeededIntegrationServer } from "../support/integrationServer";
 
 vi.mock("firebase-functions/logger");
 
+const LINK_TOKEN = "driver-link-token";
 const ENDPOINT_SETTINGS = { url: "https://tms.example.test/webhook" };
 
 /** Each operation on the resources of `principal-1`: its status for that principal and for `principal-2`. */
@@ -28,6 +35,13 @@ const OPERATIONS = {
   listFiles: { own: 200, other: 404 },
   downloadFile: { own: 409, other: 404 },
   getPosition: { own: 200, other: 404, flag: "gps" },
+  createTrackingLink: { own: 201, other: 404, flag: "tracking" },
+  revokeTrackingLink: { own: 204, other: 404 },
+  sendConversationMessage: {
+    own: 200,
+    other: 410,
+    body: { message_id: "1", link_token: LINK_TOKEN, text: "" },
+  },
   cancelTransport: { own: 200, other: 404 },
   getPrincipal: { own: 200, other: 200 },
   updatePrincipal: { own: 200, other: 200, body: { free_waiting_minutes: 60 } },
@@ -65,7 +79,10 @@ beforeAll(async () => {
   ]);
   await dispatchMessages(server.context, transport.id);
   const [delivery] = await server.listDocuments("webhookDeliveries");
+  const linkDriver = { transport_id: transport.id, driver_name: "Link Driver", vehicle_plate: "" };
+  await createDriverLink(server.context, buildUser("dispatcher"), linkDriver, LINK_TOKEN);
   parameters = {
+    link_id: (await createTrackingLink(server.context, transport, null)).id,
     external_id: transport.id,
     file_id: attachments[0].id,
     user_id: "stakeholder-1",

@@ -11,6 +11,7 @@ import { API_RATE_LIMITS, createAuthenticationMiddleware } from "./authenticateR
 import { convertToProblem, createValidationProblem, Problem } from "./problems";
 import type { Api, ApiEnvironment, RequestScope } from "./routeDefinitions";
 import { registerAccountRoutes } from "./routes/accountRoutes";
+import { registerLinkRoutes } from "./routes/linkRoutes";
 import { registerMessageRoutes } from "./routes/messageRoutes";
 import { registerOrderRoutes } from "./routes/orderRoutes";
 import { registerReportRoutes } from "./routes/reportRoutes";
@@ -27,6 +28,7 @@ const ROUTE_GROUPS = [
   registerStakeholderRoutes,
   registerWebhookRoutes,
   registerMessageRoutes,
+  registerLinkRoutes,
 ];
 
 /** Logs the route's pattern and never the URL, headers or body, which can hold keys and positions. */

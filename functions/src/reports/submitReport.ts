@@ -6,7 +6,11 @@ import type {
   Report,
   ReportDocument,
 } from "@tallyway/domain/model/reports";
-import { prepareReport, type PrepareResult } from "@tallyway/domain/reports/prepareReport";
+import {
+  prepareReport,
+  type PrepareContext,
+  type PrepareResult,
+} from "@tallyway/domain/reports/prepareReport";
 import { REPORT_COLLECTIONS } from "@tallyway/domain/reports/reportDocuments";
 import type { ReportInput } from "@tallyway/domain/reports/reportInput";
 import type { DocumentReference } from "firebase-admin/firestore";
@@ -82,14 +86,12 @@ export async function storeReport(
   return null;
 }
 
-/** Builds, checks and stores a report that reaches the server directly: links, the gateway, callables and the API. */
-export async function submitReport(
+export function buildPrepareContext(
   change: TransportChange,
-  input: ReportInput,
   author: ReportAuthor,
-  options: SubmitOptions = {},
-): Promise<PrepareResult> {
-  const result = prepareReport(input, {
+  options: SubmitOptions,
+): PrepareContext {
+  return {
     state: change.state,
     flags: change.principal.licence_flags,
     userId: author.id,
@@ -100,7 +102,17 @@ export async function submitReport(
     clientSeq: change.state.transport.last_sequence_number,
     createId: change.context.createId,
     isOutOfOrderConfirmed: options.isOutOfOrderConfirmed,
-  });
+  };
+}
+
+/** Builds, checks and stores a report that reaches the server directly: links, the gateway, callables and the API. */
+export async function submitReport(
+  change: TransportChange,
+  input: ReportInput,
+  author: ReportAuthor,
+  options: SubmitOptions = {},
+): Promise<PrepareResult> {
+  const result = prepareReport(input, buildPrepareContext(change, author, options));
   if (!result.ok) return result;
   const reason = await storeReport(change, result.report, author.name);
   return reason ? { ok: false, reason } : { ok: true, report: result.report, state: change.state };

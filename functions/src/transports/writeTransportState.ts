@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import type { TransportState } from "@tallyway/domain/model/transports";
+import { isActiveStatus } from "@tallyway/domain/transports/nextAction";
 import type { CollectionReference, Timestamp, WriteBatch } from "firebase-admin/firestore";
 import type { ServerContext } from "../context";
 import { getCollection, getLineCollection, getStopCollection } from "../store/collections";
@@ -51,7 +52,7 @@ export function writeChangedTransport(
   // A position that outlived its trip would stay in the board's query for stale positions.
   const { id, status, driver_id: driverId } = storedState.transport;
   const hasTripEnded = !state.transport.is_open || state.transport.driver_id !== driverId;
-  if (status === "in_progress" && driverId !== null && hasTripEnded) {
+  if (isActiveStatus(status) && driverId !== null && hasTripEnded) {
     batch.delete(getCollection(context, "latestPositions").doc(`${id}_${driverId}`));
   }
 }

@@ -59,6 +59,8 @@ describe("firestore.indexes.json", () => {
     "webhookMessages",
     "webhookDeliveries",
     "rateLimits",
+    "accessLinks",
+    "linkReceipts",
   ])("expires the documents of %s", (collectionGroup) => {
     expect(CONFIG.fieldOverrides).toContainEqual({
       collectionGroup,

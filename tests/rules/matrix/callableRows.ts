@@ -12,6 +12,10 @@ function grantDispatcher(...flags) {
   return grantActive(["dispatcher"], ...flags);
 }
 
+function grantStaff(...flags) {
+  return [...grantDispatcher(...flags), ...grantActive(["stakeholder"], "tracking")];
+}
+
 function buildScan(principalId) {
   const [pickup, delivery] = ["Antwerp", "Duisburg"].map((address) => ({ id: randomUUID(), address }));
   return {
@@ -88,6 +92,11 @@ const CALLS = [
       stops: RUNNING.stops.map(({ id, kind }) => buildStopRequest(kind, { external_id: id })),
     },
   ],
+  ["createDriverLink", grantDispatcher(), { ...TRANSPORT, driver_name: "Link Driver", vehicle_plate: "" }],
+  ["createTrackingLink", grantStaff("tracking"), STOP],
+  ["listLinks", grantStaff(), TRANSPORT],
+  ["revokeLink", grantStaff(), { ...TRANSPORT, link_id: "tracking" }],
+  ["revokeLink", grantDispatcher(), { ...TRANSPORT, link_id: "driver" }],
   ["setStopCoordinates", grantDispatcher("map"), { ...STOP, lat: 51, lng: 4 }],
   ["markTransportSeen", grantActive(["driver"]), { ...TRANSPORT, revision: 1 }],
   ["markAttentionHandled", grantDispatcher(), { ...TRANSPORT, kind: "deviations", fingerprint: "1" }],

@@ -186,6 +186,12 @@ export const FIXED_DOCUMENTS = mapByPath({
   ],
   deviations: [{ id: "stored", transport_id: RUNNING.id }],
   failedReports: [FAILED_REPORT],
+  accessLinks: ["driver", "tracking"].map((kind) => ({
+    id: kind,
+    kind,
+    transport_id: RUNNING.id,
+    revoked_at: NOW,
+  })),
   latestPositions: [DOCUMENT_BUILDERS.latestPositions(USERS.driver, RUNNING)],
   chats: [
     buildThread(RUNNING.id, { transport_id: RUNNING.id, principal_id: "principal-1" }),

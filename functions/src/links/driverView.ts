@@ -1,0 +1,77 @@
+import { findStop } from "@tallyway/domain/conversation/conversationState";
+import { getPrompt } from "@tallyway/domain/conversation/getPrompt";
+import { createText } from "@tallyway/domain/conversation/texts";
+import type { Language } from "@tallyway/domain/model/languages";
+import type { ServerContext } from "../context";
+import { findDocument } from "../store/collections";
+import { buildConversationState, getConversation, readChatReplies } from "./conversations";
+import type { LinkAccess } from "./linkStore";
+import { readStopLines, readStops } from "./readStops";
+import { createTranslator, type Translate } from "./translations";
+import type { ChatEntry, ConversationView } from "./views";
+
+/** Returns what, besides the transport and its flags, changes the page. It costs one read. */
+export async function readChatVersion(context: ServerContext, { transport }: LinkAccess): Promise<unknown> {
+  return (await findDocument(context, "chats", transport.id))?.message_count;
+}
+
+async function readEntries(
+  context: ServerContext,
+  { link, flags }: LinkAccess,
+  translate: Translate,
+): Promise<ChatEntry[]> {
+  // A link can be forwarded, so it does not open what was written before it existed.
+  const chatReplies = flags.chat ? await readChatReplies(context, link, link.created_at) : [];
+  const chatGroups = chatReplies.map(
+    ({ id, sent_at, text, author_name, remote_key }): [string, ChatEntry[]] => [
+      sent_at,
+      [{ author: "staff", text, caption: author_name, photoPath: remote_key ? `photos/${id}` : undefined }],
+    ],
+  );
+  const turnGroups = getConversation(link).turns.map((turn): [string, ChatEntry[]] => [
+    turn.received_at,
+    [
+      { author: "assistant", text: translate(turn.question) },
+      { author: "driver", text: translate(turn.answer) },
+      ...turn.replies.map((reply): ChatEntry => ({ author: "assistant", text: translate(reply) })),
+    ],
+  ]);
+  return [...turnGroups, ...chatGroups]
+    .sort(([leftTime], [rightTime]) => leftTime.localeCompare(rightTime))
+    .flatMap(([, entries]) => entries);
+}
+
+export async function readConversationView(
+  context: ServerContext,
+  access: LinkAccess,
+  language: Language,
+): Promise<ConversationView> {
+  const { link, transport, flags } = access;
+  const translate = createTranslator(language);
+  const [stops, entries] = await Promise.all([
+    readStops(context, transport.id),
+    readEntries(context, access, translate),
+  ]);
+  const state = buildConversationState(
+    link,
+    { transport, stops, lines: [] },
+    flags,
+    context.getNow(),
+    language,
+  );
+  const { step } = state.dialog;
+  const countedStop = "quantities" in step ? findStop(state, step.quantities.stop_id) : undefined;
+  const prompt = getPrompt({ ...state, lines: countedStop ? await readStopLines(context, countedStop) : [] });
+  return {
+    reference: transport.reference,
+    progress: translate(
+      createText("detail.progress", { finished: transport.finished_stop_count, total: stops.length }),
+    ),
+    entries,
+    question: translate(prompt.question),
+    details: prompt.details.map(translate),
+    choices: prompt.choices.map(({ label, action }) => ({ label: translate(label), action })),
+    expects: prompt.expects,
+    canSendPhotos: flags.photos,
+  };
+}

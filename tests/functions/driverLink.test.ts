@@ -1,0 +1,241 @@
+import { randomUUID } from "node:crypto";
+import { LIMITS } from "@tallyway/domain/limits";
+import { addChatMessage } from "@tallyway/functions/chat/addChatMessage";
+import { afterEach, beforeAll, describe, expect, test, vi } from "vitest";
+import { ALL_FLAGS } from "../support/domainFixtures";
+import { createLinkServer } from "../support/linkServer";
+
+vi.mock("firebase-functions/logger");
+
+let server;
+
+beforeAll(async () => {
+  server = await createLinkServer();
+});
+afterEach(() => server.setLicenceFlags("principal-1", ALL_FLAGS));
+
+const listFailedReports = ({ id }) => server.listDocuments("failedReports", { transport_id: id });
+const listChatMessages = ({ id }) => server.listDocuments(`chats/${id}/messages`);
+const disableFlag = (flag) => server.setLicenceFlags("principal-1", { [flag]: false });
+
+function addDispatcherMessage({ id }, text) {
+  server.advanceClock(1);
+  return addChatMessage(server.context, id, {
+    user_id: "dispatcher-1",
+    author_name: "Dispatch",
+    author_role: "dispatcher",
+    text,
+  });
+}
+
+async function reachSignature() {
+  const trip = await server.createLinkedTransport();
+  await trip.driver.selectChoices("Accept", "I have arrived", "Pickup done", "Quantities are correct");
+  await trip.driver.sendPhoto();
+  await trip.driver.selectChoices("No more pages");
+  return trip;
+}
+
+test("a repeated or doubled answer records once, at the time when it was given", async () => {
+  const { transport, driver } = await server.createLinkedTransport();
+  await driver.selectChoices("Accept");
+  server.advanceClock(3600);
+  const answer = { kind: "choice", ...(await driver.readContent()).choices[0] };
+  await Promise.all(["a", "a", "b"].map((id) => driver.sendMessage(answer, { id, age_ms: 1_800_000 })));
+  await Promise.all(
+    ["c", "c"].map((id) => driver.sendMessage({ kind: "text", text: "Which dock?" }, { id })),
+  );
+
+  const { events } = await server.readBundle(transport.id);
+  expect(events).toMatchObject([
+    { type: "accepted" },
+    { type: "arrived", channel: "link", author_name: "Link Driver" },
+  ]);
+  expect(Date.parse(events[1].received_at) - Date.parse(events[1].occurred_at)).toBeGreaterThanOrEqual(
+    1_800_000,
+  );
+  expect(await listChatMessages(transport)).toMatchObject([{ text: "Which dock?" }]);
+});
+
+test.each([
+  ["transport_cancelled", ({ id }) => server.requestApi("POST", `/v1/transports/${id}/cancel`)],
+  [
+    "driver_not_assigned",
+    ({ id }) => server.callAs("dispatcher-1", "assignDriver", { transport_ids: [id], driver_id: "driver-1" }),
+  ],
+  ["feature_not_licensed", () => disableFlag("proof")],
+])("a late signature is filed with its paper as %s", async (failure_reason, changeTransport) => {
+  const { transport, stops, driver } = await reachSignature();
+  await changeTransport(transport);
+
+  expect((await driver.sendSignature(stops[0])).status).toBe(200);
+  const failedReports = await listFailedReports(transport);
+  expect(failedReports).toMatchObject([
+    { failure_reason, report: { attachments: [{ kind: "signature" }, { kind: "document" }] } },
+  ]);
+  expect((await server.readBundle(transport.id)).proofs).toEqual([]);
+  if (failure_reason !== "driver_not_assigned") return;
+  expect((await driver.sendSignature(stops[0])).status).toBe(410);
+  await server.callAs("dispatcher-1", "acceptFailedReport", { failed_report_id: failedReports[0].id });
+  expect((await server.readBundle(transport.id)).stops[0].status).toBe("done");
+});
+
+test("a link cannot report on another transport's stop or line", async () => {
+  const [{ stops, driver }, other] = await Promise.all([reachSignature(), server.createTransport()]);
+  const qty_changes = [{ line_id: other.lines[0].id, ordered_qty: 10, actual_qty: 0, reason: "short" }];
+  await driver.sendSignature(stops[0], { qty_changes });
+  await driver.sendSignature(other.stops[0]);
+  await driver.sendMessage({
+    kind: "choice",
+    label: "",
+    action: { type: "arrive", stop_id: other.stops[0].id },
+  });
+  expect(await server.readBundle(other.transport.id)).toEqual(other);
+});
+
+test("refuses malformed messages and files", async () => {
+  const { stops, driver } = await server.createLinkedTransport();
+  const responses = await Promise.all([
+    driver.sendRequest("/messages", { method: "POST", body: "text" }),
+    driver.sendMessage({ kind: "text", text: "x".repeat(LIMITS.maxChatMessageLength + 1) }),
+    driver.sendMessage({ kind: "photo" }),
+    driver.sendSignature(stops[0], { point_count: 3 }),
+    driver.sendPhoto(Buffer.from("<svg/>")),
+    driver.sendPhoto(Buffer.alloc(2 * LIMITS.maxPhotoBytes)),
+  ]);
+  expect(responses.map(({ status }) => status)).toEqual([422, 422, 422, 422, 415, 413]);
+  expect((await driver.readContent()).entries).toEqual([]);
+});
+
+describe("licence flags", () => {
+  const sendAction = (driver, action) => driver.sendMessage({ kind: "choice", label: "Forged", action });
+  const countDocuments =
+    (name, filters) =>
+    async ({ id }) =>
+      (await server.listDocuments(name, { transport_id: id, ...filters })).length;
+  const countChatMessages = async (transport) => (await listChatMessages(transport)).length;
+
+  test.each([
+    [
+      "events",
+      ({ driver, stops }) => sendAction(driver, { type: "arrive", stop_id: stops[0].id }),
+      countDocuments("events", { type: "arrived" }),
+    ],
+    ["proof", ({ driver, stops }) => driver.sendSignature(stops[0]), countDocuments("proofs")],
+    [
+      "deviations",
+      ({ driver, stops, lines }) =>
+        driver.sendSignature(stops[0], {
+          qty_changes: [{ line_id: lines[0].id, ordered_qty: 10, actual_qty: 8, reason: "short" }],
+        }),
+      countDocuments("deviations"),
+    ],
+    [
+      "incidents",
+      async ({ driver }) => {
+        await sendAction(driver, { type: "open", step: "delay" });
+        await sendAction(driver, { type: "delay", minutes: 30 });
+      },
+      countDocuments("incidents"),
+    ],
+    [
+      "gps",
+      ({ driver }) => driver.sendMessage({ kind: "position", lat: 51, lng: 4, accuracy_m: 9 }),
+      countDocuments("latestPositions"),
+    ],
+    ["chat", ({ driver }) => driver.sendMessage({ kind: "text", text: "Which dock?" }), countChatMessages],
+    ["photos", ({ driver }) => driver.sendPhoto(), countChatMessages],
+  ])("a link holder's request needs %s", async (flag, sendRequest, countRecords) => {
+    const trip = await server.createLinkedTransport();
+    await trip.driver.selectChoices("Accept");
+    await disableFlag(flag);
+    await sendRequest(trip);
+    expect(await countRecords(trip.transport)).toBe(0);
+    await server.setLicenceFlags("principal-1", ALL_FLAGS);
+    await sendRequest(trip);
+    expect(await countRecords(trip.transport)).toBe(1);
+  });
+});
+
+test("a poll has no body until something changes, and shows no chat from before the link", async () => {
+  const { transport, driver } = await server.createLinkedTransport();
+  server.advanceClock(-60);
+  await addDispatcherMessage(transport, "Earlier");
+  server.advanceClock(60);
+  const { version } = await (await driver.sendRequest("/view")).json();
+  expect((await driver.sendRequest(`/view?version=${version}`)).status).toBe(204);
+  await addDispatcherMessage(transport, "Use dock 4");
+  const { content } = await (await driver.sendRequest(`/view?version=${version}`)).json();
+  expect(content.entries).toEqual([{ author: "staff", caption: "Dispatch", text: "Use dock 4" }]);
+  await disableFlag("chat");
+  expect((await driver.readContent()).entries).toEqual([]);
+});
+
+describe("gateway", () => {
+  const postText = (link_token, text, fields) =>
+    server.requestApi("POST", "/v1/conversations/messages", {
+      message_id: randomUUID(),
+      link_token,
+      text,
+      ...fields,
+    });
+
+  async function sendTexts({ token }, ...texts) {
+    let response;
+    for (const text of texts) response = await postText(token, text);
+    return response.body.text;
+  }
+
+  test("a text-only run completes a transport with a shortage and a delay", async () => {
+    await disableFlag("proof");
+    const { transport, driver } = await server.createLinkedTransport();
+    expect(await sendTexts(driver, "")).toMatch(/Do you accept it\?[^]*\n1\. Accept\n2\. Reject$/);
+    await sendTexts(driver, "1", "arrived", "yes", "loaded", "2", "8", "1", "1", "45 min late", "1");
+    await addDispatcherMessage(transport, "Use dock 4");
+    expect(await sendTexts(driver, "1")).toContain("Dispatch: Use dock 4");
+    expect(await sendTexts(driver, "done")).toMatch(
+      /^Are these quantities correct\?\nFloor tiles: 8 pcs instead/,
+    );
+    expect(await sendTexts(driver, "yes")).toContain("The transport is completed");
+
+    const bundle = await server.readBundle(transport.id);
+    expect(bundle.transport).toMatchObject({ status: "completed", outcome: "partial" });
+    expect(bundle.incidents).toMatchObject([
+      { type: "delay", channel: "gateway", description: "45 min late" },
+    ]);
+  });
+
+  test("a signature step replies with the link, and the page continues from it", async () => {
+    const { stops, driver } = await server.createLinkedTransport();
+    expect(await sendTexts(driver, "", "1", "1", "1", "1", "1")).toContain(driver.url);
+    expect((await driver.readContent()).choices[0].label).toBe("Sign");
+    await driver.sendSignature(stops[0]);
+    expect(await sendTexts(driver, "status")).toContain("Have you arrived at the delivery");
+    const storedDocuments = await Promise.all(
+      ["accessLinks", "linkReceipts"].map((name) => server.listDocuments(name)),
+    );
+    expect(JSON.stringify(storedDocuments)).not.toContain(driver.token);
+  });
+
+  test("a repeated message id returns the first reply and records nothing", async () => {
+    const { transport, driver } = await server.createLinkedTransport();
+    await sendTexts(driver, "");
+    const responses = await Promise.all(
+      [1, 2, 3].map(() => postText(driver.token, "1", { message_id: "sms/1", language: "de" })),
+    );
+    expect(new Set(responses.map(({ body }) => body.text))).toEqual(
+      new Set([expect.stringContaining("angenommen")]),
+    );
+    expect((await server.readBundle(transport.id)).events).toHaveLength(1);
+  });
+
+  test("an API key reports nothing without the driver link's token", async () => {
+    const { transport, driver, createTrackingLink } = await server.createLinkedTransport();
+    for (const token of [(await createTrackingLink()).token, driver.id, `link_${driver.id}`, transport.id]) {
+      expect(await postText(token, "accept")).toMatchObject({
+        status: 410,
+        body: { text: expect.stringContaining("new link") },
+      });
+    }
+  });
+});
