@@ -5,7 +5,7 @@ import { pageBundlesPlugin } from "./bundlePages";
 import { resolveFromRoot } from "./paths";
 
 /** Installed at deployment instead of bundled. */
-const EXTERNAL_PACKAGES = ["firebase-admin", "firebase-functions"];
+const EXTERNAL_PACKAGES = ["firebase-admin", "firebase-functions", "pdfmake", "sharp"];
 
 /** Workspace dependencies do not survive `firebase deploy`, so the bundle gets a manifest of its own. */
 async function writeManifest(outputDirectory: string): Promise<void> {

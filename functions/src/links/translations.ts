@@ -1,7 +1,8 @@
 import type { Keywords } from "@tallyway/domain/conversation/parseText";
 import type { TextValue } from "@tallyway/domain/conversation/texts";
-import { LANGUAGES, type Language } from "@tallyway/domain/model/languages";
-import { createInstance } from "i18next";
+import type { Language } from "@tallyway/domain/model/languages";
+import { createFormatters } from "../i18n/createFormatters";
+import { createI18n } from "../i18n/createI18n";
 import de from "./locales/de.json" with { type: "json" };
 import en from "./locales/en.json" with { type: "json" };
 import es from "./locales/es.json" with { type: "json" };
@@ -15,14 +16,7 @@ export type Locale = typeof en;
 
 export const LOCALES: Record<Language, Locale> = { en, de, nl, fr, pl, ro, es, uk };
 
-const i18n = createInstance();
-void i18n.init({
-  resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: LOCALES[language] }])),
-  initAsync: false,
-  showSupportNotice: false,
-  // The results are plain text; the pages insert them as text nodes.
-  interpolation: { escapeValue: false },
-});
+const i18n = createI18n(LOCALES);
 
 export function getVocabulary(language: Language): Keywords[] {
   return [LOCALES[language].keywords, en.keywords];
@@ -31,37 +25,18 @@ export function getVocabulary(language: Language): Keywords[] {
 export type Translate = (value: TextValue) => string;
 
 export function createTranslator(language: Language): Translate {
-  const locale = language === "en" ? "en-GB" : language;
-  const dateFormats = new Map<string, Intl.DateTimeFormat>();
-
-  function getDateFormat(timeZone: string): Intl.DateTimeFormat {
-    const format =
-      dateFormats.get(timeZone) ??
-      new Intl.DateTimeFormat(locale, {
-        day: "numeric",
-        month: "short",
-        hour: "2-digit",
-        minute: "2-digit",
-        timeZone,
-      });
-    dateFormats.set(timeZone, format);
-    return format;
-  }
+  const { formatNumber, formatTime } = createFormatters(language);
 
   function formatDuration(minutes: number): string {
     const [count, unit] = minutes % 60 === 0 ? [minutes / 60, "hour"] : [minutes, "minute"];
-    return count.toLocaleString(locale, { style: "unit", unit, unitDisplay: "long" });
+    return formatNumber(count, { style: "unit", unit, unitDisplay: "long" });
   }
 
   return function translateValue(value): string {
     if (typeof value === "string") return value;
-    if (typeof value === "number") return value.toLocaleString(locale);
+    if (typeof value === "number") return formatNumber(value);
     if ("minutes" in value) return formatDuration(value.minutes);
-    if ("time" in value) {
-      const format = getDateFormat(value.time_zone);
-      const start = new Date(value.time);
-      return value.end_time ? format.formatRange(start, new Date(value.end_time)) : format.format(start);
-    }
+    if ("time" in value) return formatTime(value.time, value.time_zone, value.end_time);
     const entries = Object.entries(value.values).map(([name, part]) => [name, translateValue(part)]);
     const { count } = value.values;
     return i18n.t(value.key, {
