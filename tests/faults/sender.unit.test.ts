@@ -296,3 +296,26 @@ test(
     expect(secondTab.engine.getBundles().get(transportId).incidents).toHaveLength(1);
   }),
 );
+
+test(
+  "a proof that was filed whole and then stored without its photo is complete once accepted",
+  withDriver(async ({ server, device, transportId, stops, saveProof, goOnline }) => {
+    device.network = "offline";
+    const report = await saveProof(stops[0], { photoCount: 1 });
+    await server.sendReports(transportId, [buildHandoverInput(stops[0])]);
+    await server.callAs("driver-1", "createFailedReport", { report });
+    await server.setLicenceFlags("principal-1", { photos: false });
+    await goOnline();
+    await server.setLicenceFlags("principal-1", { photos: true });
+
+    await server.callAs("dispatcher-1", "acceptFailedReport", { failed_report_id: `driver-1_${report.id}` });
+    await sweepReports(server.context);
+
+    expect(await server.listDocuments("attachments", { report_id: report.id })).toMatchObject([
+      { kind: "signature" },
+    ]);
+    expect(await server.listDocuments("proofs", { report_id: report.id })).toMatchObject([
+      { status: "uploaded" },
+    ]);
+  }),
+);

@@ -32,7 +32,9 @@ test(
         totals[outcome] += count;
       if (++runCount % 1000 === 0) console.info(`${runCount} runs passed`);
     });
-    await fc.assert(property, { numRuns: RUN_COUNT, seed: SEED, includeErrorInReport: true });
+    // Shrinking a failure that depends on timing takes thousands of runs, so it is opt-in.
+    const endOnFailure = !process.env.FAULT_SHRINK;
+    await fc.assert(property, { numRuns: RUN_COUNT, seed: SEED, endOnFailure, includeErrorInReport: true });
 
     console.info(`Saved reports by outcome, seed ${SEED}:`, totals);
     // Shows that the scenarios reach each outcome.

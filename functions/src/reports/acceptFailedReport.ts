@@ -48,6 +48,20 @@ export async function storeLateFiles(context: ServerContext, report: Report): Pr
   }
 }
 
+/**
+ * A report can be filed whole and then stored without its photos, whose flag went off. The phone no longer
+ * uploads those, so as attachments they would stay pending for good.
+ */
+async function removeAbandonedFiles(context: ServerContext, report: Report): Promise<Report> {
+  const parts = (await readStoredParts(context, report)).filter(isOwnPart);
+  const storedIds = parts.flatMap(({ storedDocument }) => storedDocument?.id ?? []);
+  if (storedIds.length === 0) return report;
+  const attachments = report.attachments.filter(
+    (file) => file.remote_key !== null || storedIds.includes(file.id),
+  );
+  return { ...report, attachments };
+}
+
 /** Applies a failed report under its original author and time. Idempotent. */
 export async function acceptFailedReport(
   context: ServerContext,
@@ -66,7 +80,8 @@ export async function acceptFailedReport(
     requireCarrierDispatcher(user, change.state.transport.carrier_id);
     const failedReport = await requireDocument(context, "failedReports", failedReportId);
     if (failedReport.status === "accepted") return;
-    const report = removeUnlicensedParts(failedReport.report, change.principal.licence_flags);
+    const licensedReport = removeUnlicensedParts(failedReport.report, change.principal.licence_flags);
+    const report = await removeAbandonedFiles(context, licensedReport);
     // A late write or a retry of the phone can have stored the report after it was filed.
     const isAlreadyApplied = (await readStoredParts(context, report)).some(
       (part) =>
