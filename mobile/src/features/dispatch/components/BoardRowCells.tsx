@@ -164,7 +164,7 @@ export default function BoardRowCells({ transport, attentionItems, layout }: Pro
 const useStyles = createStyleHook(({ spacing }) => ({
   inline: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   street: { flexShrink: 1 },
-  town: { maxWidth: "80%" },
+  town: { flexShrink: 0, maxWidth: "80%" },
   attentionLabel: { flexShrink: 1, fontWeight: "700" },
   statusCell: { gap: spacing.xs / 2 },
   card: { flex: 1, gap: spacing.xs, paddingVertical: spacing.xs },

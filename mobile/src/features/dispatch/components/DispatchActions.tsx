@@ -86,7 +86,11 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
             />
           )}
           {flags.map && transport.is_open && (
-            <MenuRow icon="pin-outline" label={t("actions.setPin")} onPress={() => setOpenSheet("pin")} />
+            <MenuRow
+              icon="location-outline"
+              label={t("actions.setPin")}
+              onPress={() => setOpenSheet("pin")}
+            />
           )}
           <MenuRow
             icon="cloud-offline-outline"

@@ -37,7 +37,7 @@ export default function PinField({ form, stopIndex, storedStop }: Props): ReactN
     <>
       <PickerButton
         label={t("pin.label")}
-        icon="pin-outline"
+        icon="location-outline"
         placeholder={t("pin.placeholder")}
         valueLabel={
           pin ? `${pin.lat.toFixed(COORDINATE_DECIMALS)}, ${pin.lng.toFixed(COORDINATE_DECIMALS)}` : undefined
