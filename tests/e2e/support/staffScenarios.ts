@@ -57,12 +57,17 @@ export async function storeBoardRows(server, { carrier, principal }, count) {
 
 /** From the next navigation on, counts the documents and aggregates that Firestore sends to `page`. */
 export async function startReadCounter(page) {
+  // Aggregates use XMLHttpRequest, and each answers with one result.
+  let aggregateCount = 0;
+  page.on("request", (request) => {
+    if (request.method() === "POST" && request.url().includes(":runAggregationQuery")) aggregateCount++;
+  });
   await page.addInitScript(() => {
     const originalFetch = window.fetch;
     window.firestoreResponses = [];
     window.fetch = async (...fetchArguments) => {
       const response = await originalFetch(...fetchArguments);
-      if (/Listen\/channel|:run\w*Query|:batchGet/.test(response.url)) {
+      if (response.url.includes("Listen/channel")) {
         const chunks = [];
         window.firestoreResponses.push(chunks);
         const sink = new WritableStream({ write: (chunk) => void chunks.push(chunk) });
@@ -75,12 +80,13 @@ export async function startReadCounter(page) {
       return response;
     };
   });
-  return () =>
-    page.evaluate(
+  return async () =>
+    aggregateCount +
+    (await page.evaluate(
       () =>
         window.firestoreResponses
           .flat()
           .join("")
-          .match(/"createTime"|"aggregateFields"/g)?.length ?? 0,
-    );
+          .match(/"createTime"/g)?.length ?? 0,
+    ));
 }

@@ -1,3 +1,4 @@
+import { isLinkDriverId } from "@tallyway/domain/access/linkDrivers";
 import type { Transport } from "@tallyway/domain/model/transports";
 import type { AttentionKind } from "@tallyway/domain/transports/attention";
 
@@ -34,5 +35,5 @@ export function getAttentionFix(
   if (FIXES[kind] !== "messageDriver") return FIXES[kind];
   if (driverId === null) return "assign";
   // The holder of a driver link has no account, and so no support chat.
-  return driverId === dispatcherId || driverId.startsWith("link_") ? "openTransport" : "messageDriver";
+  return driverId === dispatcherId || isLinkDriverId(driverId) ? "openTransport" : "messageDriver";
 }

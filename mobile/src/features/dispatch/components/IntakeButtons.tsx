@@ -1,23 +1,26 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import Button from "../../../components/ui/Button";
 import IconButton from "../../../components/ui/IconButton";
 import MenuRow from "../../../components/ui/MenuRow";
 import RowGroup from "../../../components/ui/RowGroup";
 import Sheet from "../../../components/ui/Sheet";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
-import { useIsWideLayout } from "../../../theme/useIsWideLayout";
 import { useIntakeActions } from "../hooks/useIntakeActions";
 
-/** New transport, Scan and Import: buttons in a wide window, a menu on a phone. */
+/** Fits the sidebar, the title, the search field and three buttons with long translations. */
+const MIN_TOOLBAR_WINDOW_WIDTH = 1260;
+
+/** New transport, Scan and Import: buttons where they fit, otherwise a menu. */
 export default function IntakeButtons(): ReactNode {
   const { t } = useTranslation("dispatch");
   const { navigate } = useAppNavigation();
-  const isWide = useIsWideLayout();
+  const { width, fontScale } = useWindowDimensions();
   const actions = useIntakeActions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (actions.length === 0) return null;
-  if (isWide) {
+  if (width / fontScale >= MIN_TOOLBAR_WINDOW_WIDTH) {
     return [...actions]
       .reverse()
       .map(({ route, icon }) => (
