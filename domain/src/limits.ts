@@ -11,6 +11,14 @@ export const LIMITS = {
   maxRequestBytes: 10 * MEGABYTE,
   maxImportRows: 10_000,
 
+  maxTransportsPerWorkbook: 10_000,
+  maxStopsPerWorkbook: 30_000,
+  maxPdfsPerArchive: 250,
+  maxArchiveBytes: 200 * MEGABYTE,
+  maxImagesPerPdf: 600,
+  /** Leaves room for a report's text within the platform's response limit of 32 MB. */
+  maxPdfImageBytes: 20 * MEGABYTE,
+
   maxFileBytes: 10 * MEGABYTE,
   maxPhotoBytes: 2 * MEGABYTE,
   maxPhotoEdgePixels: 1600,

@@ -1,4 +1,5 @@
 import { CALL_HANDLERS } from "@tallyway/functions/calls/routeCall";
+import { createExportApp } from "@tallyway/functions/exports/createExportApp";
 import { createMediaApp } from "@tallyway/functions/media/createMediaApp";
 import { processPendingReports } from "@tallyway/functions/transports/changeTransport";
 import { beforeEach, describe, expect, test } from "vitest";
@@ -7,6 +8,7 @@ import { CALLABLE_ROWS } from "./matrix/callableRows";
 import { DEFAULT_VARIANT, describeMismatch, listCases } from "./matrix/cases";
 import { buildUserReport, IDENTITIES, MEDIA_KEYS, RUNNING, USERS } from "./matrix/dataset";
 import { createMatrixEnvironment } from "./matrix/environment";
+import { EXPORT_ROWS } from "./matrix/exportRows";
 import { MEDIA_ROWS } from "./matrix/mediaRows";
 
 let environment;
@@ -48,10 +50,13 @@ describe("callable operations", () => {
   });
 });
 
-describe("media routes", () => {
-  test("each has a row in matrix/mediaRows.ts", () => {
-    const routes = createMediaApp(environment.context).routes.filter(({ method }) => method !== "ALL");
-    expect(new Set(MEDIA_ROWS.map((row) => row.route))).toEqual(
+describe.each([
+  ["media", createMediaApp, MEDIA_ROWS],
+  ["export", createExportApp, EXPORT_ROWS],
+])("%s routes", (name, createApp, rows) => {
+  test(`each has a row in matrix/${name}Rows.ts`, () => {
+    const routes = createApp(environment.context).routes.filter(({ method }) => method !== "ALL");
+    expect(new Set(rows.map((row) => row.route))).toEqual(
       new Set(routes.map(({ method, path }) => `${method} ${path}`)),
     );
   });
@@ -61,7 +66,7 @@ describe("media routes", () => {
       [IDENTITIES.noProfile, ...Object.values(USERS)].map(({ id }) => ({ uid: id })),
     );
 
-    expect(await environment.findMismatches(MEDIA_ROWS)).toEqual([]);
+    expect(await environment.findMismatches(rows)).toEqual([]);
   });
 });
 

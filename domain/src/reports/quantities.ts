@@ -11,6 +11,11 @@ export function subtractQuantities(actualQuantity: number, orderedQuantity: numb
   return (toThousandths(actualQuantity) - toThousandths(orderedQuantity)) / 1000;
 }
 
+/** Returns the sum of `quantities`, exact to three decimals. */
+export function sumQuantities(quantities: readonly number[]): number {
+  return quantities.reduce((total, quantity) => total + toThousandths(quantity), 0) / 1000;
+}
+
 /** Parses a typed quantity, where a comma or a point is the decimal separator. Returns null when malformed. */
 export function parseTypedQuantity(text: string): number | null {
   const normalizedText = text.trim().replace(",", ".");
@@ -26,6 +31,12 @@ export function getDeviationPercent(orderedQuantity: number, actualQuantity: num
 
 export function getFinalQuantity(line: Line): number {
   return line.actual_qty ?? line.ordered_qty;
+}
+
+/** Returns what changed hands at `stop`: 0 when it failed, and null while nobody has confirmed or corrected `line`. */
+export function getReportedQuantity(line: Line, stop: Stop): number | null {
+  if (stop.status === "failed") return 0;
+  return stop.status === "done" || stop.handover_at !== null ? getFinalQuantity(line) : line.actual_qty;
 }
 
 export function getQuantityDifference(line: Line): number {

@@ -30,3 +30,8 @@ export function getWaitingTime(stop: Stop, now: string): WaitingTime | null {
 export function getFreeWaitingEnd(waitingTime: WaitingTime, freeWaitingMinutes: number): string {
   return new Date(Date.parse(waitingTime.started_at) + freeWaitingMinutes * MINUTE_MS).toISOString();
 }
+
+/** Returns the minutes beyond `freeWaitingMinutes`; negative while free time remains. */
+export function getExcessWaitingMinutes(waitingTime: WaitingTime, freeWaitingMinutes: number): number {
+  return waitingTime.minutes - freeWaitingMinutes;
+}

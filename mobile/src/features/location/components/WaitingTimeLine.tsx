@@ -1,6 +1,6 @@
 import type { Stop } from "@tallyway/domain/model/stops";
 import { getLaterTime } from "@tallyway/domain/positions/time";
-import { getWaitingTime } from "@tallyway/domain/transports/waitingTime";
+import { getExcessWaitingMinutes, getWaitingTime } from "@tallyway/domain/transports/waitingTime";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import Badge from "../../../components/ui/Badge";
@@ -25,7 +25,7 @@ export default function WaitingTimeLine({ stop, freeWaitingMinutes, closedAt }: 
   if (!waitingTime) return null;
 
   const isRunning = waitingTime.is_running && !closedAt;
-  const excessMinutes = waitingTime.minutes - freeWaitingMinutes;
+  const excessMinutes = getExcessWaitingMinutes(waitingTime, freeWaitingMinutes);
   const text =
     isRunning && waitingTime.started_at > now
       ? t("waiting.startsAt", { time: formatTime(waitingTime.started_at, stop.time_zone) })
