@@ -1,7 +1,7 @@
 import type { ImportField } from "@tallyway/domain/spreadsheets/columns";
+import { MIME_TYPES } from "../../services/files/mimeTypes";
 import { shareFile } from "../../services/files/shareFile";
 
-const XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 const TEXT = "@";
 const DATE_TIME = "yyyy-mm-dd hh:mm";
 
@@ -32,5 +32,5 @@ export async function saveTemplate(): Promise<void> {
     style: { numFmt },
   }));
   worksheet.getRow(1).font = { bold: true };
-  await shareFile("tallyway-import.xlsx", new Uint8Array(await workbook.xlsx.writeBuffer()), XLSX_MIME_TYPE);
+  await shareFile("tallyway-import.xlsx", new Uint8Array(await workbook.xlsx.writeBuffer()), MIME_TYPES.xlsx);
 }

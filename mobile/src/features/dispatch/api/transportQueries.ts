@@ -6,7 +6,6 @@ import {
   limit,
   orderBy,
   query,
-  startAfter,
   where,
   type Firestore,
   type Query,
@@ -14,8 +13,6 @@ import {
 import { getDependencies } from "../../../dependencies";
 import { watchQuery, type WatchListener } from "../../../services/firebase/watch";
 import type { TransportQuery } from "../boardQuery";
-
-const ID_PAGE_SIZE = 500;
 
 function buildFirestoreQuery(firestore: Firestore, { conditions, order }: TransportQuery): Query {
   return query(
@@ -54,20 +51,11 @@ export async function countTransports(transportQuery: TransportQuery, maxCount?:
   return snapshot.data().count;
 }
 
-/** Returns the ids of the matches in the board's order, at most `maxCount`. Rejects when offline. */
-export async function loadTransportIds(
-  transportQuery: TransportQuery,
-  maxCount = Infinity,
-): Promise<string[]> {
-  const firestoreQuery = await loadFirestoreQuery(transportQuery);
-  const ids: string[] = [];
-  let pageQuery = firestoreQuery;
-  while (ids.length < maxCount) {
-    const pageSize = Math.min(ID_PAGE_SIZE, maxCount - ids.length);
-    const { docs: documents } = await getDocsFromServer(query(pageQuery, limit(pageSize)));
-    ids.push(...documents.map((document) => document.id));
-    if (documents.length < pageSize) break;
-    pageQuery = query(firestoreQuery, startAfter(documents.at(-1)));
-  }
-  return ids;
+/**
+ * Returns the matches in the board's order, at most `maxCount`. Rejects when offline.
+ * It is one query, because paging would skip or repeat a transport that is rescheduled between two pages.
+ */
+export async function loadTransports(transportQuery: TransportQuery, maxCount: number): Promise<Transport[]> {
+  const snapshot = await getDocsFromServer(query(await loadFirestoreQuery(transportQuery), limit(maxCount)));
+  return snapshot.docs.map((document) => document.data() as Transport);
 }

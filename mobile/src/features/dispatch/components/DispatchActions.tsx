@@ -11,6 +11,7 @@ import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { useLicenceFlags, useProfile } from "../../../store/sessionStore";
 import { createStyleHook } from "../../../theme/createStyleHook";
 import { findEditRestriction } from "../../editor/editRestriction";
+import TransportReportButton from "../../exports/components/TransportReportButton";
 import AssignSheet from "./AssignSheet";
 import FailedReportsSheet from "./FailedReportsSheet";
 import ReopenStopSheet from "./ReopenStopSheet";
@@ -32,7 +33,7 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
   const isDispatcher = useProfile().role === "dispatcher";
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  if (!isDispatcher || !flags) return null;
+  if (!isDispatcher || !flags) return <TransportReportButton transport={transport} />;
 
   const closeSheet = (): void => setOpenSheet(null);
   // The Assign driver button already stands for `unassigned`.
@@ -68,6 +69,7 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
             onPress={() => navigate("EditTransport", { transportId: transport.id })}
           />
         )}
+        <TransportReportButton transport={transport} style={styles.button} />
         <Button
           variant="secondary"
           icon={isMenuOpen ? "chevron-up" : "chevron-down"}

@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/ui/Button";
 import FilterChip from "../../../components/ui/FilterChip";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import ExportButton from "../../exports/components/ExportButton";
 import { useTeam } from "../../team/hooks/useTeam";
-import { CLEARED_FILTERS, hasListFilter, type BoardFilters } from "../boardFilters";
+import { CLEARED_FILTERS, hasListFilter, isAttentionView, type BoardFilters } from "../boardFilters";
+import { buildListQuery } from "../boardQuery";
 import { useStaffScope } from "../hooks/useStaffScope";
 import ChipRow from "./ChipRow";
 import CompanyFilter from "./CompanyFilter";
@@ -74,6 +76,7 @@ export default function FilterBar({ filters }: { filters: BoardFilters }): React
       {hasListFilter(filters) && (
         <Button variant="text" label={t("filters.clear")} onPress={() => setParams(CLEARED_FILTERS)} />
       )}
+      {!isAttentionView(filters.view) && <ExportButton transportQuery={buildListQuery(scope, filters)} />}
     </ChipRow>
   );
 }
