@@ -12,6 +12,7 @@ import { useLicenceFlags, useProfile } from "../../../store/sessionStore";
 import { createStyleHook } from "../../../theme/createStyleHook";
 import { findEditRestriction } from "../../editor/editRestriction";
 import TransportReportButton from "../../exports/components/TransportReportButton";
+import LinkActions from "../../links/components/LinkActions";
 import AssignSheet from "./AssignSheet";
 import FailedReportsSheet from "./FailedReportsSheet";
 import ReopenStopSheet from "./ReopenStopSheet";
@@ -33,7 +34,13 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
   const isDispatcher = useProfile().role === "dispatcher";
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  if (!isDispatcher || !flags) return <TransportReportButton transport={transport} />;
+  if (!isDispatcher || !flags)
+    return (
+      <View style={styles.container}>
+        <TransportReportButton transport={transport} />
+        <LinkActions bundle={bundle} />
+      </View>
+    );
 
   const closeSheet = (): void => setOpenSheet(null);
   // The Assign driver button already stands for `unassigned`.
@@ -102,6 +109,7 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
           />
         </RowGroup>
       )}
+      <LinkActions bundle={bundle} />
       {openSheet === "assign" && <AssignSheet transports={[transport]} onClose={closeSheet} />}
       {openSheet === "reopen" && <ReopenStopSheet state={bundle} onClose={closeSheet} />}
       {openSheet === "pin" && <StopPinSheet state={bundle} onClose={closeSheet} />}
