@@ -23,8 +23,8 @@ import { buildJpegBytes } from "../support/mediaRequests";
 import { createTestServer } from "../support/testServer";
 
 const server = createTestServer();
-const client = createExportClient(server, "dispatcher-1");
 const storeFile = (bytes) => storeMedia(server.context, "driver-1", bytes);
+let client;
 let signatureFile;
 let photoFile;
 let completedId;
@@ -114,6 +114,7 @@ async function loadReport(transportId, language) {
 beforeAll(async () => {
   await server.seedCompanies();
   await server.context.auth.importUsers([{ uid: "dispatcher-1" }]);
+  client = createExportClient(server, "dispatcher-1");
   [signatureFile, photoFile] = await Promise.all([drawSignature(), drawPalletPhoto()].map(storeFile));
   completedId = await createCompletedTransport();
 });

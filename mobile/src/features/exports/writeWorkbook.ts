@@ -34,6 +34,7 @@ export async function writeWorkbook(
     to: { row: rows.length + 1, column: columns.length },
   };
   worksheet.getRow(1).height = HEADER_HEIGHT;
+  worksheet.getRow(1).eachCell((cell) => (cell.style = HEADER_STYLE));
 
   // The library caches styles by object identity, so the cells of a column share one object.
   const styles = columns.map(({ numberFormat }) => ({ numFmt: numberFormat }));
