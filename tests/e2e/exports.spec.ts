@@ -80,11 +80,11 @@ test("staff download the report, the spreadsheet and the archive, without anothe
 
   async function checkReport(page) {
     const { name, bytes } = await downloadFile(page, "Transport report (PDF)");
-    const { text, listImages } = await readPdf(bytes);
+    const { text, imageCount } = await readPdf(bytes);
     expect(name).toBe("tallyway-ŁÓDŹ-1.pdf");
     expect(text).toContain("Євген Їжакевич");
     expect(text).not.toMatch(/other.(carrier|principal)/i);
-    expect(await listImages()).toHaveLength(1);
+    expect(imageCount).toBe(1);
   }
 
   await test.step("a dispatcher at a desk", async () => {

@@ -121,7 +121,7 @@ beforeAll(async () => {
 
 describe("the transport report", () => {
   test("states parties, local times, waiting time, quantities, incidents and signatures", async () => {
-    const { text, pageCount, listImages } = await loadReport(completedId);
+    const { text, pageCount, imageCount } = await loadReport(completedId);
 
     for (const expectedText of [
       "ŁÓDŹ-7",
@@ -143,7 +143,8 @@ describe("the transport report", () => {
     ])
       expect(text).toContain(expectedText);
     expect(text).toMatch(/Time window 8 Jan 2027, 08:00\s?–\s?10:00 Europe\/K/);
-    expect(await listImages()).toHaveLength(3);
+    expect(text).not.toMatch(/Document 1|File not received/);
+    expect(imageCount).toBe(2);
   });
 
   test.each(LANGUAGES)("is written in %s with a glyph for every character", async (language) => {
@@ -161,12 +162,12 @@ describe("the transport report", () => {
     const unprocessedReport = buildReport(bundle, buildDamageInput({ photos: [photoFile] }));
     unprocessedReport.attachments[0].owner_id = events[0].id;
     await server.storeReport(unprocessedReport);
-    const { text, listImages } = await loadReport(bundle.id);
+    const { text, imageCount } = await loadReport(bundle.id);
 
     expect(events[1].failure_reason).toBe("stop_kind_mismatch");
     expect(text).not.toMatch(/Refused note|Crushed corner/);
     expect(text).toContain("Floor tiles 10 pcs –");
-    expect(await listImages()).toEqual([]);
+    expect(imageCount).toBe(0);
   });
 
   test("keeps the times of a failed attempt after the stop is reopened", async () => {
@@ -194,13 +195,13 @@ describe("the transport report", () => {
     );
     const signature = buildSignature({ file: signatureFile, documents: [buildFile(), ...storedFiles] });
     await sendReportsAt(id, 0, [buildHandoverInput(stops[0], { signature })]);
-    const { text, listImages } = await loadReport(id);
+    const { text, imageCount } = await loadReport(id);
 
     expect(text).toContain("File not received Document 1 · Proof of pickup · Stop 1");
     expect(text).toContain("Image cannot be read Document 2");
     expect(text).toContain("Image cannot be read Document 3");
     expect(text).toContain("PDF file, available in Tallyway Document 4");
-    expect(await listImages()).toHaveLength(1);
+    expect(imageCount).toBe(1);
   });
 
   test("follows no signature_file_id or owner_id into another transport", async () => {
@@ -219,10 +220,10 @@ describe("the transport report", () => {
       proofs: [{ ...proof, signature_file_id: foreignSignature.id }],
       attachments: [foreignSignature, { ...foreignSignature, id: randomUUID(), kind: "photo" }],
     });
-    const { text, listImages } = await loadReport(own.id);
+    const { text, imageCount } = await loadReport(own.id);
 
     expect(text).toMatch(/Test Signer .* File not received/);
-    expect(await listImages()).toEqual([]);
+    expect(imageCount).toBe(0);
   });
 
   test("keeps the end of a text that is one long word or mostly line breaks", async () => {

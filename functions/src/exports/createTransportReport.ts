@@ -6,7 +6,7 @@ import type { ServerContext } from "../context";
 import { loadReportImages } from "./loadReportImages";
 import { buildDocument } from "./pdf/buildDocument";
 import { renderPdf } from "./pdf/renderPdf";
-import { readAcceptedBundle } from "./readTransport";
+import { readAcceptedBundle } from "./readAcceptedBundle";
 import { listFilesByPriority } from "./reportFiles";
 import { createReportTexts } from "./reportTexts";
 

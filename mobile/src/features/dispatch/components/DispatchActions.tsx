@@ -34,13 +34,13 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
   const isDispatcher = useProfile().role === "dispatcher";
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  if (!isDispatcher || !flags)
-    return (
-      <View style={styles.container}>
-        <TransportReportButton transport={transport} />
-        <LinkActions bundle={bundle} />
-      </View>
-    );
+  const sharingActions = (
+    <>
+      <TransportReportButton transport={transport} />
+      <LinkActions bundle={bundle} />
+    </>
+  );
+  if (!isDispatcher || !flags) return <View style={styles.container}>{sharingActions}</View>;
 
   const closeSheet = (): void => setOpenSheet(null);
   // The Assign driver button already stands for `unassigned`.
@@ -76,7 +76,6 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
             onPress={() => navigate("EditTransport", { transportId: transport.id })}
           />
         )}
-        <TransportReportButton transport={transport} style={styles.button} />
         <Button
           variant="secondary"
           icon={isMenuOpen ? "chevron-up" : "chevron-down"}
@@ -109,7 +108,7 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
           />
         </RowGroup>
       )}
-      <LinkActions bundle={bundle} />
+      {sharingActions}
       {openSheet === "assign" && <AssignSheet transports={[transport]} onClose={closeSheet} />}
       {openSheet === "reopen" && <ReopenStopSheet state={bundle} onClose={closeSheet} />}
       {openSheet === "pin" && <StopPinSheet state={bundle} onClose={closeSheet} />}

@@ -2,16 +2,15 @@ import { getReportFileName } from "@tallyway/domain/exports/reportFileNames";
 import type { Transport } from "@tallyway/domain/model/transports";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { StyleProp, ViewStyle } from "react-native";
 import Button from "../../../components/ui/Button";
 import { MIME_TYPES } from "../../../services/files/mimeTypes";
 import { shareFile } from "../../../services/files/shareFile";
 import { useServerAction } from "../../dispatch/hooks/useServerAction";
 import { fetchReport } from "../api";
 
-type Props = { transport: Transport; style?: StyleProp<ViewStyle> };
+type Props = { transport: Transport };
 
-export default function TransportReportButton({ transport, style }: Props): ReactElement {
+export default function TransportReportButton({ transport }: Props): ReactElement {
   const { t } = useTranslation("exports");
   const { runAction, isPending } = useServerAction("toast");
   const saveReport = async (): Promise<void> =>
@@ -22,7 +21,6 @@ export default function TransportReportButton({ transport, style }: Props): Reac
       icon="document-text-outline"
       label={t("report")}
       isLoading={isPending}
-      style={style}
       onPress={() => runAction(saveReport)}
     />
   );

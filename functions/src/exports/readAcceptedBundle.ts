@@ -1,4 +1,4 @@
-import type { Transport, TransportBundle, TransportState } from "@tallyway/domain/model/transports";
+import type { Transport, TransportBundle } from "@tallyway/domain/model/transports";
 import { isAcceptedDocument } from "@tallyway/domain/reports/projectReports";
 import { listReportDocuments } from "@tallyway/domain/reports/reportDocuments";
 import type { DocumentData, Query } from "firebase-admin/firestore";
@@ -9,24 +9,14 @@ async function listDocuments<T extends DocumentData>(query: Query<T>): Promise<T
   return (await query.get()).docs.map((snapshot) => snapshot.data());
 }
 
-export async function readTransportState(
-  context: ServerContext,
-  transport: Transport,
-): Promise<TransportState> {
-  const [stops, lines] = await Promise.all([
-    listDocuments(getStopCollection(context, transport.id)),
-    listDocuments(getLineCollection(context, transport.id)),
-  ]);
-  return { transport, stops: stops.sort((left, right) => left.seq - right.seq), lines };
-}
-
 /** Reads the bundle of `transport` without refused or unprocessed reports and their attachments. */
 export async function readAcceptedBundle(
   context: ServerContext,
   transport: Transport,
 ): Promise<TransportBundle> {
-  const [state, events, incidents, proofs, attachments] = await Promise.all([
-    readTransportState(context, transport),
+  const [stops, lines, events, incidents, proofs, attachments] = await Promise.all([
+    listDocuments(getStopCollection(context, transport.id)),
+    listDocuments(getLineCollection(context, transport.id)),
     listDocuments(getCollection(context, "events").where("transport_id", "==", transport.id)),
     listDocuments(getCollection(context, "incidents").where("transport_id", "==", transport.id)),
     listDocuments(getCollection(context, "proofs").where("transport_id", "==", transport.id)),
@@ -41,7 +31,9 @@ export async function readAcceptedBundle(
       .map(getReportKey),
   );
   return {
-    ...state,
+    transport,
+    stops: stops.sort((left, right) => left.seq - right.seq),
+    lines,
     events: events.filter(isAcceptedDocument),
     incidents: incidents.filter(isAcceptedDocument),
     proofs: proofs.filter(isAcceptedDocument),
