@@ -3,7 +3,7 @@ import { sweepReports } from "@tallyway/functions/reports/sweepReports";
 import { cancelTransport } from "@tallyway/functions/transports/cancelTransport";
 import { changeTransport, processPendingReports } from "@tallyway/functions/transports/changeTransport";
 import { beforeAll, describe, expect, test } from "vitest";
-import { buildEventInput, buildHandoverInput, buildReport } from "../support/domainFixtures";
+import { buildEventInput, buildFile, buildHandoverInput, buildReport } from "../support/domainFixtures";
 import { createTestServer } from "../support/testServer";
 
 const server = createTestServer();
@@ -178,4 +178,16 @@ describe("failed reports", () => {
     expect(stored.attachments).toMatchObject([{ remote_key: REMOTE_KEY }]);
     expect(stored.stops[0].status).toBe("done");
   });
+});
+
+test("a phone's report announces its photos", async () => {
+  const { transport, stops } = await createAcceptedTransport();
+  const { attachments } = await server.sendReports(transport.id, [
+    buildEventInput("arrived", stops[0], { photos: [buildFile()] }),
+  ]);
+  const [{ payload }] = await server.listDocuments("webhookMessages", {
+    transport_id: transport.id,
+    sequence_number: 2,
+  });
+  expect(payload.files).toEqual([{ id: attachments[0].id, kind: "photo", mime: "image/png" }]);
 });

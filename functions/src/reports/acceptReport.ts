@@ -19,6 +19,12 @@ async function loadReportLines(change: TransportChange, report: Report): Promise
   await change.loadLines(stops.map((stop) => stop.id));
 }
 
+interface AcceptOptions {
+  isForced?: boolean;
+  /** The files that the webhook messages list, for a stored `report` that was read without its attachments. */
+  announcedFiles?: Attachment[];
+}
+
 /**
  * Runs `applyReport` within `change` and adds what follows from it: state, deviations and webhook messages.
  * The caller writes the report's own documents. Returns the reason of a refusal, which changes nothing.
@@ -26,14 +32,14 @@ async function loadReportLines(change: TransportChange, report: Report): Promise
 export async function acceptReport(
   change: TransportChange,
   report: Report,
-  isForced = false,
+  { isForced = false, announcedFiles = report.attachments }: AcceptOptions,
 ): Promise<FailureReason | null> {
   await loadReportLines(change, report);
   const { context, principal, now, state: previousState } = change;
   const result = applyReport(previousState, report, { flags: principal.licence_flags, now, isForced });
   if (!result.ok) return result.reason;
 
-  change.addWebhookPayloads(buildReportPayloads(result.state, report));
+  change.addWebhookPayloads(buildReportPayloads(result.state, { ...report, attachments: announcedFiles }));
   change.setState(result.state, listReportDocuments(report)[0]?.occurred_at);
   for (const deviation of result.deviations)
     change.batch.set(getCollection(context, "deviations").doc(deviation.id), deviation);

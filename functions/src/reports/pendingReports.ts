@@ -1,3 +1,4 @@
+import { LIMITS } from "@tallyway/domain/limits";
 import {
   reportSchema,
   type Attachment,
@@ -6,11 +7,14 @@ import {
 } from "@tallyway/domain/model/reports";
 import { getFailedReportId, REPORT_COLLECTIONS } from "@tallyway/domain/reports/reportDocuments";
 import type { CollectionReference, QueryDocumentSnapshot, Transaction } from "firebase-admin/firestore";
+import pLimit from "p-limit";
 import type { ServerContext } from "../context";
 import { findDocument, getCollection } from "../store/collections";
 import type { TransportChange } from "../transports/TransportChange";
 import { acceptReport } from "./acceptReport";
 import { fileFailedReport } from "./fileFailedReport";
+
+const READ_CONCURRENCY = 25;
 
 function compareStoredOrder(
   left: QueryDocumentSnapshot<ReportDocument>,
@@ -88,19 +92,24 @@ export async function applyPendingReports(
 ): Promise<void> {
   const { context, state } = change;
   const authorNames = new Map([[state.transport.driver_id, state.transport.driver_name]]);
-  for (const report of reports) {
+  const attachmentLists = await pLimit(READ_CONCURRENCY).map(reports, (report) =>
+    readReportAttachments(context, report),
+  );
+  for (const [index, report] of reports.entries()) {
+    const attachments = attachmentLists[index] ?? [];
     const authorName =
       authorNames.get(report.user_id) ??
       (await findDocument(context, "users", report.user_id))?.display_name ??
       null;
     authorNames.set(report.user_id, authorName);
-    const failureReason = await acceptReport(change, report);
+    const failureReason = await acceptReport(change, report, {
+      announcedFiles: attachments.slice(0, LIMITS.maxPhotosPerReport),
+    });
     const receipt = { received_at: change.now, failure_reason: failureReason, author_name: authorName };
     for (const name of REPORT_COLLECTIONS) {
       for (const { id } of report[name]) change.batch.update(getCollection(context, name).doc(id), receipt);
     }
     if (failureReason) {
-      const attachments = await readReportAttachments(context, report);
       // The rules cannot check list elements. A malformed report stays refused in place: its copy could exceed
       // the document size limit and block every later change of the transport.
       const parsedReport = reportSchema.safeParse({ ...report, attachments }).data;

@@ -68,7 +68,7 @@ export async function storeReport(
 ): Promise<FailureReason | null> {
   const parts = await readStoredParts(change.context, report);
   if (!parts.every(isOwnPart)) return "invalid_report";
-  const failureReason = await acceptReport(change, report, isForced);
+  const failureReason = await acceptReport(change, report, { isForced });
   if (failureReason) return failureReason;
 
   for (const { document, reference, storedDocument } of parts) {
