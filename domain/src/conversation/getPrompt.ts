@@ -123,9 +123,12 @@ export function getIdlePrompt(state: ConversationState): Prompt {
       ];
   return createPrompt(
     "affirmation",
-    createText(`ask.${isArrival ? "arrive" : "handover"}.${stop.kind}`, { site: describeSite(stop) }),
+    createText(`ask.${isArrival ? "arrive" : "handover"}.${stop.kind}`, {
+      site: stop.company_name || describeSite(stop),
+    }),
     [...choices, listMenuChoices(state).length > 0 && MENU_CHOICE],
     [
+      isArrival && stop.company_name ? stop.address : null,
       isArrival ? describeWindow(stop) : null,
       stop.customer_reference && createText("detail.reference", { reference: stop.customer_reference }),
       stop.contact_phone && createText("detail.phone", { phone: stop.contact_phone }),

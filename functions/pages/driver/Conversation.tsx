@@ -47,9 +47,12 @@ export default function Conversation(props: Props): JSX.Element {
   const signedContent = choices
     .map(({ action }) => action)
     .find((action) => action.type === "capture_signature");
+  // A queued text replaces an open confirmation, after which "Yes" would confirm something else.
+  const isConfirming = choices.some(({ action }) => action.type === "confirm");
   const isAnswered = pendingEntries.some(
-    ({ content }) => content.kind !== "text" && content.kind !== "photo",
+    ({ content }) => isConfirming || !["text", "photo"].includes(content.kind),
   );
+  if (isSigning && !signedContent) setIsSigning(false);
 
   useLayoutEffect(() => {
     const showPrompt = (): void => promptRef.current?.scrollIntoView();

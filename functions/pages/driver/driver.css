@@ -19,6 +19,7 @@
 }
 
 .conversation {
+  border-top: 1px solid var(--hairline);
   flex: 1;
   min-height: 0;
 }

@@ -30,7 +30,7 @@ export default function PageHeader({ view, subtitle, onLanguageChange }: Props):
       </div>
       <div className="language">
         <Icon name="globe" />
-        <span aria-hidden="true">{language.toUpperCase()}</span>
+        <span aria-hidden="true">{languageNames[language]?.slice(0, 3)}</span>
         <select
           aria-label={frameLabels.language}
           value={language}
