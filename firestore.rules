@@ -285,7 +285,8 @@ service cloud.firestore {
     match /latestPositions/{id} {
       function isValidLatestPosition(data) {
         let transport = getTransport(data.transport_id);
-        return isOwnDocument(data, id, 10)
+        return isOwnDocument(data, id, 11)
+          && data.shard in [0, 1, 2, 3, 4, 5, 6, 7, 8, 9]
           && id == data.transport_id + '_' + request.auth.uid
           && data.carrier_id == transport.carrier_id
           && data.principal_id == transport.principal_id

@@ -1,3 +1,4 @@
+import { buildLatestPosition as buildDriverPosition } from "@tallyway/domain/positions/buildLatestPosition";
 import { moveCoordinates } from "@tallyway/domain/positions/coordinates";
 import { addSeconds } from "@tallyway/domain/positions/time";
 import { NOW } from "./domainFixtures";
@@ -12,6 +13,6 @@ export function buildFix(origin, meters, seconds, overrides = {}) {
   return { ...coordinates, accuracy_m: 10, recorded_at: addSeconds(NOW, seconds), ...overrides };
 }
 
-export function buildLatestPosition({ id, driver_id, carrier_id, principal_id }, fix) {
-  return { ...fix, id: `${id}_${driver_id}`, transport_id: id, user_id: driver_id, carrier_id, principal_id };
+export function buildLatestPosition(transport, fix) {
+  return buildDriverPosition(transport, transport.driver_id, fix);
 }

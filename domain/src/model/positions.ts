@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { idSchema, latitudeSchema, longitudeSchema, timestampSchema } from "./common";
+import { SHARDS } from "./shards";
 
 export const positionFixSchema = z.object({
   lat: latitudeSchema,
@@ -21,5 +22,6 @@ export type PositionPing = z.infer<typeof positionPingSchema>;
 export const latestPositionSchema = positionPingSchema.extend({
   carrier_id: idSchema,
   principal_id: idSchema,
+  shard: z.literal(SHARDS),
 });
 export type LatestPosition = z.infer<typeof latestPositionSchema>;

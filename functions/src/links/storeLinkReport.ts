@@ -3,6 +3,7 @@ import type { ConversationResult } from "@tallyway/domain/conversation/conversat
 import { LIMITS } from "@tallyway/domain/limits";
 import type { PositionFix } from "@tallyway/domain/model/positions";
 import type { Channel } from "@tallyway/domain/model/reports";
+import { buildLatestPosition } from "@tallyway/domain/positions/buildLatestPosition";
 import { addSeconds } from "@tallyway/domain/positions/time";
 import { buildReportDocuments } from "@tallyway/domain/reports/buildReportDocuments";
 import { isWellFormedReport } from "@tallyway/domain/reports/reportDocuments";
@@ -15,10 +16,10 @@ import { type AccessLink } from "./linkStore";
 
 function storePosition(change: TransportChange, userId: string, fix: PositionFix): void {
   const { context, batch, now } = change;
-  const { id: transport_id, carrier_id, principal_id } = change.state.transport;
+  const { transport } = change.state;
   const expires_at = Timestamp.fromDate(new Date(addSeconds(now, LIMITS.positionRetentionDays * 86_400)));
-  const ping = { ...fix, id: context.createId(), transport_id, user_id: userId, expires_at };
-  const latestPosition = { ...ping, id: `${transport_id}_${userId}`, carrier_id, principal_id };
+  const ping = { ...fix, id: context.createId(), transport_id: transport.id, user_id: userId, expires_at };
+  const latestPosition = { ...buildLatestPosition(transport, userId, fix), expires_at };
   batch.create(getCollection(context, "positionPings").doc(ping.id), ping);
   batch.set(getCollection(context, "latestPositions").doc(latestPosition.id), latestPosition);
 }

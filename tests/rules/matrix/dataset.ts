@@ -92,6 +92,7 @@ export const DOCUMENT_BUILDERS = {
     id: `${bundle.id}_${user.id}`,
     carrier_id: bundle.transport.carrier_id,
     principal_id: bundle.transport.principal_id,
+    shard: 0,
   }),
   messages: (user) => ({
     id: "new-message",

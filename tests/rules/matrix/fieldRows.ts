@@ -1,5 +1,6 @@
 import { inspect } from "node:util";
 import { LIMITS } from "@tallyway/domain/limits";
+import { SHARDS } from "@tallyway/domain/model/shards";
 import { LANGUAGES } from "@tallyway/domain/model/languages";
 import { incidentTypeSchema, mediaTypeSchema, signerRoleSchema } from "@tallyway/domain/model/reports";
 import { stopFailureReasonSchema } from "@tallyway/domain/model/stops";
@@ -161,6 +162,7 @@ const CREATED_FIELDS = {
   latestPositions: [
     ...POSITION_FIELDS,
     { refused: [{ carrier_id: "carrier-2" }, { principal_id: "principal-2" }] },
+    defineValues("shard", SHARDS, [-1, SHARDS.length, "0"]),
     { documentId: `${RUNNING.id}_driver-2`, refused: [{ id: `${RUNNING.id}_driver-2` }] },
     { bundle: RUNNING, ...defineValues("recorded_at", [addMinutes(NOW, -1), NOW], [addMinutes(NOW, -2)]) },
   ],

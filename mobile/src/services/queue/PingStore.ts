@@ -6,6 +6,7 @@ import {
   type PositionPing,
 } from "@tallyway/domain/model/positions";
 import type { Transport } from "@tallyway/domain/model/transports";
+import { buildLatestPosition } from "@tallyway/domain/positions/buildLatestPosition";
 import * as z from "zod";
 import {
   getStorageKey,
@@ -118,15 +119,8 @@ export class PingStore {
   }
 
   private countFix({ transport_id, carrier_id, principal_id }: PingChunk, fix: PositionFix): void {
-    const id = `${transport_id}_${this.userId}`;
-    this.latestPositions.set(id, {
-      ...fix,
-      id,
-      transport_id,
-      carrier_id,
-      principal_id,
-      user_id: this.userId,
-    });
+    const position = buildLatestPosition({ id: transport_id, carrier_id, principal_id }, this.userId, fix);
+    this.latestPositions.set(position.id, position);
     this.pingCount += 1;
   }
 
