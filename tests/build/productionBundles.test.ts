@@ -2,6 +2,8 @@ import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { execa } from "execa";
 import { beforeAll, expect, test } from "vitest";
+import { listEntryScripts, measureGzipKilobytes } from "../../bench/support/bundleSize";
+import { TARGETS } from "../../bench/support/Results";
 import { PROJECT_ID } from "../../dev/ports";
 import accounts from "../../dev/seed/accounts.json";
 import { resolveFromRoot } from "../../scripts/paths";
@@ -42,4 +44,11 @@ test.each(["android", "ios", "web", "functions"])("dist/%s holds nothing from de
       file,
     ).toEqual([]);
   }
+});
+
+test("the web sign-in stays within its size target", () => {
+  const webDirectory = resolveFromRoot("dist/web");
+  expect(measureGzipKilobytes(webDirectory, listEntryScripts(webDirectory))).toBeLessThanOrEqual(
+    TARGETS.sign_in_bundle_kb.max,
+  );
 });
