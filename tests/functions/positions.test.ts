@@ -109,6 +109,14 @@ describe("processLatestPosition", () => {
     expect((await readTransport(bundle)).estimate).toBeNull();
   });
 
+  it("expires the trip's summary 90 days after the oldest position that it holds", async () => {
+    const bundle = await createRunningTransport();
+    await sendPosition(bundle, 100, 0);
+    await sendPosition(bundle, 100, 30 * 24 * 60);
+    const [trip] = await server.listDocuments("tripProgress", { transport_id: bundle.transport.id });
+    expect(trip.expires_at.toDate().toISOString()).toBe(addMinutes(NOW, 90 * 24 * 60));
+  });
+
   it("stores nothing while gps is off", async () => {
     const bundle = await createRunningTransport();
     await server.setLicenceFlags("principal-1", { gps: false });

@@ -7,7 +7,6 @@ import {
   type RouteStop,
 } from "@tallyway/domain/positions/estimateArrivals";
 import { getEstimateUpdate, type EstimateUpdate } from "@tallyway/domain/positions/estimateUpdate";
-import { addSeconds } from "@tallyway/domain/positions/time";
 import { advanceTripProgress, type TripProgress } from "@tallyway/domain/positions/tripProgress";
 import { buildPayload } from "@tallyway/domain/webhooks/webhookPayloads";
 import { Timestamp, type DocumentReference } from "firebase-admin/firestore";
@@ -47,6 +46,12 @@ async function readRouteStops(context: ServerContext, transportId: string): Prom
     .map((stop) => routeStopSchema.parse(stop));
 }
 
+/** The retention period counts from the oldest position in `progress`, which is the start of its section. */
+function getTripExpiry(progress: TripProgress, now: string): Timestamp {
+  const oldestTime = Math.min(Date.parse(progress.section.start.recorded_at), Date.parse(now));
+  return Timestamp.fromMillis(oldestTime + LIMITS.positionRetentionDays * 24 * 3600_000);
+}
+
 /** Adds `position` to the stored trip. Returns null when the trip already holds a newer position. */
 function recordProgress(
   context: ServerContext,
@@ -57,16 +62,16 @@ function recordProgress(
     const snapshot = await getTripReference(context, position).get();
     const stored = snapshot.data();
     if (stored && stored.progress.position.recorded_at > position.recorded_at) return null;
-    const expiresAt = addSeconds(context.getNow(), LIMITS.positionRetentionDays * 24 * 3600);
+    const progress = advanceTripProgress(stored?.progress ?? null, positionFixSchema.parse(position));
     const trip: TripDocument = {
       transport_id: position.transport_id,
       user_id: position.user_id,
-      progress: advanceTripProgress(stored?.progress ?? null, positionFixSchema.parse(position)),
+      progress,
       stops: stored?.transport_update_time.isEqual(transportUpdateTime)
         ? stored.stops
         : await readRouteStops(context, position.transport_id),
       transport_update_time: transportUpdateTime,
-      expires_at: Timestamp.fromDate(new Date(expiresAt)),
+      expires_at: getTripExpiry(progress, context.getNow()),
     };
     await (snapshot.updateTime
       ? snapshot.ref.update(trip, { lastUpdateTime: snapshot.updateTime })
