@@ -22,7 +22,7 @@ const defaultMapsKey = environment.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY;
 const cameraPermission =
   "Tallyway uses the camera to scan transport documents and to photograph goods and signed papers.";
 const backgroundLocationPermission =
-  "While a transport is in progress and sharing is on, Tallyway sends your position to your dispatcher and the transport's principal, even when the app is closed.";
+  "With sharing on, Tallyway notices when you reach a stop and, while a transport is in progress, sends your position to your dispatcher and the transport's principal, even when the app is closed.";
 
 const config: ExpoConfig = {
   name: "Tallyway",

@@ -83,8 +83,7 @@ function processAwayFix(state: DetectorState, time: string, isReached: boolean):
 function processNearFix(
   previous: DetectorState,
   fix: PositionFix,
-  isInside: boolean,
-  isReached: boolean,
+  { isInside, isReached, isArrivalExpected }: Record<"isInside" | "isReached" | "isArrivalExpected", boolean>,
 ): DetectionResult {
   const time = fix.recorded_at;
   const wasAway =
@@ -102,20 +101,26 @@ function processNearFix(
     away_since: null,
   };
   if (isReached) return { state: { ...state, phase: "on_site" }, transition: null };
+  if (phase === "unarmed" && !isArrivalExpected)
+    return { state: { ...state, standstill: null, entered_at: null }, transition: null };
 
   const hasDwelled = getElapsedSeconds(standstill.started_at, time) >= ARRIVAL_DWELL_S;
-  if (phase !== "approaching" || !isInside || !hasDwelled) return { state, transition: null };
+  if (phase === "on_site" || !isInside || !hasDwelled) return { state, transition: null };
   return {
     state: { ...state, phase: "on_site" },
     transition: { type: "arrived", occurred_at: enteredAt ?? time },
   };
 }
 
-/** Advances the detector of one stop by one raw fix. Coarse, repeated and out-of-order fixes change nothing. */
+/**
+ * Advances the detector of one stop by one raw fix. Coarse, repeated and out-of-order fixes change nothing.
+ * An `unarmed` detector reports an arrival only if `isArrivalExpected` holds for every fix of the dwell.
+ */
 export function detectStopTransition(
   state: DetectorState,
   fix: PositionFix,
   stop: Pick<Stop, "lat" | "lng" | "status">,
+  isArrivalExpected = false,
 ): DetectionResult {
   const target = getCoordinates(stop);
   const isOutdated = state.last_fix_at !== null && fix.recorded_at <= state.last_fix_at;
@@ -127,5 +132,9 @@ export function detectStopTransition(
   const isReached = stop.status !== "open";
   return distance > DEPARTURE_RADIUS_M
     ? processAwayFix(nextState, fix.recorded_at, isReached)
-    : processNearFix(nextState, fix, distance <= ARRIVAL_RADIUS_M, isReached);
+    : processNearFix(nextState, fix, {
+        isInside: distance <= ARRIVAL_RADIUS_M,
+        isReached,
+        isArrivalExpected,
+      });
 }

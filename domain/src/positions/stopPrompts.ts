@@ -1,12 +1,12 @@
 import type { PositionFix } from "../model/positions";
 import type { Stop } from "../model/stops";
-import type { TransportState } from "../model/transports";
 import {
   detectStopTransition,
   INITIAL_DETECTOR_STATE,
   type DetectorState,
   type StopTransition,
 } from "./detectStopTransition";
+import { isArrivalExpected, type DetectionSource } from "./expectedArrival";
 
 export interface StopPrompt extends StopTransition {
   stop_id: string;
@@ -19,8 +19,6 @@ export interface DetectionState {
   prompts: StopPrompt[];
 }
 
-type DetectionSource = Pick<TransportState, "transport" | "stops">;
-
 export const INITIAL_DETECTION_STATE: DetectionState = { detectors: {}, prompts: [] };
 
 function isUnderway({ transport }: DetectionSource): boolean {
@@ -31,12 +29,15 @@ function getLastActivityTime(stop: Stop): number {
   return Date.parse(stop.handover_at ?? stop.finished_at ?? stop.arrived_at ?? "");
 }
 
-/** The stop reached last, for its departure, and the first unreached one, for its arrival. */
-function listMonitoredStops(stops: readonly Stop[]): Stop[] {
-  const lastReached = stops
+function findLastReachedStop(stops: readonly Stop[]): Stop | undefined {
+  return stops
     .filter((stop) => stop.status !== "open")
     .sort((left, right) => getLastActivityTime(left) - getLastActivityTime(right))
     .at(-1);
+}
+
+/** The stop reached last, for its departure, and the first unreached one, for its arrival. */
+function listMonitoredStops(stops: readonly Stop[], lastReached: Stop | undefined): Stop[] {
   const nextUnreached = stops.find((stop) => stop.status === "open");
   return [lastReached?.departed_at === null ? lastReached : undefined, nextUnreached].filter(
     (stop) => stop !== undefined,
@@ -60,8 +61,11 @@ export function advanceDetection(
 ): DetectionState {
   const detectors: DetectionState["detectors"] = {};
   let prompts = state.prompts.filter((prompt) => isPromptPending(prompt, source));
-  for (const stop of isUnderway(source) ? listMonitoredStops(source.stops) : []) {
-    const result = detectStopTransition(state.detectors[stop.id] ?? INITIAL_DETECTOR_STATE, fix, stop);
+  const lastReached = findLastReachedStop(source.stops);
+  for (const stop of isUnderway(source) ? listMonitoredStops(source.stops, lastReached) : []) {
+    const detector = state.detectors[stop.id] ?? INITIAL_DETECTOR_STATE;
+    const isExpected = detector.phase === "unarmed" && isArrivalExpected(source, stop, lastReached, fix);
+    const result = detectStopTransition(detector, fix, stop, isExpected);
     detectors[stop.id] = result.state;
     const hasReturned = stop.status !== "open" && result.state.phase === "on_site";
     if (result.transition || hasReturned) prompts = prompts.filter((prompt) => prompt.stop_id !== stop.id);

@@ -24,6 +24,8 @@ export interface LocationState {
   isFixUnavailable: boolean;
   /** The most advanced status among the user's open transports whose principal has `gps`. */
   workStatus: "none" | "requested" | "accepted" | "in_progress";
+  /** The first stop of an accepted transport is due. */
+  isFirstStopDue: boolean;
   isBackgroundActive: boolean;
   isDisclosureRequested: boolean;
 }
@@ -38,10 +40,13 @@ export const useLocationStore = create<LocationState>(() => ({
   currentFix: null,
   isFixUnavailable: false,
   workStatus: "none",
+  isFirstStopDue: false,
   isBackgroundActive: false,
   isDisclosureRequested: false,
 }));
 
-export function selectIsSharing(state: LocationState): boolean {
-  return state.isSharingEnabled && state.permission === "granted" && state.workStatus === "in_progress";
+/** Before a transport is in progress, background fixes only feed the stop detection and are not sent. */
+export function selectNeedsBackgroundFixes(state: LocationState): boolean {
+  const isUnderway = state.workStatus === "in_progress" || state.isFirstStopDue;
+  return state.isSharingEnabled && state.permission === "granted" && isUnderway;
 }

@@ -3,11 +3,13 @@ import {
   applyInputs,
   buildBundle,
   buildEventInput,
+  buildHandoverInput,
   buildStopRequest,
   NOW,
 } from "../../../../tests/support/domainFixtures";
 import { buildFix } from "../../../../tests/support/positionFixtures";
 import { detectStopTransition, INITIAL_DETECTOR_STATE } from "../detectStopTransition";
+import { isFirstStopDue } from "../expectedArrival";
 import { advanceDetection, INITIAL_DETECTION_STATE, isPromptPending } from "../stopPrompts";
 import { addSeconds } from "../time";
 
@@ -134,6 +136,71 @@ describe("advanceDetection", () => {
     const prompts = listPrompts(buildFixes([60, 2000], [600, 0]), accepted);
     expect(prompts).toMatchObject([{ type: "arrived", stop_id: accepted.stops[0].id }]);
     expect(isPromptPending(prompts[0], arrived)).toBe(false);
+  });
+
+  it("prompts nothing for a vehicle that was parked at a round trip's start all along", () => {
+    expect(listPrompts(buildFixes([900, 20]), accepted)).toEqual([]);
+  });
+
+  function buildAcceptedBundle(deliveryDistance, pickupFields = {}) {
+    const { lat, lng } = buildFix(STOP, deliveryDistance, 0);
+    const stops = [
+      buildStopRequest("pickup", { ...depot, ...pickupFields }),
+      buildStopRequest("delivery", { lat, lng }),
+    ];
+    return applyInputs(buildBundle({ stops }), [buildEventInput("accepted")]);
+  }
+
+  function buildLoadedBundle(deliveryDistance) {
+    const bundle = buildAcceptedBundle(deliveryDistance);
+    return applyInputs(bundle, [buildHandoverInput(bundle.stops[0])]);
+  }
+
+  const addHours = (hours) => addSeconds(NOW, hours * 3600);
+
+  it("prompts when the app is first opened at the first stop, if that stop is due", () => {
+    const fixes = buildFixes([200, 20]);
+    expect(listPrompts(fixes, buildAcceptedBundle(9000))).toMatchObject([
+      { type: "arrived", occurred_at: NOW },
+    ]);
+    expect(listPrompts(fixes, buildAcceptedBundle(9000, { window_from: addHours(20) }))).toEqual([]);
+  });
+
+  it("prompts when the app is first opened at a later stop", () => {
+    const bundle = buildLoadedBundle(9000);
+    expect(listPrompts(buildFixes([200, 9000]), bundle)).toEqual([
+      { type: "arrived", stop_id: bundle.stops[1].id, occurred_at: NOW },
+    ]);
+  });
+
+  it.each([150, 350])(
+    "prompts for a stop %i m from the previous one once the vehicle is there",
+    (distance) => {
+      const bundle = buildLoadedBundle(distance);
+      expect(listPrompts(buildFixes([300, 0], [3, distance], [297, 0]), bundle)).toEqual([]);
+      expect(listPrompts(buildFixes([600, 0], [200, distance]), bundle)).toEqual([
+        { type: "arrived", stop_id: bundle.stops[1].id, occurred_at: addSeconds(NOW, 600) },
+      ]);
+    },
+  );
+
+  it("prompts nothing for a stop at the previous one's position, or while work there goes on", () => {
+    expect(listPrompts(buildFixes([600, 30]), buildLoadedBundle(0))).toEqual([]);
+    const bundle = buildAcceptedBundle(150);
+    const loading = applyInputs(bundle, [buildEventInput("arrived", bundle.stops[0])]);
+    expect(listPrompts(buildFixes([600, 150]), loading)).toEqual([]);
+  });
+
+  it.each([
+    ["a window", { window_from: addHours(10), window_to: addHours(12) }, [7, 15]],
+    ["no window", {}, [0, 3]],
+    ["a window that ended before acceptance", { window_to: addHours(-9) }, [0, 3]],
+    ["no coordinates", { lat: null, lng: null }, []],
+  ])("limits the period in which a first stop with %s is due", (_, pickupFields, expectedHours) => {
+    const bundle = buildAcceptedBundle(9000, pickupFields);
+    expect([0, 3, 6, 7, 15, 16].filter((hours) => isFirstStopDue(bundle, addHours(hours)))).toEqual(
+      expectedHours,
+    );
   });
 
   it("prompts nothing before the transport is accepted", () => {

@@ -25,7 +25,7 @@ export const backgroundSharing: BackgroundSharing | null = isRunningInExpoGo()
           activityType: Location.ActivityType.AutomotiveNavigation,
           showsBackgroundLocationIndicator: true,
           foregroundService: {
-            notificationTitle: i18n.t("location:sharing.active"),
+            notificationTitle: i18n.t("location:sharing.serviceTitle"),
             notificationBody: i18n.t("location:sharing.serviceBody"),
           },
         }),

@@ -1,5 +1,6 @@
 import type { LocationObject } from "expo-location";
 import { defineTask } from "expo-task-manager";
+import { useLocationStore } from "../../store/locationStore";
 import { flushQueue } from "../sync/syncActions";
 import { backgroundSharing } from "./backgroundSharing";
 import { LOCATION_TASK_NAME } from "./backgroundSharingTypes";
@@ -11,8 +12,11 @@ export function registerLocationTask(): void {
   defineTask<{ locations?: LocationObject[] } | null>(LOCATION_TASK_NAME, async ({ data }) => {
     const locations = [...(data?.locations ?? [])].sort((left, right) => left.timestamp - right.timestamp);
     // The pings are stored before the upload starts, since the system can suspend the task at any time.
-    const isSharing = await processFixes(locations.map(convertLocation));
-    if (!isSharing) await backgroundSharing?.stopUpdates();
+    const isNeeded = await processFixes(locations.map(convertLocation));
+    if (!isNeeded) {
+      await backgroundSharing?.stopUpdates();
+      useLocationStore.setState({ isBackgroundActive: false });
+    }
     await flushQueue();
   });
 }

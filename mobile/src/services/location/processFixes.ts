@@ -1,5 +1,6 @@
 import type { PositionFix } from "@tallyway/domain/model/positions";
 import type { TransportBundle } from "@tallyway/domain/model/transports";
+import { isFirstStopDue } from "@tallyway/domain/positions/expectedArrival";
 import { isPingDue } from "@tallyway/domain/positions/pingSampler";
 import { isPositionStale } from "@tallyway/domain/positions/staleness";
 import {
@@ -27,6 +28,12 @@ let lastSaveTime = 0;
 
 function isSharedTransport(bundle: TransportBundle): boolean {
   return bundle.transport.status === "in_progress" && useLocationStore.getState().isSharingEnabled;
+}
+
+function needsBackgroundFixes(bundle: TransportBundle): boolean {
+  const isUnderway =
+    bundle.transport.status === "in_progress" || isFirstStopDue(bundle, new Date().toISOString());
+  return isUnderway && useLocationStore.getState().isSharingEnabled;
 }
 
 async function applyFix(
@@ -78,7 +85,7 @@ async function commitTrackers(
 
 /**
  * Stores the pings that are due among `fixes` and runs the stop detection. Needs no mounted screen. With no
- * fixes it only drops what reports have made obsolete. Resolves to whether any transport is being shared.
+ * fixes it only drops what reports have made obsolete. Resolves to whether background fixes are still needed.
  */
 export function processFixes(fixes: readonly PositionFix[]): Promise<boolean> {
   const newestFix = fixes.at(-1);
@@ -103,7 +110,7 @@ export function processFixes(fixes: readonly PositionFix[]): Promise<boolean> {
     }
     if (useLocationStore.getState().userId !== userId) return false;
     await commitTrackers(trackers, bundles);
-    return bundles.some(isSharedTransport);
+    return bundles.some(needsBackgroundFixes);
   });
 }
 

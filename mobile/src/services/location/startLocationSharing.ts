@@ -1,9 +1,10 @@
 import type { UserProfile } from "@tallyway/domain/model/users";
+import { isFirstStopDue } from "@tallyway/domain/positions/expectedArrival";
 import { selectPositionStamp } from "@tallyway/domain/reports/positionStamp";
 import { Mutex } from "async-mutex";
 import { AppState } from "react-native";
 import { getDependencies } from "../../dependencies";
-import { selectIsSharing, useLocationStore } from "../../store/locationStore";
+import { selectNeedsBackgroundFixes, useLocationStore } from "../../store/locationStore";
 import { useSessionStore } from "../../store/sessionStore";
 import { localNotifier } from "../notifications/localNotifier";
 import { readCachedBundles, setLatestFix, subscribeToAssignedBundles } from "../sync/syncActions";
@@ -27,7 +28,7 @@ function scheduleStep(step: () => Promise<void>): void {
 async function reconcileBackgroundUpdates(): Promise<void> {
   if (!backgroundSharing) return;
   const state = useLocationStore.getState();
-  if (!selectIsSharing(state) || state.backgroundPermission !== "granted") {
+  if (!selectNeedsBackgroundFixes(state) || state.backgroundPermission !== "granted") {
     await backgroundSharing.stopUpdates();
     useLocationStore.setState({ isBackgroundActive: false });
   } else if (!state.isBackgroundActive && AppState.currentState === "active") {
@@ -46,10 +47,15 @@ export function startLocationSharing(profile: UserProfile): () => void {
   async function reconcileServices(): Promise<void> {
     const source = await getDependencies().geo.loadLocationSource();
     await loadLocationState(profile.id);
-    const statuses = filterTrackedBundles(await readCachedBundles()).map(({ transport }) => transport.status);
+    const bundles = filterTrackedBundles(await readCachedBundles());
     if (isStopped) return;
+    const now = new Date().toISOString();
+    const statuses = bundles.map(({ transport }) => transport.status);
     const workStatus = WORK_STATUSES.find((status) => statuses.includes(status)) ?? "none";
-    useLocationStore.setState({ workStatus });
+    useLocationStore.setState({
+      workStatus,
+      isFirstStopDue: bundles.some((bundle) => isFirstStopDue(bundle, now)),
+    });
 
     const { permission, currentFix } = useLocationStore.getState();
     const isUnderway = workStatus === "accepted" || workStatus === "in_progress";

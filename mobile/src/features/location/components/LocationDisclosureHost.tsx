@@ -6,16 +6,20 @@ import Button from "../../../components/ui/Button";
 import Sheet from "../../../components/ui/Sheet";
 import { getDependencies } from "../../../dependencies";
 import { answerBackgroundDisclosure, logLocationError } from "../../../services/location/locationActions";
-import { selectIsSharing, useLocationStore, type LocationState } from "../../../store/locationStore";
+import {
+  selectNeedsBackgroundFixes,
+  useLocationStore,
+  type LocationState,
+} from "../../../store/locationStore";
 import { useNotificationResponses } from "../hooks/useNotificationResponses";
 import StatusLine from "./StatusLine";
 
 function selectIsDisclosureVisible(state: LocationState): boolean {
   if (state.backgroundPermission === null || state.backgroundPermission === "granted") return false;
-  return selectIsSharing(state) && (state.isDisclosureRequested || !state.hasAnsweredDisclosure);
+  return selectNeedsBackgroundFixes(state) && (state.isDisclosureRequested || !state.hasAnsweredDisclosure);
 }
 
-/** Shows the background location disclosure when the first transport starts, and again on request. */
+/** Shows the background location disclosure when it is first needed, and again on request. */
 export default function LocationDisclosureHost(): ReactElement {
   const { t } = useTranslation("location");
   const isVisible = useLocationStore(selectIsDisclosureVisible);

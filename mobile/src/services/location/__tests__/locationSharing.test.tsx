@@ -166,6 +166,37 @@ it("keeps sampling and detecting across restarts of the task's process, and repo
   expect(localNotifier.dismissPrompt).toHaveBeenCalledTimes(1);
 });
 
+describe("before the first stop", () => {
+  beforeEach(async () => {
+    const accepted = applyInputs(newBundle, [buildEventInput("accepted")]);
+    const firstStop = { ...accepted.stops[0], lat: delivery.lat, lng: delivery.lng };
+    await (await loadEngine()).receiveBundle({ ...accepted, stops: [firstStop, delivery] });
+    await openApp();
+  });
+
+  it("detects the arrival in the background and stores no ping until it is confirmed", async () => {
+    for (const metersLeft of [2000, 30, 35, 25]) {
+      Location.getCurrentPositionAsync.mockImplementation(async () => buildLocation(metersLeft));
+      await runTask(metersLeft);
+      await advanceTime(60);
+    }
+    expect(isTaskStarted).toBe(true);
+    expect(localNotifier.showPrompt).toHaveBeenCalledTimes(1);
+    expect(await listStoredPings()).toEqual([]);
+
+    await act(() => confirmStopPrompt(transport.id, newBundle.stops[0].id));
+    await runTask(25);
+    expect(await listStoredPings()).toHaveLength(1);
+  });
+
+  it("stops the task by itself once the stop is no longer due", async () => {
+    expect(isTaskStarted).toBe(true);
+    jest.setSystemTime(new Date(addMinutes(NOW, 181)));
+    await runTask(5000);
+    expect([isTaskStarted, useLocationStore.getState().isBackgroundActive]).toEqual([false, false]);
+  });
+});
+
 it("field case Platform timer: a watch that fires once still gives a ping every 5 minutes", async () => {
   await openApp();
   await act(async () => watchCallback(buildLocation(9000)));
@@ -243,7 +274,7 @@ it("asks for the background permission only after the disclosure, then starts th
       taskName,
       {
         showsBackgroundLocationIndicator: true,
-        foregroundService: { notificationTitle: "Sharing your location" },
+        foregroundService: { notificationTitle: "Using your location" },
       },
     ],
   ]);
