@@ -66,6 +66,8 @@ function mergeCoordinates(
   if (isSameAddress && (source === "pin" || (source === "learned" && !hasNewCoordinates))) {
     return { lat, lng, coordinates_source: source };
   }
+  // Learned coordinates that the sender read and sent back belong to the old address.
+  if (source === "learned" && !hasNewCoordinates) return { lat: null, lng: null, coordinates_source: null };
   return {
     lat: orderStop.lat,
     lng: orderStop.lng,
@@ -94,7 +96,7 @@ function mergeStop(
 
 function listConflicts(state: TransportState, order: Order, stops: Stop[], lines: Line[]): FieldError[] {
   const stopsById = new Map(stops.map((stop) => [stop.id, stop]));
-  const lineIds = new Set(lines.map((line) => line.id));
+  const unitsByLineId = new Map(lines.map((line) => [line.id, line.unit]));
   const workedStops = state.stops.filter(
     (stop) => stop.status !== "open" || stop.previous_attempts.length > 0,
   );
@@ -111,8 +113,11 @@ function listConflicts(state: TransportState, order: Order, stops: Stop[], lines
           `Stop ${stop.seq} (${stop.kind}, ${stop.address}) has reports and cannot be removed or replaced`,
       ),
     ...state.lines
-      .filter((line) => line.actual_qty !== null && !lineIds.has(line.id))
-      .map((line) => `Line "${line.description}" has a reported actual_qty and cannot be removed`),
+      .filter((line) => line.actual_qty !== null && unitsByLineId.get(line.id) !== line.unit)
+      .map(
+        (line) =>
+          `Line "${line.description}" has a reported actual_qty and cannot be removed or change its unit`,
+      ),
     ...(workedStops.length > 0 && isReorderedWithoutIds
       ? ["Work has begun, so reordering needs an external_id on each moved stop"]
       : []),

@@ -79,6 +79,27 @@ test("reordering with external ids keeps each stop's id", () => {
   );
 });
 
+test("changing the unit of a line with a reported quantity is a conflict", () => {
+  const buildDelivery = (unit) => ({
+    ...firstDelivery,
+    lines: [{ external_id: "L1", description: "Floor tiles", ordered_qty: 10, unit }],
+  });
+  const state = buildLoadedBundle([pickup, buildDelivery("pallets")]);
+  state.lines[1].actual_qty = 8;
+  expect(mergeStops(state, [pickup, buildDelivery("pallets")]).ok).toBe(true);
+  expect(mergeStops(state, [pickup, buildDelivery("kg")]).ok).toBe(false);
+});
+
+test("learned coordinates that are sent back do not follow a new address", () => {
+  const state = buildLoadedBundle([pickup, firstDelivery]);
+  state.stops[1].coordinates_source = "learned";
+  expect(mergeStops(state, [pickup, firstDelivery]).state).toBe(state);
+  expect(mergeStops(state, [pickup, secondDelivery]).state.stops[1]).toMatchObject({
+    lat: null,
+    coordinates_source: null,
+  });
+});
+
 test("a local time is read in the stop's time zone, across daylight saving", () => {
   const stop = { ...pickup, window_from: "2027-03-27T08:00:00", window_to: "2027-03-28T08:00" };
   expect(normalizeStops([stop], "Europe/Brussels").stops).toMatchObject([
