@@ -35,7 +35,7 @@ it("imports both messages of the public IFTMIN", async () => {
   ]);
 });
 
-it("imports the public 204 with kilograms and UTC times", async () => {
+it("imports the public 204, a test interchange, with kilograms and UTC times", async () => {
   const { orders } = await readOrders("application/edi-x12", readFixture("x12/204-4010-two-stops.edi"));
   const lines = [
     { ordered_qty: 4031.928, unit: "kg" },
@@ -45,12 +45,13 @@ it("imports the public 204 with kilograms and UTC times", async () => {
   expect(orders).toMatchObject([
     {
       external_id: "12345678",
+      reference: "TEST-12345678",
       stops: [
         {
           kind: "pickup",
           address: "700 RODNEY AUSTIN, ATTALLA, AL 12345, USA",
           contact_phone: "256-538-1111",
-          instructions: "NOTE1\nNOTE2\nNOTE3\nNOTE4",
+          instructions: "NOTE1\nNOTE2\nEquipment: TL\nNOTE3\nNOTE4",
           window_from: "2022-08-23T21:30:00.000Z",
           time_zone: "America/Chicago",
           lines,

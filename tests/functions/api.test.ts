@@ -14,7 +14,8 @@ import {
   buildUser,
 } from "../support/domainFixtures";
 import { buildIftmin, buildTender } from "../support/ediFixtures";
-import { createSeededIntegrationServer } from "../support/integrationServer";
+import { createSeededIntegrationServer, startReceiver } from "../support/integrationServer";
+import { buildFix } from "../support/positionFixtures";
 
 vi.mock("firebase-functions/logger");
 
@@ -164,6 +165,80 @@ it.each([
     results.push(response.body.results[0].result);
   }
   expect(results).toEqual(["created", "updated", "cancelled"]);
+});
+
+it.each([
+  ["application/edifact", buildIftmin, ["BGM+340+order-7+1"], ["0900+1'", "0900+1++++++1'"]],
+  ["application/edi-x12", buildTender, ["B2****LOAD-7", "B2A*01"], ["*0*P*", "*0*T*"]],
+])(
+  "keeps a test interchange of %s apart from production orders",
+  async (contentType, buildInterchange, cancellationSegments, testFlagReplacement) => {
+    const postInterchange = (text) =>
+      server.requestApi("POST", "/v1/transports?carrier_id=carrier-1", text, { "content-type": contentType });
+    const postTestInterchange = (segments) =>
+      postInterchange(buildInterchange(segments).replace(...testFlagReplacement));
+
+    await postTestInterchange();
+    await postInterchange(buildInterchange());
+    expect((await postTestInterchange()).status).toBe(409);
+    expect((await postTestInterchange(cancellationSegments)).status).toBe(409);
+    expect((await getBody("/v1/transports")).data).toMatchObject([
+      { reference: expect.not.stringMatching(/^TEST-/), status: "requested" },
+      { reference: expect.stringMatching(/^TEST-/), status: "cancelled" },
+    ]);
+  },
+);
+
+it("accepts the body of a GET as an order", async () => {
+  const { transport, stops } = await server.createTransport({ external_id: "order-1" });
+  await server.sendReports(transport.id, [buildEventInput("accepted"), buildHandoverInput(stops[0])], {
+    fix: buildFix(stops[0], 0, 0, { recorded_at: server.context.getNow() }),
+  });
+  const body = await getBody(ORDER_PATH);
+  expect((await server.requestApi("PUT", ORDER_PATH, body)).body).toMatchObject({ result: "unchanged" });
+  body.stops[1].lines[0].ordered_qty = 11;
+  expect((await server.requestApi("POST", "/v1/transports", [body])).body.results[0].result).toBe("updated");
+  expect((await getBody(ORDER_PATH)).stops).toEqual(body.stops);
+
+  const rejected = await server.createTransport({
+    external_id: "order-2",
+    stops: [buildStopRequest("pickup", { lat: null, lng: null }), buildStopRequest("delivery")],
+  });
+  await server.sendReports(rejected.transport.id, [{ ...buildEventInput("rejected"), note: "No truck" }]);
+  const rejectedBody = await getBody("/v1/transports/order-2");
+  expect(rejectedBody).toMatchObject({ status: "rejected", stops: [{ coordinates_source: "learned" }, {}] });
+  expect((await server.requestApi("PUT", "/v1/transports/order-2", rejectedBody)).body.result).toBe(
+    "unchanged",
+  );
+});
+
+it("accepts a listed webhook endpoint as its update", async () => {
+  await server.requestApi("POST", "/v1/webhook-endpoints", {
+    url: (await startReceiver()).url,
+    format: "x12",
+  });
+  const [endpoint] = (await getBody("/v1/webhook-endpoints")).data;
+  const changedEndpoint = { ...endpoint, event_types: ["delivery"] };
+  await server.requestApi("PUT", `/v1/webhook-endpoints/${endpoint.id}`, { ...changedEndpoint, id: "other" });
+  expect((await getBody("/v1/webhook-endpoints")).data).toEqual([changedEndpoint]);
+});
+
+it("cancels through PUT without the stops", async () => {
+  await server.createTransport({ external_id: "order-1" });
+  const { body } = await server.requestApi("PUT", ORDER_PATH, {
+    carrier_id: "carrier-1",
+    status: "cancelled",
+  });
+  expect(body.result).toBe("cancelled");
+});
+
+it("does not apply an order's update when its original could not be stored", async () => {
+  vi.spyOn(server.context.firestore, "batch").mockImplementationOnce(() => {
+    throw new Error("Firestore is unavailable");
+  });
+  const orders = [buildTransportRequest(), buildTransportRequest({ reference: "TR-2" })];
+  const { body } = await server.requestApi("POST", "/v1/transports", orders);
+  expect(body.results).toMatchObject([{ status: 503 }, { status: 503 }]);
 });
 
 it("stores a batch in which one text ends in half a surrogate pair", async () => {

@@ -77,7 +77,7 @@ export function buildTender(segments = TENDER_SEGMENTS) {
 export async function readOrders(contentType, content) {
   const principal = buildPrincipal();
   try {
-    const { candidates } = await ORDER_FORMATS.get(contentType)({
+    const { candidates, ignoredSegments } = await ORDER_FORMATS.get(contentType)({
       bytes: Buffer.from(content),
       carrierId: "carrier-1",
       principal,
@@ -88,7 +88,7 @@ export async function readOrders(contentType, content) {
         const order = transportRequestSchema.safeParse(request).data;
         return order ? { ...order, stops: normalizeStops(order.stops, principal.time_zone).stops } : request;
       });
-    return { orders, errors: candidates.flatMap((candidate) => candidate.errors ?? []) };
+    return { orders, ignoredSegments, errors: candidates.flatMap((candidate) => candidate.errors ?? []) };
   } catch (error) {
     if (!(error instanceof Problem)) throw error;
     const { errors, detail } = await error.toResponse().json();

@@ -1,5 +1,13 @@
 import type { WebhookBody } from "@tallyway/domain/webhooks/webhookSchemas";
 
+/** Marks an order of a test interchange wherever its reference is shown. */
+export const TEST_REFERENCE_PREFIX = "TEST-";
+
+/** A test order can have the id of a production order, whose status it must not change. */
+export function isTestMessage(message: WebhookBody): boolean {
+  return message.type === "test" || message.reference.startsWith(TEST_REFERENCE_PREFIX);
+}
+
 /** Returns the parts of `message` that EDI status messages carry as free text. */
 export function listRemarks(message: WebhookBody): string[] {
   const remarks = [

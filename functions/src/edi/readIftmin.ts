@@ -2,9 +2,11 @@ import { LIMITS } from "@tallyway/domain/limits";
 import type { StopKind } from "@tallyway/domain/model/stops";
 import type { LineRequest } from "@tallyway/domain/transports/transportRequest";
 import type { OrderBody } from "../integration/orderBody";
-import type { OrderCandidate } from "../integration/orderCandidates";
+import type { OrderBatch } from "../integration/orderCandidates";
 import { readFreeText, readGoodsItem, readTotals } from "./iftminGoods";
+import { listEquipmentNotes, listHandlingNotes } from "./iftminNotes";
 import { readPeriods } from "./iftminTimes";
+import { joinNotes } from "./notes";
 import { parseEdifact } from "./parseEdifact";
 import { readInterchange, type EdiOrder, type EdiStop } from "./readInterchange";
 import {
@@ -41,8 +43,7 @@ const IS_CANCELLATION_BY_FUNCTION = {
   3: true,
 };
 
-interface GoodsItem {
-  segment: Segment;
+interface GoodsItem extends SegmentGroup {
   line: LineRequest;
   parties: SegmentGroup[];
 }
@@ -53,6 +54,7 @@ interface Instruction {
   headerSegments: Segment[];
   parties: SegmentGroup[];
   goodsItems: GoodsItem[];
+  equipment: SegmentGroup[];
 }
 
 function selectParties(parties: readonly SegmentGroup[], kind: StopKind): SegmentGroup[] {
@@ -113,7 +115,7 @@ function resolveItemStop(
   if (!party) {
     if (defaultStops[0] && defaultStops.length === 1) return defaultStops[0];
     throw new SegmentError(
-      item.segment,
+      item.header,
       `The message has ${defaultStops.length} ${kind} parties, so the goods item needs a NAD+${PARTY_QUALIFIERS[kind].sites[0]}`,
     );
   }
@@ -135,15 +137,20 @@ function resolveItemStop(
   return newStop;
 }
 
-function readStops({ message, headerSegments, parties, goodsItems }: Instruction, kind: StopKind): EdiStop[] {
+function readStops(
+  { message, headerSegments, parties, goodsItems, equipment }: Instruction,
+  kind: StopKind,
+): EdiStop[] {
   const { sites, contractParty } = PARTY_QUALIFIERS[kind];
   const defaultStops = selectParties(parties, kind).map((party) => readParty(party, kind));
   const stops = [...defaultStops];
-  for (const item of goodsItems) {
+  const itemStops = goodsItems.map((item) => {
     if (stops.length > LIMITS.maxStopsPerTransport)
-      throw new SegmentError(item.segment, `A transport has at most ${LIMITS.maxStopsPerTransport} stops`);
-    resolveItemStop(stops, defaultStops, item, kind).request.lines.push(item.line);
-  }
+      throw new SegmentError(item.header, `A transport has at most ${LIMITS.maxStopsPerTransport} stops`);
+    const stop = resolveItemStop(stops, defaultStops, item, kind);
+    stop.request.lines.push(item.line);
+    return stop;
+  });
   // When all goods name their own sites, the truck does not visit the contract party.
   const visitedStops = stops.filter(
     ({ segment, request }) =>
@@ -155,10 +162,18 @@ function readStops({ message, headerSegments, parties, goodsItems }: Instruction
       `The message has no ${kind} party: a NAD with ${[...sites, contractParty].join(", ")}`,
     );
 
-  const instructions = readFreeText(headerSegments, INSTRUCTION_SUBJECTS[kind]);
+  const readRemarks = (segments: Segment[]): string => readFreeText(segments, INSTRUCTION_SUBJECTS[kind]);
+  const commonNotes = joinNotes(message, [
+    ...equipment.flatMap((group) => [...listEquipmentNotes(group), readRemarks(group.segments)]),
+    readRemarks(headerSegments),
+  ]);
   const defaultWindow = buildWindow(readPeriods(headerSegments, kind));
   return visitedStops.map((stop) => {
     if (stop.request.address === "") throw new SegmentError(stop.segment, "The party has no address");
+    const goodsNotes = goodsItems
+      .filter((_, index) => itemStops[index] === stop)
+      .flatMap((item) => [...listHandlingNotes(item), readRemarks(item.segments)]);
+    const instructions = joinNotes(stop.segment, [...goodsNotes, commonNotes]);
     return {
       ...stop,
       request: { ...stop.request, instructions, ...(getWindowKey(stop) ? {} : defaultWindow) },
@@ -182,6 +197,8 @@ function mapMessage(message: SegmentGroup): EdiOrder {
   if (mapCode(beginning, "message function", getValue(beginning, 3), IS_CANCELLATION_BY_FUNCTION))
     return { reference, stops: null };
 
+  const unassignedSegment = leadingSegments.find(({ tag }) => ["DGS", "TMP", "HAN"].includes(tag));
+  if (unassignedSegment) throw new SegmentError(unassignedSegment, "Expected GID or EQD before it");
   const excessGroup = groups[LIMITS.maxLinesPerTransport];
   if (excessGroup)
     throw new SegmentError(
@@ -191,21 +208,25 @@ function mapMessage(message: SegmentGroup): EdiOrder {
   const goodsItems: GoodsItem[] = groups
     .filter(({ header }) => header.tag === "GID")
     .map((group) => ({
-      segment: group.header,
+      ...group,
       line: readGoodsItem(group),
-      parties: splitGroups(group.segments, "NAD").groups,
+      // The contact under a DGS is an emergency number, not the party's.
+      parties: splitGroups(splitGroups(group.segments, "DGS").leadingSegments, "NAD").groups,
     }));
   const totalsLine = goodsItems.length === 0 ? readTotals(headerSegments) : null;
-  if (totalsLine) goodsItems.push({ segment: beginning, line: totalsLine, parties: [] });
-  const instruction = { message: message.header, headerSegments, parties, goodsItems };
+  if (totalsLine) goodsItems.push({ header: beginning, segments: [], line: totalsLine, parties: [] });
+  const equipment = groups.filter(({ header }) => header.tag === "EQD");
+  const instruction = { message: message.header, headerSegments, parties, goodsItems, equipment };
   return { reference, stops: [...readStops(instruction, "pickup"), ...readStops(instruction, "delivery")] };
 }
 
-export function readIftminOrders(body: OrderBody): Promise<OrderCandidate[]> {
+export function readIftminOrders(body: OrderBody): Promise<OrderBatch> {
   return readInterchange(body, {
     headerTag: "UNH",
     trailerTag: "UNT",
     envelopeTags: ["UNB", "UNG", "UNE", "UNZ"],
+    mappedTags: "BGM DTM FTX CNT RFF NAD COM GID MEA HAN TMP RNG DGS EQD EQN SEL".split(" "),
+    isTestInterchange: (header) => !["", "0"].includes(getValue(header, 11)),
     parseSegments: parseEdifact,
     getExternalId: getDocumentNumber,
     mapMessage,

@@ -2,7 +2,8 @@ import { LIMITS } from "@tallyway/domain/limits";
 import type { StopKind } from "@tallyway/domain/model/stops";
 import type { LineRequest } from "@tallyway/domain/transports/transportRequest";
 import type { OrderBody } from "../integration/orderBody";
-import type { OrderCandidate } from "../integration/orderCandidates";
+import type { OrderBatch } from "../integration/orderCandidates";
+import { joinNotes } from "./notes";
 import { parseX12 } from "./parseX12";
 import {
   buildLine,
@@ -24,6 +25,7 @@ import {
   type Segment,
   type SegmentGroup,
 } from "./segments";
+import { listTenderNotes } from "./x12Notes";
 import { readStopWindow } from "./x12Times";
 
 /** Element 353. */
@@ -120,7 +122,7 @@ function readStopKind({ header }: SegmentGroup): StopKind {
   return mapCode(header, "stop reason", getValue(header, 2), KIND_BY_STOP_REASON);
 }
 
-function readStop(stop: SegmentGroup, headerParty: SegmentGroup | undefined): EdiStop {
+function readStop(stop: SegmentGroup, headerParty: SegmentGroup | undefined, headerNotes: string[]): EdiStop {
   const { header, segments } = stop;
   const { leadingSegments: stopSegments } = splitGroups(segments, "L5", "OID");
   const party = splitGroups(stopSegments, "N1").groups[0] ?? headerParty;
@@ -136,10 +138,7 @@ function readStop(stop: SegmentGroup, headerParty: SegmentGroup | undefined): Ed
       address,
       company_name: getValue(party.header, 2),
       contact_phone: getValue(phone, 4),
-      instructions: joinText(
-        filterSegments(segments, "NTE").map((note) => getValue(note, 2)),
-        "\n",
-      ),
+      instructions: joinNotes(header, [...headerNotes, ...listTenderNotes(segments)]),
       customer_reference:
         getValue(findSegment(segments, "OID"), 2) || getValue(findSegment(stopSegments, "L11"), 1),
       ...readStopWindow(stopSegments),
@@ -156,7 +155,6 @@ function readStops({ header, segments }: SegmentGroup): EdiStop[] {
       `Expected 1 to ${LIMITS.maxStopsPerTransport} S5 stops, found ${groups.length}`,
     );
   const headerParties = splitGroups(leadingSegments, "N1").groups;
-  const headerNotes = filterSegments(leadingSegments, "NTE").map((note) => getValue(note, 2));
   const kinds = groups.map(readStopKind);
   return groups.map((group, index) => {
     const kind = readStopKind(group);
@@ -164,9 +162,8 @@ function readStops({ header, segments }: SegmentGroup): EdiStop[] {
       headerParties.filter((party) => getValue(party.header, 1) === code),
     );
     const isOnlyStopOfKind = kinds.indexOf(kind) === kinds.lastIndexOf(kind);
-    const { segment, request } = readStop(group, isOnlyStopOfKind ? headerParty : undefined);
-    const instructions = joinText([...(index === 0 ? headerNotes : []), request.instructions ?? ""], "\n");
-    return { segment, request: { ...request, instructions } };
+    const headerNotes = index === 0 ? listTenderNotes(leadingSegments) : [];
+    return readStop(group, isOnlyStopOfKind ? headerParty : undefined, headerNotes);
   });
 }
 
@@ -186,11 +183,13 @@ function mapMessage(message: SegmentGroup): EdiOrder {
   return { reference, stops: isCancellation ? null : readStops(message) };
 }
 
-export function readX12Orders(body: OrderBody): Promise<OrderCandidate[]> {
+export function readX12Orders(body: OrderBody): Promise<OrderBatch> {
   return readInterchange(body, {
     headerTag: "ST",
     trailerTag: "SE",
     envelopeTags: ["ISA", "GS", "GE", "IEA"],
+    mappedTags: "B2 B2A S5 N1 N3 N4 G61 G62 NTE L11 OID L5 AT8 PLD AT5 MEA N7 M7 LH1 LH2 LH3 LFH".split(" "),
+    isTestInterchange: (header) => getValue(header, 15) === "T",
     parseSegments: parseX12,
     getExternalId: getShipmentId,
     mapMessage,

@@ -1,7 +1,7 @@
 import type { IncidentType } from "@tallyway/domain/model/reports";
 import type { StopFailureReason } from "@tallyway/domain/model/stops";
 import type { WebhookBody } from "@tallyway/domain/webhooks/webhookSchemas";
-import { getEstimatedArrival, listRemarks } from "./describeMessage";
+import { getEstimatedArrival, isTestMessage, listRemarks } from "./describeMessage";
 import { convertToPrintableAscii, joinValues, splitText, splitTimestamp, type Envelope } from "./envelope";
 
 const MAX_REFERENCE_LENGTH = 35;
@@ -114,7 +114,7 @@ export function writeIftsta(message: WebhookBody, envelope: Envelope): string {
     [date.slice(2), time],
     controlReference,
   ];
-  const testIndicator = message.type === "test" ? ["", "", "", "", "", "1"] : [];
+  const testIndicator = isTestMessage(message) ? ["", "", "", "", "", "1"] : [];
   return [
     "UNA:+.? '",
     writeSegment("UNB", ...header, ...testIndicator),

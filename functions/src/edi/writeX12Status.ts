@@ -1,7 +1,7 @@
 import type { IncidentType } from "@tallyway/domain/model/reports";
 import type { StopFailureReason } from "@tallyway/domain/model/stops";
 import type { WebhookBody } from "@tallyway/domain/webhooks/webhookSchemas";
-import { getEstimatedArrival, listRemarks } from "./describeMessage";
+import { getEstimatedArrival, isTestMessage, listRemarks } from "./describeMessage";
 import { convertToPrintableAscii, joinValues, splitText, splitTimestamp, type Envelope } from "./envelope";
 
 const MAX_REFERENCE_LENGTH = 30;
@@ -134,7 +134,7 @@ export function writeX12Status(message: WebhookBody, envelope: Envelope): string
   const interchangeNumber = groupNumber.padStart(9, "0");
   const noCredential = ["00", " ".repeat(10)];
   const parties = ["ZZ", senderId.padEnd(15), "ZZ", receiverId.padEnd(15)];
-  const control = ["U", "00401", interchangeNumber, "0", message.type === "test" ? "T" : "P", ">"];
+  const control = ["U", "00401", interchangeNumber, "0", isTestMessage(message) ? "T" : "P", ">"];
   const segments = [
     ["ISA", ...noCredential, ...noCredential, ...parties, date.slice(2), time, ...control],
     ["GS", groupId, senderId, receiverId, date, time, groupNumber, "X", "004010"],

@@ -10,7 +10,7 @@ import {
 } from "@tallyway/domain/transports/transportRequest";
 import * as z from "zod";
 import type { ServerContext } from "../context";
-import { upsertTransports } from "../transports/upsertTransports";
+import { upsertTransports, type OrderRequest } from "../transports/upsertTransports";
 import { createValidationProblem, fieldErrorsSchema, Problem } from "./problems";
 
 /** One order of a request body, not yet validated. */
@@ -21,6 +21,14 @@ export interface OrderCandidate {
   errors?: FieldError[];
   /** Translates a path in `request` to a position in the body, such as an EDI segment. */
   locateField?: (field: string) => string;
+  isTest?: boolean;
+}
+
+/** The orders of a request body, and the parts of it that were not imported. */
+export interface OrderBatch {
+  candidates: OrderCandidate[];
+  ignoredColumns?: string[];
+  ignoredSegments?: string[];
 }
 
 export const orderResultSchema = z
@@ -44,20 +52,17 @@ const cancellationSchema = z
   .pick({ external_id: true, carrier_id: true, status: true })
   .transform((cancellation): TransportRequest => ({ ...cancellation, reference: "", stops: [] }));
 
-function validateCandidate({ request, errors = [] }: OrderCandidate): TransportRequest | UpsertFailure {
+function validateCandidate({ request, errors = [], isTest }: OrderCandidate): OrderRequest | UpsertFailure {
   const identity = identitySchema.safeParse(request).data;
   const failure = { ok: false, external_id: identity?.external_id ?? "", code: "invalid" } as const;
   if (errors.length > 0) return { ...failure, errors };
   const result = (identity?.status === "cancelled" ? cancellationSchema : transportRequestSchema).safeParse(
     request,
   );
-  return result.success ? result.data : { ...failure, errors: listFieldErrors(result.error) };
+  return result.success ? { ...result.data, isTest } : { ...failure, errors: listFieldErrors(result.error) };
 }
 
-export function buildOrderResult(
-  result: UpsertResult,
-  locateField = (field: string): string => field,
-): OrderResult {
+function buildOrderResult(result: UpsertResult, locateField = (field: string): string => field): OrderResult {
   const { external_id } = result;
   if (result.ok) {
     const status = result.result === "created" ? 201 : 200;

@@ -3,7 +3,7 @@ import * as z from "zod";
 import { readIftminOrders } from "../edi/readIftmin";
 import { readX12Orders } from "../edi/readX12Tender";
 import type { OrderBody } from "./orderBody";
-import type { OrderCandidate } from "./orderCandidates";
+import type { OrderBatch } from "./orderCandidates";
 import { csvQuerySchema, readCsvOrders } from "./readCsvOrders";
 import { readJsonOrders } from "./readJsonOrders";
 
@@ -11,8 +11,6 @@ export const importQuerySchema = z.strictObject({
   carrier_id: idSchema.optional().describe("The carrier of orders that name none. Required for EDI and CSV."),
   ...csvQuerySchema.shape,
 });
-
-type OrderBatch = { candidates: OrderCandidate[]; ignoredColumns?: string[] };
 
 /** Throws a `Problem` when the body as a whole is unreadable. */
 type ReadOrders = (
@@ -22,7 +20,7 @@ type ReadOrders = (
 /** The content types of `POST /v1/transports`. */
 export const ORDER_FORMATS = new Map<string, ReadOrders>([
   ["application/json", (body) => ({ candidates: readJsonOrders(body) })],
-  ["application/edifact", async (body) => ({ candidates: await readIftminOrders(body) })],
-  ["application/edi-x12", async (body) => ({ candidates: await readX12Orders(body) })],
+  ["application/edifact", readIftminOrders],
+  ["application/edi-x12", readX12Orders],
   ["text/csv", readCsvOrders],
 ]);

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { omitReadOnlyFields } from "./omitReadOnlyFields";
 import { decodeText, type OrderBody } from "./orderBody";
 import type { OrderCandidate } from "./orderCandidates";
 import { parseJson } from "./parseInput";
@@ -14,7 +15,9 @@ export function readJsonOrders({ bytes, charset, carrierId }: OrderBody): OrderC
   if (!requests)
     throw createValidationProblem([{ field: "transports", message: "Expected an array of transports" }]);
   return requests.map((request, index) => ({
-    request: carrierId && typeof request === "object" ? { carrier_id: carrierId, ...request } : request,
+    request: omitReadOnlyFields(
+      carrierId && typeof request === "object" ? { carrier_id: carrierId, ...request } : request,
+    ),
     locateField: (field) => `transports[${index}]${field && `.${field}`}`,
   }));
 }

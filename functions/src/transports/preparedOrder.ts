@@ -15,6 +15,7 @@ export interface PreparedOrder extends Order {
   principal: Principal;
   carrier: Carrier;
   isCancellation: boolean;
+  isTest: boolean;
   keyReference: DocumentReference<TransportKey>;
   requestHash: string;
 }
@@ -36,7 +37,7 @@ export function buildFailure(
 }
 
 export function buildTransportKey(order: PreparedOrder, transportId: string): TransportKey {
-  return { transport_id: transportId, request_hash: order.requestHash };
+  return { transport_id: transportId, request_hash: order.requestHash, is_test: order.isTest };
 }
 
 export function buildOrderState(context: ServerContext, order: PreparedOrder): TransportState {

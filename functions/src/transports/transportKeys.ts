@@ -11,7 +11,7 @@ export interface OrderScope {
 }
 
 /** Points from an `external_id` to its current transport, so that an upsert needs no query. */
-export type TransportKey = { transport_id: string; request_hash: string };
+export type TransportKey = { transport_id: string; request_hash: string; is_test: boolean };
 
 export function getTransportKeyReference(
   context: ServerContext,

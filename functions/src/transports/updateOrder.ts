@@ -1,3 +1,4 @@
+import { mergeOrder } from "@tallyway/domain/transports/mergeOrder";
 import type { UpsertResult } from "@tallyway/domain/transports/transportRequest";
 import type { ServerContext } from "../context";
 import { applyOrder } from "./applyOrder";
@@ -26,6 +27,13 @@ async function replaceTransport(change: TransportChange, order: PreparedOrder): 
   return buildSuccess(order, newState.transport.id, "created");
 }
 
+/** Detects a repeat that has another `request_hash`, such as one that includes the learned coordinates. */
+async function isSameOrder(change: TransportChange, order: PreparedOrder): Promise<boolean> {
+  await change.loadLines();
+  const result = mergeOrder(change.state, order, change.now, change.context.createId);
+  return result.ok && result.state === change.state;
+}
+
 async function applyRequest(
   change: TransportChange,
   order: PreparedOrder,
@@ -33,6 +41,12 @@ async function applyRequest(
 ): Promise<UpsertResult> {
   const { id, status, carrier_id: carrierId } = change.state.transport;
   const isOtherCarrier = carrierId !== order.carrier_id;
+  if (order.isTest && !key.is_test) {
+    return buildFailure(order, "conflict", [
+      { field: "external_id", message: "A test interchange cannot change a production order" },
+    ]);
+  }
+  if (key.is_test && !order.isTest && !order.isCancellation) return replaceTransport(change, order);
   if (status === "completed" && (order.isCancellation || isOtherCarrier)) {
     return buildFailure(order, "conflict", [
       { field: order.isCancellation ? "status" : "carrier_id", message: "The transport is completed" },
@@ -44,6 +58,8 @@ async function applyRequest(
     return buildSuccess(order, id, isCancelled ? "cancelled" : "unchanged");
   }
   if (status !== "cancelled" && key.request_hash === order.requestHash)
+    return buildSuccess(order, id, "unchanged");
+  if (status === "rejected" && !isOtherCarrier && (await isSameOrder(change, order)))
     return buildSuccess(order, id, "unchanged");
   if (status === "cancelled" || status === "rejected" || isOtherCarrier)
     return replaceTransport(change, order);

@@ -27,10 +27,15 @@ export interface OrderSender {
   carrierId: string | null;
 }
 
+export interface OrderRequest extends TransportRequest {
+  /** The sender flagged the order as test data. */
+  isTest?: boolean;
+}
+
 function prepareOrder(
   context: ServerContext,
   sender: OrderSender,
-  request: TransportRequest,
+  request: OrderRequest,
   carrier: Carrier | undefined,
 ): PreparedOrder | UpsertFailure {
   const { principal, carrierId } = sender;
@@ -52,6 +57,7 @@ function prepareOrder(
     carrier,
     managed_by: carrierId === null ? "principal" : "carrier",
     isCancellation: carrierId === null && request.status === "cancelled",
+    isTest: request.isTest ?? false,
     keyReference: getTransportKeyReference(context, { principalId: principal.id, carrierId }, external_id),
     requestHash: hashKey(carrier_id, reference, stops),
   };
@@ -123,7 +129,7 @@ async function upsertGroup(
 export async function upsertTransports(
   context: ServerContext,
   sender: OrderSender,
-  requests: readonly TransportRequest[],
+  requests: readonly OrderRequest[],
 ): Promise<UpsertResult[]> {
   requireFeature(sender.principal, "digital_intake");
   const carrierIds = [...new Set(requests.map((request) => request.carrier_id))];
@@ -153,6 +159,8 @@ export async function upsertTransports(
         logError("Transport upsert failed", { principalId: sender.principal.id, error: String(error) }),
       ),
     );
+    // A failed request is sent again, and would then overwrite a later one that had been applied.
+    if (round.some((order) => !results.has(order))) break;
   }
   const storageError = { field: "", message: "The order could not be stored; send it again" };
   return items.map((item) =>

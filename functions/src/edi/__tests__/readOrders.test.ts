@@ -84,7 +84,30 @@ describe("IFTMIN", () => {
     ]);
   });
 
+  it("writes dangerous goods, temperatures and equipment into the instructions of their stops", async () => {
+    const { orders, ignoredSegments } = await readIftmin(
+      buildIftmin([
+        ...["BGM+340+order-9+9", "MOA+44:900", "NAD+CZ+++Plant+Street 1+Antwerp"],
+        ...["GID+1+4", "NAD+DP+++Depot A+Street 2+Bonn", "DGS+ADR+3+1203++2", "FTX+AAD+++Petrol"],
+        ...["CTA+HE", "COM+112:TE"],
+        ...["GID+2+5", "HAN+:::Do not stack", "TMP+2+-18:CEL", "RNG+5+CEL:-20:-16", "FTX+DEL+++Ramp 4"],
+        ...["NAD+DP+++Depot B+Street 3+Essen", "EQD+CN+ABCU1234567+45R1", "SEL+S-1"],
+      ]),
+    );
+    const dangerousGoods = "Dangerous goods: UN 1203, Petrol, class 3, packing group 2, ADR, contact 112";
+    const handling = ["Temperature: -18 °C, min -20 °C, max -16 °C", "Handling: Do not stack"];
+    const equipment = "Equipment: CN ABCU1234567 45R1, seal S-1";
+    expect(orders[0].stops.map((stop) => stop.instructions.split("\n"))).toEqual([
+      [dangerousGoods, ...handling, equipment],
+      [dangerousGoods, equipment],
+      [...handling, "Ramp 4", equipment],
+    ]);
+    expect(orders[0].stops[1].contact_phone).toBeNull();
+    expect(ignoredSegments).toEqual(["MOA", "CTA"]);
+  });
+
   it.each([
+    ["RFF+CU:TR-7", "DGS+ADR+3", "DGS (segment 8)"],
     ["IFTMIN:D", "IFTSTA:D", "UNH (segment 2)"],
     ["order-7+9", "order-7+16", "BGM (segment 3)"],
     ["202707010800", "202702300800", "DTM (segment 4)"],
@@ -129,6 +152,38 @@ describe("X12 204", () => {
         ],
       },
     ]);
+  });
+
+  it("writes dangerous goods, temperatures and equipment into the instructions", async () => {
+    const text = buildTender()
+      .replace(
+        "B2A*00",
+        "B2A*00~MS3*ABCD*B~AT5*HM~N7*ABCD*4711*********RT****5300~MEA*TE*TC**FA*34*38~M7*S-1",
+      )
+      .replace(
+        "Floor tiles",
+        "Paint~G61*HM*Safety desk*TE*800-555-0100~LH1*DR*4*UN1263*******II~LH2*3~LH3*Paint",
+      );
+    const { orders, ignoredSegments } = await readTender(text);
+    expect(orders[0].stops.map((stop) => stop.instructions.split("\n"))).toEqual([
+      [
+        "Handling: HM",
+        "Equipment: RT ABCD4711, length 5300",
+        "Temperature: min 34 °F, max 38 °F",
+        "Seal: S-1",
+        "Trailer > 48 ft",
+      ],
+      [
+        "Dangerous goods: UN1263, Paint, class 3, packing group II",
+        "Dangerous goods contact: Safety desk, 800-555-0100",
+      ],
+    ]);
+    expect(ignoredSegments).toEqual(["MS3"]);
+  });
+
+  it("refuses notes that do not fit the instructions", async () => {
+    const { errors } = await readTender(buildTender().replace("Trailer", "x".repeat(1000)));
+    expect(errors).toMatchObject([{ field: "S5 (segment 6)" }]);
   });
 
   it.each([

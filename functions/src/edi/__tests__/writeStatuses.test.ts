@@ -66,3 +66,12 @@ it("keeps users' text from adding segments or elements", () => {
     { numRuns: 300, seed: 1 },
   );
 });
+
+it.each([
+  ["TEST-7", "+42++++++1'", "*0*T*"],
+  ["TR-7", "+42'UNH", "*0*P*"],
+])("sets the test indicator from the reference %s", (reference, expectedEdifact, expectedX12) => {
+  const message = buildWebhookBody("cancelled", { reference });
+  expect(writeIftsta(message, ENVELOPE)).toContain(expectedEdifact);
+  expect(writeX12Status(message, ENVELOPE)).toContain(expectedX12);
+});

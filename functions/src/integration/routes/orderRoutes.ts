@@ -4,9 +4,9 @@ import { LIMITS } from "@tallyway/domain/limits";
 import { externalIdSchema, transportRequestSchema } from "@tallyway/domain/transports/transportRequest";
 import type { HonoRequest } from "hono";
 import * as z from "zod";
-import { upsertTransport } from "../../transports/upsertTransports";
+import { omitReadOnlyFields } from "../omitReadOnlyFields";
 import { decodeText, type OrderBody } from "../orderBody";
-import { buildOrderResult, orderResultSchema, upsertCandidates, type OrderResult } from "../orderCandidates";
+import { orderResultSchema, upsertCandidates, type OrderResult } from "../orderCandidates";
 import { importQuerySchema, ORDER_FORMATS } from "../orderFormats";
 import { parseJson, validateInput } from "../parseInput";
 import { createValidationProblem, Problem } from "../problems";
@@ -19,7 +19,6 @@ import {
 } from "../routeDefinitions";
 
 const upsertParamsSchema = z.object({ external_id: externalIdSchema });
-const upsertBodySchema = transportRequestSchema.partial({ external_id: true });
 
 const upsertRoute = createRoute({
   method: "put",
@@ -28,7 +27,7 @@ const upsertRoute = createRoute({
   summary: "Create or update a transport",
   request: {
     params: upsertParamsSchema,
-    body: describeJsonBody(upsertBodySchema),
+    body: describeJsonBody(transportRequestSchema.partial({ external_id: true })),
   },
   responses: {
     200: describeJson("Updated, unchanged or cancelled.", orderResultSchema),
@@ -40,6 +39,7 @@ const upsertRoute = createRoute({
 const importResultSchema = z.object({
   results: z.array(orderResultSchema),
   ignored_columns: z.array(z.string()).optional().describe("text/csv: the columns that were not imported."),
+  ignored_segments: z.array(z.string()).optional().describe("EDI: the segment tags that were not imported."),
 });
 
 const importRoute = createRoute({
@@ -110,14 +110,15 @@ export function registerOrderRoutes(api: Api): void {
     if (mediaType !== "application/json") throw new Problem(415, "Content-Type must be application/json");
     const request = {
       external_id,
-      ...validateInput(upsertBodySchema, parseJson(decodeText(bytes, charset))),
+      ...validateInput(upsertParamsSchema.partial().loose(), parseJson(decodeText(bytes, charset))),
     };
     if (request.external_id !== external_id)
       throw createValidationProblem([
         { field: "external_id", message: `Expected ${external_id}, as in the path` },
       ]);
-    const result = buildOrderResult(await upsertTransport(context, { principal, carrierId: null }, request));
-    if (result.result === "failed") throw createRefusalProblem([result]);
+    const results = await upsertCandidates(context, principal, [{ request: omitReadOnlyFields(request) }]);
+    const [result] = results;
+    if (!result || result.result === "failed") throw createRefusalProblem(results);
     return http.json(result, result.result === "created" ? 201 : 200);
   });
 
@@ -130,7 +131,7 @@ export function registerOrderRoutes(api: Api): void {
     if (!readOrders)
       throw new Problem(415, `Content-Type must be one of ${[...ORDER_FORMATS.keys()].join(", ")}`);
 
-    const { candidates, ignoredColumns } = await readOrders({
+    const { candidates, ignoredColumns, ignoredSegments } = await readOrders({
       ...body,
       carrierId: query.carrier_id,
       query,
@@ -139,6 +140,9 @@ export function registerOrderRoutes(api: Api): void {
     const results = await upsertCandidates(context, principal, candidates);
     const failureCount = results.filter(({ result }) => result === "failed").length;
     if (failureCount === results.length) throw createRefusalProblem(results);
-    return http.json({ results, ignored_columns: ignoredColumns }, failureCount > 0 ? 207 : 200);
+    return http.json(
+      { results, ignored_columns: ignoredColumns, ignored_segments: ignoredSegments },
+      failureCount > 0 ? 207 : 200,
+    );
   });
 }

@@ -28,6 +28,11 @@ const endpointSchema = z
 const newEndpointSchema = endpointSchema.extend({
   secret: z.string().describe("Shown only in this response."),
 });
+/** Accepts a listed endpoint as it is. */
+const endpointUpdateSchema = endpointSettingsSchema.extend({
+  id: z.unknown().optional().describe("Ignored."),
+  created_at: z.unknown().optional().describe("Ignored."),
+});
 const deliverySchema = deliveryLogEntrySchema.meta({ id: "WebhookDelivery" });
 const params = z.object({ endpoint_id: idSchema });
 
@@ -56,7 +61,7 @@ const updateRoute = createRoute({
   path: "/v1/webhook-endpoints/{endpoint_id}",
   operationId: "updateWebhookEndpoint",
   summary: "Replace an endpoint's settings, keeping its format, secret and pending deliveries",
-  request: { params, body: describeJsonBody(endpointSettingsSchema) },
+  request: { params, body: describeJsonBody(endpointUpdateSchema) },
   responses: { 200: describeJson("The endpoint.", endpointSchema), ...PROBLEM_RESPONSES },
 });
 
@@ -131,7 +136,7 @@ export function registerWebhookRoutes(api: Api): void {
 
   api.openapi(updateRoute, async (http) => {
     const endpoint = await requireEndpoint(http.var, http.req.valid("param"));
-    const settings = http.req.valid("json");
+    const { id, created_at, ...settings } = http.req.valid("json");
     requireAllowedProtocol(http.var, settings.url);
     if (settings.format !== endpoint.format)
       throw createValidationProblem([
