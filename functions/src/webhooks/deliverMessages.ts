@@ -1,3 +1,4 @@
+import { addSeconds } from "@tallyway/domain/positions/time";
 import { GrpcStatus, type DocumentReference, type Timestamp } from "firebase-admin/firestore";
 import { warn as logWarning } from "firebase-functions/logger";
 import type { ServerContext } from "../context";
@@ -7,7 +8,6 @@ import { reserveControlNumber, sendMessage, type SendResult } from "./sendMessag
 import type { WebhookClient } from "./webhookClient";
 import { getEndpointCollection } from "./webhookEndpoints";
 import {
-  addSeconds,
   getDeliveryCollection,
   getMessageCollection,
   getMessageDocumentId,

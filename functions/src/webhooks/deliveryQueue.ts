@@ -1,7 +1,8 @@
+import { addSeconds } from "@tallyway/domain/positions/time";
 import * as z from "zod";
 import type { ServerContext } from "../context";
 import { createNotFoundError } from "../store/collections";
-import { addSeconds, getDeliveryCollection, getExpiry, type WebhookDelivery } from "./webhookStore";
+import { getDeliveryCollection, getExpiry, type WebhookDelivery } from "./webhookStore";
 
 export const DELIVERY_FUNCTION_NAME = "deliverWebhooks";
 const LOG_RETENTION_DAYS = 30;

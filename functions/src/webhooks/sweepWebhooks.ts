@@ -1,9 +1,10 @@
+import { addSeconds } from "@tallyway/domain/positions/time";
 import { error as logError } from "firebase-functions/logger";
 import pLimit from "p-limit";
 import type { ServerContext } from "../context";
 import { enqueueDeliveryTasks } from "./deliveryQueue";
 import { dispatchMessages } from "./dispatchMessages";
-import { addSeconds, getDeliveryCollection, getMessageCollection } from "./webhookStore";
+import { getDeliveryCollection, getMessageCollection } from "./webhookStore";
 
 const SWEEP_PAGE_SIZE = 1000;
 const SWEEP_CONCURRENCY = 10;

@@ -1,3 +1,4 @@
+import { addSeconds } from "@tallyway/domain/positions/time";
 import type { WebhookBody } from "@tallyway/domain/webhooks/webhookSchemas";
 import { Timestamp, type CollectionReference } from "firebase-admin/firestore";
 import * as z from "zod";
@@ -58,10 +59,6 @@ export function getDeliveryCollection(context: ServerContext): CollectionReferen
 
 export function getMessageDocumentId(transportId: string, sequenceNumber: number): string {
   return `${transportId}_${sequenceNumber}`;
-}
-
-export function addSeconds(timestamp: string, seconds: number): string {
-  return new Date(Date.parse(timestamp) + seconds * 1000).toISOString();
 }
 
 /** Returns the value of a TTL field. */
