@@ -57,7 +57,8 @@ async function applyRequest(
     const isCancelled = !isOtherCarrier && (await cancelTransport(change, null));
     return buildSuccess(order, id, isCancelled ? "cancelled" : "unchanged");
   }
-  if (status !== "cancelled" && key.request_hash === order.requestHash)
+  // Importing the same spreadsheet again must not undo a dispatcher's cancellation.
+  if ((status !== "cancelled" || order.managed_by === "carrier") && key.request_hash === order.requestHash)
     return buildSuccess(order, id, "unchanged");
   if (status === "rejected" && !isOtherCarrier && (await isSameOrder(change, order)))
     return buildSuccess(order, id, "unchanged");
