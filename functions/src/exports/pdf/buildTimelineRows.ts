@@ -6,7 +6,7 @@ import type { ReportModel } from "./reportModel";
 
 const COLUMN_SHARES = [1.3, 2, 1];
 /** A row cannot span pages, so further corrections get rows of their own. */
-const MAX_CHANGES_PER_ROW = 3;
+const MAX_CHANGES_PER_ROW = 1;
 
 function buildChange(
   report: ReportModel,
