@@ -1,13 +1,20 @@
 import { sweepReports } from "@tallyway/functions/reports/sweepReports";
 import { cancelTransport } from "@tallyway/functions/transports/cancelTransport";
 import { changeTransport } from "@tallyway/functions/transports/changeTransport";
+import { ServerError } from "@tallyway/mobile/src/services/firebase/serverError";
 import { getItemState } from "@tallyway/mobile/src/services/queue/queueItem";
 import { expect, test, vi } from "vitest";
-import { buildEventInput, buildHandoverInput } from "../support/domainFixtures";
+import { buildEventInput, buildHandoverInput, buildStopRequest } from "../support/domainFixtures";
 import { withDriver } from "./support/driverFixture";
 import { sleep } from "./support/virtualTime";
 
 const HOUR_MS = 3_600_000;
+const THREE_STOP_ORDER = {
+  external_id: "order-1",
+  stops: ["pickup", "delivery", "delivery"].map((kind, index) =>
+    buildStopRequest(kind, { external_id: `stop-${index}` }),
+  ),
+};
 
 function listRequests(world, name) {
   return world.requestLog.filter((request) => request.name === name);
@@ -318,4 +325,72 @@ test(
       { status: "uploaded" },
     ]);
   }),
+);
+
+test(
+  "text that ends in half a surrogate pair is stored well-formed",
+  withDriver(async ({ server, stops, saveProof, goOnline }) => {
+    await saveProof(stops[0], { note: "Gate 🚚🚚".slice(0, -1) });
+
+    await goOnline();
+
+    expect(await server.listDocuments("events", { type: "pickup" })).toMatchObject([
+      { note: "Gate 🚚\uFFFD" },
+    ]);
+  }),
+);
+
+test(
+  "a report that Firestore rejects as invalid is filed and blocks no later report",
+  withDriver(async ({ server, app, stops, saveReport, saveProof, goOnline }) => {
+    const { commitReports } = app.backend;
+    app.backend.commitReports = (reports) =>
+      reports.some(({ events }) => events[0].type === "arrived")
+        ? Promise.reject(new ServerError("invalid-argument", "Injected rejection"))
+        : commitReports(reports);
+    const invalidReport = await saveReport(buildEventInput("arrived", stops[0]));
+    await saveProof(stops[0]);
+
+    await goOnline();
+
+    expect(await server.listDocuments("proofs")).toHaveLength(1);
+    expect(await server.listDocuments("failedReports")).toMatchObject([{ report: invalidReport }]);
+  }),
+);
+
+test(
+  "a proof for a stop that the order lost meanwhile is filed, and is forwarded once accepted",
+  withDriver(
+    async ({ server, device, transportId, stops, saveProof, goOnline }) => {
+      device.network = "offline";
+      await saveProof(stops[0]);
+      const { proofs } = await saveProof(stops[1]);
+      await server.createTransport({ ...THREE_STOP_ORDER, stops: THREE_STOP_ORDER.stops.toSpliced(1, 1) });
+      await goOnline();
+      const [{ id, failure_reason }] = await server.listDocuments("failedReports");
+
+      await server.callAs("dispatcher-1", "acceptFailedReport", { failed_report_id: id });
+
+      expect(failure_reason).toBe("stop_not_found");
+      expect(await server.readDocument(`proofs/${proofs[0].id}`)).toMatchObject({ status: "uploaded" });
+      const messages = await server.listDocuments("webhookMessages", { transport_id: transportId });
+      expect(messages.map(({ payload }) => payload.id)).toContain(proofs[0].id);
+    },
+    [THREE_STOP_ORDER],
+  ),
+);
+
+test(
+  "a backlog goes in commits of at most 50 reports and 9 transports",
+  withDriver(async ({ world, device, bundles, saveReport, goOnline }) => {
+    device.network = "offline";
+    for (const { transport, stops } of [...bundles, ...Array(50).fill(bundles[0])])
+      await saveReport(buildEventInput("loaded", stops[0]), transport.id);
+
+    await goOnline();
+
+    const commits = listRequests(world, "commitReports").map(({ parameters: [reports] }) => reports);
+    expect(commits.map((reports) => reports.length)).toEqual([50, 10]);
+    expect(new Set(commits[0].map((report) => report.transport_id)).size).toBe(9);
+  }, Array(10).fill({})),
 );

@@ -1,6 +1,7 @@
 import { removeUnlicensedParts } from "../access/licence";
 import type { LicenceFlags } from "../model/companies";
 import type { PositionFix } from "../model/positions";
+import { replaceLoneSurrogates } from "../model/replaceLoneSurrogates";
 import type {
   Attachment,
   Channel,
@@ -42,6 +43,10 @@ export function findStopSkippedByInput(stops: readonly Stop[], input: ReportInpu
   return input.kind === "incident" && !input.stop_failure_reason
     ? null
     : findSkippedStop(stops, input.stop_id);
+}
+
+function normalizeText(text: string | null | undefined): string {
+  return replaceLoneSurrogates(text?.trim() ?? "");
 }
 
 class ReportBuilder {
@@ -122,7 +127,7 @@ class ReportBuilder {
     const event: TransportEvent = {
       ...this.createDocument(),
       type,
-      note: [this.outOfOrderNote, fields.note?.trim()].filter(Boolean).join(" ") || null,
+      note: [this.outOfOrderNote, normalizeText(fields.note)].filter(Boolean).join(" ") || null,
       qty_changes: fields.qty_changes ?? [],
       is_out_of_order: this.outOfOrderNote !== null,
       is_detected: fields.is_detected ?? false,
@@ -137,7 +142,7 @@ class ReportBuilder {
     this.report.incidents.push({
       ...document,
       type: input.type,
-      description: input.description.trim(),
+      description: normalizeText(input.description),
       line_ids: input.line_ids ?? [],
       new_eta: input.type === "delay" ? (input.new_eta ?? null) : null,
       stop_failure_reason: input.stop_failure_reason ?? null,
@@ -162,9 +167,9 @@ class ReportBuilder {
       ...document,
       stop_id: stopId,
       kind: this.stop?.kind === "pickup" ? "pop" : "pod",
-      signer_name: signature.signer_name.trim(),
+      signer_name: normalizeText(signature.signer_name),
       signer_role: signature.signer_role,
-      remarks: signature.remarks?.trim() || null,
+      remarks: normalizeText(signature.remarks) || null,
       signature_file_id: this.report.attachments.at(-1)?.id ?? "",
       signature_point_count: signature.point_count,
       signed_at: document.occurred_at,

@@ -1,3 +1,4 @@
+import { reviveWellFormedText } from "@tallyway/domain/model/replaceLoneSurrogates";
 import { HttpsError } from "firebase-functions/https";
 import * as z from "zod";
 import { chatCalls } from "../chat/chatCalls";
@@ -5,7 +6,6 @@ import { companyCalls } from "../companies/companyCalls";
 import type { ServerContext } from "../context";
 import { linkCalls } from "../links/linkCalls";
 import { reportCalls } from "../reports/reportCalls";
-import { replaceLoneSurrogates } from "../store/replaceLoneSurrogates";
 import { transportCalls } from "../transports/transportCalls";
 import { userCalls } from "../users/userCalls";
 import type { Caller } from "./defineCallHandler";
@@ -28,7 +28,7 @@ export async function routeCall(
 ): Promise<unknown> {
   if (!caller) throw new HttpsError("unauthenticated", "The request has no valid ID token");
   const envelope = envelopeSchema.safeParse(
-    JSON.parse(JSON.stringify(data ?? null), replaceLoneSurrogates),
+    JSON.parse(JSON.stringify(data ?? null), reviveWellFormedText),
   ).data;
   const handler = CALL_HANDLERS.find(({ name }) => name === envelope?.name);
   if (!handler)

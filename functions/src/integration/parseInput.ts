@@ -1,11 +1,11 @@
+import { reviveWellFormedText } from "@tallyway/domain/model/replaceLoneSurrogates";
 import { listFieldErrors } from "@tallyway/domain/transports/transportRequest";
 import type * as z from "zod";
-import { replaceLoneSurrogates } from "../store/replaceLoneSurrogates";
 import { createValidationProblem, Problem } from "./problems";
 
 export function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text, replaceLoneSurrogates);
+    return JSON.parse(text, reviveWellFormedText);
   } catch (error) {
     throw new Problem(400, `The body is not valid JSON. ${String(error)}`);
   }

@@ -31,9 +31,10 @@ export class AppProcess {
     const { device } = this;
     const { backend, mediaStore } = await device.world.connectDevice(device, this.userId);
     await this.readUser();
+    this.backend = this.countSteps(backend);
     this.engine = new SyncEngine({
       storage: this.countSteps(this.createStorage()),
-      backend: this.countSteps(backend),
+      backend: this.backend,
       mediaStore: this.countSteps(mediaStore),
       clock: {
         getTime: () => device.getTime(),

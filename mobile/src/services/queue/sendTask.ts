@@ -31,13 +31,16 @@ export interface SendTask {
 /** Returns the next task of one kind. `isDue` is false for a backoff key that is waiting. */
 export type TaskSelector = (context: SendContext, isDue: (backoffKey: string) => boolean) => SendTask | null;
 
-/** Resolves with false when `request` is denied; any other failure propagates. */
+/** A request that is invalid stays so, and repeating it would block all that is queued behind it. */
+const REFUSAL_CODES = ["permission-denied", "invalid-argument"];
+
+/** Resolves with false when `request` is denied or invalid; any other failure propagates. */
 export async function isPermitted(request: Promise<unknown>): Promise<boolean> {
   try {
     await request;
     return true;
   } catch (error) {
-    if (getErrorCode(error) === "permission-denied") return false;
+    if (REFUSAL_CODES.includes(getErrorCode(error))) return false;
     throw error;
   }
 }
