@@ -54,19 +54,35 @@ function normalizeStop(stop: StopRequest, index: number, defaultTimeZone: string
   };
 }
 
+/** Excludes the placeholder 9999-12-31, which leaves the four-digit years in UTC or when a period is added to it. */
+const STORABLE_TIME_PATTERN = /^[0-2]\d{3}-/;
+
+function listWindowErrors(stop: OrderStop, index: number): FieldError[] {
+  const { window_from, window_to } = stop;
+  const rangeErrors = (["window_from", "window_to"] as const).flatMap((field) =>
+    stop[field] === null || STORABLE_TIME_PATTERN.test(stop[field])
+      ? []
+      : {
+          field: `stops[${index}].${field}`,
+          message: `Expected a year from 0 to 2999; omit ${field} for an open window`,
+        },
+  );
+  if (rangeErrors.length > 0 || window_from === null || window_to === null || window_from <= window_to)
+    return rangeErrors;
+  return [
+    {
+      field: `stops[${index}].window_to`,
+      message: `window_to ${window_to} is before window_from ${window_from}`,
+    },
+  ];
+}
+
 /** Returns the stops in `seq` order, and the errors that only show once the times are in UTC. */
 export function normalizeStops(
   requestStops: readonly StopRequest[],
   defaultTimeZone: string,
 ): { stops: OrderStop[]; errors: FieldError[] } {
   const stops = requestStops.map((stop, index) => normalizeStop(stop, index, defaultTimeZone));
-  const errors = stops.flatMap(({ window_from, window_to }, index) =>
-    window_from !== null && window_to !== null && window_to < window_from
-      ? {
-          field: `stops[${index}].window_to`,
-          message: `window_to ${window_to} is before window_from ${window_from}`,
-        }
-      : [],
-  );
+  const errors = stops.flatMap(listWindowErrors);
   return { stops: stops.sort((left, right) => left.seq - right.seq), errors };
 }
