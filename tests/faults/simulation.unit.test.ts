@@ -1,11 +1,7 @@
-import { QueueStore } from "@tallyway/mobile/src/services/queue/QueueStore";
 import fc from "fast-check";
-import { afterEach, expect, test, vi } from "vitest";
-import { createMemoryWorld } from "./support/memoryWorld";
-import { createRandom } from "./support/random";
-import { runScenario } from "./support/runScenario";
+import { expect, test, vi } from "vitest";
 import { createScenarioArbitrary } from "./support/scenario";
-import { runInVirtualTime } from "./support/virtualTime";
+import { simulateScenario } from "./support/simulateScenario";
 
 // Injected faults make the handlers log thousands of expected failures.
 vi.mock("firebase-functions/logger", () => ({ warn: () => undefined, error: () => undefined }));
@@ -13,13 +9,6 @@ vi.mock("firebase-functions/logger", () => ({ warn: () => undefined, error: () =
 const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 300);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const TIMEOUT_PER_RUN_MS = 2000;
-
-function simulateScenario(scenario) {
-  const random = createRandom(scenario.seed);
-  return runInVirtualTime(random, () => runScenario(createMemoryWorld(random), scenario));
-}
-
-afterEach(() => vi.restoreAllMocks());
 
 test(
   `no report is lost or duplicated in ${RUN_COUNT} working days with faults`,
@@ -30,7 +19,7 @@ test(
     const property = fc.asyncProperty(createScenarioArbitrary(), async (scenario) => {
       for (const [outcome, count] of Object.entries(await simulateScenario(scenario)))
         totals[outcome] += count;
-      if (++runCount % 1000 === 0) console.info(`${runCount} runs passed`);
+      if (++runCount % 500 === 0) console.info(`Seed ${SEED}: ${runCount} runs passed`);
     });
     // Shrinking a failure that depends on timing takes thousands of runs, so it is opt-in.
     const endOnFailure = !process.env.FAULT_SHRINK;
@@ -41,72 +30,3 @@ test(
     for (const count of Object.values(totals)) expect(count).toBeGreaterThan(0);
   },
 );
-
-const { updateItems, getIndex } = QueueStore.prototype;
-
-function removeItemsAtStage(stage) {
-  return async function (items, getFields) {
-    await updateItems.call(this, items, getFields);
-    const ids = this.listItems().flatMap((item) => (item.stage === stage ? item.report.id : []));
-    await this.removeItems(ids);
-  };
-}
-
-test.each([
-  {
-    defect: "keeps a saved report only in memory",
-    method: "addItem",
-    async implementation(item) {
-      this.items.set(item.report.id, item);
-    },
-    expected: /Report \S+ is lost/,
-  },
-  {
-    defect: "forgets a report before its files are uploaded",
-    method: "updateItems",
-    implementation: removeItemsAtStage("stored"),
-    expected: /File \S+ of report \S+ is lost/,
-  },
-  {
-    defect: "drops a refused report",
-    method: "updateItems",
-    implementation: removeItemsAtStage("refused"),
-    expected: /is lost/,
-  },
-  {
-    defect: "gives a retried event a new id",
-    method: "updateItems",
-    implementation(items, getFields) {
-      return updateItems.call(this, items, (item) => {
-        const fields = getFields(item);
-        const events = item.report.events.map((event) => ({
-          ...event,
-          id: `${event.id}x`,
-          client_id: `${event.id}x`,
-        }));
-        return fields?.last_error && item.stage === "unsent"
-          ? { ...fields, report: { ...item.report, events } }
-          : fields;
-      });
-    },
-    expected: /altered or duplicated/,
-  },
-  {
-    defect: "sends the newest report first",
-    method: "getIndex",
-    implementation() {
-      const index = getIndex.call(this);
-      return { ...index, unsentItems: index.unsentItems.slice(-1) };
-    },
-    expected: /out of order/,
-  },
-])("the simulation fails for a queue that $defect", async ({ method, implementation, expected }) => {
-  vi.spyOn(QueueStore.prototype, method).mockImplementation(implementation);
-  const property = fc.asyncProperty(createScenarioArbitrary(), async (scenario) => {
-    await simulateScenario(scenario);
-  });
-
-  const result = await fc.check(property, { numRuns: 300, seed: 1, endOnFailure: true });
-
-  expect(result.errorInstance?.message).toMatch(expected);
-});

@@ -5,19 +5,23 @@ function isPlainObject(value) {
   return value?.constructor === Object;
 }
 
-/** Copies `value` as Firestore stores it. Like the Admin SDK it refuses `undefined`. */
-export function copyValue(value, commitTime) {
+/** Returns a frozen copy of `value`, which readers can share. Like the Admin SDK it refuses `undefined`. */
+function copyValue(value, commitTime) {
   if (value === undefined) throw new TypeError("Cannot use undefined as a Firestore value");
   if (typeof value !== "object" || value === null) return value;
-  if (Array.isArray(value)) return value.map((item) => copyValue(item, commitTime));
+  if (Array.isArray(value)) return Object.freeze(value.map((item) => copyValue(item, commitTime)));
   if (value instanceof FieldValue) {
     if (value.isEqual(FieldValue.serverTimestamp())) return commitTime;
     throw new TypeError(`MemoryDatabase does not implement ${value.methodName}`);
   }
   if (!isPlainObject(value)) return value;
-  const copy = {};
-  for (const key in value) copy[key] = copyValue(value[key], commitTime);
-  return copy;
+  const copy = { ...value };
+  for (const key in value) {
+    const item = value[key];
+    if (item === undefined || (typeof item === "object" && item !== null))
+      copy[key] = copyValue(item, commitTime);
+  }
+  return Object.freeze(copy);
 }
 
 function setField(data, [key, ...path], value) {
@@ -42,6 +46,7 @@ function applyWrite(stored, { type, reference: { path }, data, options }, commit
   if (type === "delete") return undefined;
   const fields = copyValue(data, commitTime);
   if (type !== "update") return options?.merge ? mergeValues(stored?.data, fields) : fields;
+  if (!Object.keys(fields).some((key) => key.includes("."))) return { ...stored.data, ...fields };
   return Object.entries(fields).reduce(
     (next, [key, value]) => setField(next, key.split("."), value),
     stored.data,

@@ -1,5 +1,3 @@
-import { copyValue } from "./MemoryDatabase";
-
 const WRITE_TYPES = ["create", "set", "update", "delete"];
 const OPERATORS = {
   "==": (actual, operand) => actual === operand,
@@ -36,7 +34,7 @@ export function createMemoryFirestore(database, runOperation = async (operation)
       exists: stored !== undefined,
       createTime: stored?.createTime,
       updateTime: stored?.updateTime,
-      data: () => stored && copyValue(stored.data),
+      data: () => stored?.data,
       get: (field) => stored?.data[field],
     };
   }
@@ -78,6 +76,7 @@ export function createMemoryFirestore(database, runOperation = async (operation)
       where: (...filter) => createQuery(path, [...filters, filter], orders, maxCount),
       orderBy: (field, direction) =>
         createQuery(path, filters, [...orders, [field, direction === "desc" ? -1 : 1]], maxCount),
+      select: () => createQuery(path, filters, orders, maxCount),
       limit: (count) => createQuery(path, filters, orders, count),
     };
   }
