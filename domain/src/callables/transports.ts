@@ -42,6 +42,12 @@ export const editTransportCallable = defineCallable()(
     .extend({ transport_id: idSchema, revision: countSchema }),
 );
 
+/** Cancels an open transport that the carrier manages. Idempotent. */
+export const cancelTransportCallable = defineCallable()(
+  "cancelTransport",
+  z.object({ transport_id: idSchema, reason: z.string().trim().min(1).max(LIMITS.maxNoteLength) }),
+);
+
 export const setStopCoordinatesCallable = defineCallable()(
   "setStopCoordinates",
   z.object({ transport_id: idSchema, stop_id: idSchema, lat: latitudeSchema, lng: longitudeSchema }),

@@ -2,20 +2,18 @@ import { isAssignedDriver } from "@tallyway/domain/access/visibility";
 import {
   assignDriverCallable,
   createScannedTransportCallable,
-  editTransportCallable,
   markAttentionHandledCallable,
   markTransportSeenCallable,
   setStopCoordinatesCallable,
   upsertTransportsCallable,
 } from "@tallyway/domain/callables/transports";
 import type { Stop } from "@tallyway/domain/model/stops";
-import { normalizeStops } from "@tallyway/domain/transports/normalizeStops";
 import { HttpsError } from "firebase-functions/https";
 import { requireCarrierDispatcher, requireFeature, requireLinkedCompanies } from "../calls/authorization";
 import { defineCallHandler, type CallHandler } from "../calls/defineCallHandler";
 import { createNotFoundError } from "../store/collections";
-import { applyOrder } from "./applyOrder";
 import { assignDriver } from "./assignDriver";
+import { carrierOrderCalls } from "./carrierOrderCalls";
 import { changeTransport } from "./changeTransport";
 import { createScannedTransport } from "./createScannedTransport";
 import { upsertTransports } from "./upsertTransports";
@@ -37,22 +35,7 @@ export const transportCalls: CallHandler[] = [
     return { results: await upsertTransports(context, { principal, carrierId: carrier.id }, requests) };
   }),
 
-  defineCallHandler(editTransportCallable, (context, user, input) =>
-    changeTransport(context, input.transport_id, async (change) => {
-      const { carrier_id, managed_by, revision, source } = change.state.transport;
-      requireCarrierDispatcher(user, carrier_id);
-      requireFeature(change.principal, `${source}_intake`);
-      if (managed_by !== "carrier")
-        throw new HttpsError("permission-denied", "Only the principal's system can change this order");
-      if (revision !== input.revision)
-        throw new HttpsError("aborted", `Expected revision ${revision}, received ${input.revision}`);
-      const { stops, errors } = normalizeStops(input.stops, change.principal.time_zone);
-      if (errors.length > 0) throw new HttpsError("invalid-argument", "Invalid stops", { errors });
-      const { errors: conflicts } = await applyOrder(change, { reference: input.reference, stops });
-      if (conflicts.length > 0)
-        throw new HttpsError("failed-precondition", "The edit conflicts with reports", { errors: conflicts });
-    }),
-  ),
+  ...carrierOrderCalls,
 
   defineCallHandler(setStopCoordinatesCallable, (context, user, { transport_id, stop_id, lat, lng }) =>
     changeTransport(context, transport_id, (change) => {

@@ -92,6 +92,7 @@ const CALLS = [
       stops: RUNNING.stops.map(({ id, kind }) => buildStopRequest(kind, { external_id: id })),
     },
   ],
+  ["cancelTransport", grantDispatcher(), { ...TRANSPORT, reason: "Entered twice" }],
   ["createDriverLink", grantDispatcher(), { ...TRANSPORT, driver_name: "Link Driver", vehicle_plate: "" }],
   ["createTrackingLink", grantStaff("tracking"), STOP],
   ["listLinks", grantStaff(), TRANSPORT],

@@ -14,6 +14,7 @@ import { findEditRestriction } from "../../editor/editRestriction";
 import TransportReportButton from "../../exports/components/TransportReportButton";
 import LinkActions from "../../links/components/LinkActions";
 import AssignSheet from "./AssignSheet";
+import CancelTransportSheet from "./CancelTransportSheet";
 import FailedReportsSheet from "./FailedReportsSheet";
 import ReopenStopSheet from "./ReopenStopSheet";
 import StopPinSheet from "./StopPinSheet";
@@ -21,7 +22,7 @@ import TransportAttentionEntry from "./TransportAttentionEntry";
 
 const CLOCK_INTERVAL_MS = 30_000;
 
-type SheetName = "assign" | "reopen" | "pin" | "reports";
+type SheetName = "assign" | "reopen" | "pin" | "reports" | "cancel";
 
 /** What staff can do with a transport, and what about it needs a dispatcher's attention. */
 export default function DispatchActions({ bundle }: { bundle: TransportBundle }): ReactNode {
@@ -106,12 +107,21 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
             badgeCount={transport.failed_report_count}
             onPress={() => setOpenSheet("reports")}
           />
+          {transport.is_open && transport.managed_by === "carrier" && (
+            <MenuRow
+              icon="close-circle-outline"
+              tone="danger"
+              label={t("actions.cancel")}
+              onPress={() => setOpenSheet("cancel")}
+            />
+          )}
         </RowGroup>
       )}
       {sharingActions}
       {openSheet === "assign" && <AssignSheet transports={[transport]} onClose={closeSheet} />}
       {openSheet === "reopen" && <ReopenStopSheet state={bundle} onClose={closeSheet} />}
       {openSheet === "pin" && <StopPinSheet state={bundle} onClose={closeSheet} />}
+      {openSheet === "cancel" && <CancelTransportSheet transport={transport} onClose={closeSheet} />}
       {openSheet === "reports" && (
         <FailedReportsSheet transportId={transport.id} reference={transport.reference} onClose={closeSheet} />
       )}
