@@ -163,4 +163,21 @@ test("the board's reads follow the rows shown, not the transports stored", async
   await getBoardRow(page, "LOAD-24").scrollIntoViewIfNeeded();
   await expect(getBoardRow(page, "LOAD-26")).toBeAttached();
   expect((await getReadCount()) - openingReadCount).toBeLessThan(75);
+
+  await test.step("an incident on the oldest transport precedes hundreds of unassigned ones", async () => {
+    const [lastRow] = await server.listDocuments("transports", {
+      carrier_id: company.carrier.id,
+      reference: "LOAD-399",
+    });
+    const incidentFields = {
+      incident_count: 1,
+      open_incident_count: 1,
+      attention_kinds: ["open_incidents", "unassigned"],
+    };
+    await server.writeDocuments({
+      transports: [{ ...lastRow, ...incidentFields, created_at: "2020-01-01T00:00:00.000Z" }],
+    });
+    await page.getByRole("button", { name: /^Needs attention/ }).click();
+    await expect(page.getByRole("group", { name: /^LOAD-\d+$/ }).first()).toContainText("LOAD-399");
+  });
 });

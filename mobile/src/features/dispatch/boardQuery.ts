@@ -1,6 +1,6 @@
 import type { Transport } from "@tallyway/domain/model/transports";
 import type { UserProfile } from "@tallyway/domain/model/users";
-import type { AttentionKind } from "@tallyway/domain/transports/attention";
+import { attentionKindSchema, type AttentionKind } from "@tallyway/domain/transports/attention";
 import { normalizeReference } from "@tallyway/domain/transports/searchKeys";
 import { isAttentionView, type BoardFilters } from "./boardFilters";
 import { getDayStart, shiftDay } from "./days";
@@ -16,7 +16,9 @@ export interface TransportQuery {
   order: [field: keyof Transport, direction: "asc" | "desc"];
 }
 
-export type StoredAttentionKind = Exclude<AttentionKind, "position_stale">;
+/** Most urgent first. */
+export const STORED_ATTENTION_KINDS = attentionKindSchema.exclude(["position_stale"]).options;
+export type StoredAttentionKind = (typeof STORED_ATTENTION_KINDS)[number];
 
 const DUE_FIELDS: Partial<Record<AttentionKind, keyof Transport>> = {
   overdue: "overdue_at",
@@ -79,18 +81,14 @@ export function buildLatestChangeQuery(scope: StaffScope): TransportQuery {
   return { conditions: buildCompanyConditions(scope), order: ["updated_at", "desc"] };
 }
 
-/** Returns null for the views whose rows do not come from a query on `transports`. */
-export function buildBoardQuery(
-  scope: StaffScope,
-  filters: BoardFilters,
-  dueBy: string,
-): TransportQuery | null {
+/**
+ * Returns the queries whose results the view lists one after the other; none where its rows are not transports.
+ * The combined attention view has one for each kind, so that a long list of one cannot hide a more urgent one.
+ */
+export function buildBoardQueries(scope: StaffScope, filters: BoardFilters, dueBy: string): TransportQuery[] {
   const { view } = filters;
-  if (!isAttentionView(view)) return buildListQuery(scope, filters);
-  if (view === "position_stale" || view === "unread_chats" || view === "pending_users") return null;
-  if (view !== "attention") return buildAttentionQuery(scope, view, dueBy);
-  return {
-    conditions: [...buildCompanyConditions(scope), ["attention_at", "<=", dueBy]],
-    order: ["attention_at", "desc"],
-  };
+  if (!isAttentionView(view)) return [buildListQuery(scope, filters)];
+  return STORED_ATTENTION_KINDS.filter((kind) => view === "attention" || view === kind).map((kind) =>
+    buildAttentionQuery(scope, kind, dueBy),
+  );
 }

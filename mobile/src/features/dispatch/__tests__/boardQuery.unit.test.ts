@@ -4,7 +4,7 @@ import { findMissingIndexes } from "../../../../../tests/rules/indexes/findMissi
 import { buildUser, NOW } from "../../../../../tests/support/domainFixtures";
 import { SUMMED_FIELDS } from "../../overview/figures";
 import { ATTENTION_TOPICS, parseBoardFilters } from "../boardFilters";
-import { buildBoardQuery, buildLatestChangeQuery } from "../boardQuery";
+import { buildBoardQueries, buildLatestChangeQuery } from "../boardQuery";
 
 const SAMPLE_PARAMS = {
   search: "TR",
@@ -16,8 +16,12 @@ const SAMPLE_PARAMS = {
   figure: "late",
 };
 
+function buildQueries(role, params) {
+  return buildBoardQueries(buildUser(role), parseBoardFilters(params, role), NOW);
+}
+
 function buildQuery(role, params) {
-  return buildBoardQuery(buildUser(role), parseBoardFilters(params, role), NOW);
+  return buildQueries(role, params)[0];
 }
 
 /** The queries of every view with every subset of the filters. */
@@ -29,7 +33,7 @@ function listQueries(role) {
         combinations.flatMap((params) => [params, { ...params, [name]: value }]),
       views,
     )
-    .flatMap((params) => buildQuery(role, params) ?? []);
+    .flatMap((params) => buildQueries(role, params));
 }
 
 function listMissingIndexes({ conditions, order }, summedFields = []) {
@@ -39,7 +43,7 @@ function listMissingIndexes({ conditions, order }, summedFields = []) {
   );
 }
 
-describe("buildBoardQuery", () => {
+describe("buildBoardQueries", () => {
   it.each([
     ["dispatcher", "carrier_id", "carrier-1"],
     ["stakeholder", "principal_id", "principal-1"],

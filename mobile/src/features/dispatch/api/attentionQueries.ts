@@ -3,6 +3,7 @@ import type { FailedReport } from "@tallyway/domain/model/failedReports";
 import type { LatestPosition } from "@tallyway/domain/model/positions";
 import type { Transport } from "@tallyway/domain/model/transports";
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
+import { combineWatches } from "../../../services/firebase/combineWatches";
 import { watchQuery, type WatchListener } from "../../../services/firebase/watch";
 
 /** Firestore's limit on the values of an `in` condition. */
@@ -83,12 +84,13 @@ export function watchRunningTransports(
   transportIds: readonly string[],
   listener: WatchListener<Transport[]>,
 ): () => void {
-  const results: Transport[][] = [];
-  const unsubscribers = Array.from(
-    { length: Math.ceil(transportIds.length / MAX_IN_VALUE_COUNT) },
-    (_, index) => {
-      const ids = transportIds.slice(index * MAX_IN_VALUE_COUNT, (index + 1) * MAX_IN_VALUE_COUNT);
-      return watchQuery<Transport>(
+  const idGroups = Array.from({ length: Math.ceil(transportIds.length / MAX_IN_VALUE_COUNT) }, (_, index) =>
+    transportIds.slice(index * MAX_IN_VALUE_COUNT, (index + 1) * MAX_IN_VALUE_COUNT),
+  );
+  return combineWatches<string[], Transport[]>(
+    idGroups,
+    (ids, groupListener) =>
+      watchQuery(
         (firestore) =>
           query(
             collection(firestore, "transports"),
@@ -96,12 +98,8 @@ export function watchRunningTransports(
             where("status", "==", "in_progress"),
             where("id", "in", ids),
           ),
-        (state) => {
-          results[index] = state.data ?? [];
-          listener(state.status === "ready" ? { ...state, data: results.flat() } : state);
-        },
-      );
-    },
+        groupListener,
+      ),
+    (state) => listener(state.status === "ready" ? { ...state, data: state.data.flat() } : state),
   );
-  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

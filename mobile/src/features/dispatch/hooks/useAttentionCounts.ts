@@ -1,4 +1,3 @@
-import { attentionKindSchema } from "@tallyway/domain/transports/attention";
 import { useEffect } from "react";
 import useSWR from "swr";
 import { useThrottledCallback } from "use-debounce";
@@ -7,6 +6,7 @@ import { countTransports, watchTransports } from "../api/transportQueries";
 import {
   buildAttentionQuery,
   buildLatestChangeQuery,
+  STORED_ATTENTION_KINDS,
   type StaffScope,
   type StoredAttentionKind,
 } from "../boardQuery";
@@ -19,12 +19,10 @@ type AttentionCounts = Partial<Record<StoredAttentionKind, number>>;
 
 async function loadAttentionCounts(scope: StaffScope): Promise<AttentionCounts> {
   const now = new Date().toISOString();
-  const entries = attentionKindSchema
-    .exclude(["position_stale"])
-    .options.map(
-      async (kind) =>
-        [kind, await countTransports(buildAttentionQuery(scope, kind, now), MAX_ATTENTION_COUNT)] as const,
-    );
+  const entries = STORED_ATTENTION_KINDS.map(
+    async (kind) =>
+      [kind, await countTransports(buildAttentionQuery(scope, kind, now), MAX_ATTENTION_COUNT)] as const,
+  );
   return Object.fromEntries(await Promise.all(entries));
 }
 

@@ -3,7 +3,7 @@ import { useMemo, useState } from "react";
 import { useNow } from "../../../components/useNow";
 import { useRouteParams } from "../../../navigation/useRouteParams";
 import { idParamSchema, parseBoardFilters, type BoardFilters } from "../boardFilters";
-import { buildBoardQuery } from "../boardQuery";
+import { buildBoardQueries } from "../boardQuery";
 import { buildBoardRows, type BoardRowData } from "../boardRows";
 import { getQueryHorizon } from "../queryHorizon";
 import { useAttention, type Attention } from "./useAttention";
@@ -32,7 +32,7 @@ export function useBoard(): Board {
   const isDispatcher = scope.role === "dispatcher";
   const filters = parseBoardFilters(params, scope.role);
   const listKey = JSON.stringify(filters);
-  const page = usePagedTransports(listKey, buildBoardQuery(scope, filters, getQueryHorizon(now)));
+  const page = usePagedTransports(listKey, buildBoardQueries(scope, filters, getQueryHorizon(now)));
 
   // The attention queries start after the first rows, so that they do not compete with them.
   const [hasShownRows, setHasShownRows] = useState(false);

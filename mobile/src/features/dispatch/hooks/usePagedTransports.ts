@@ -1,11 +1,13 @@
 import type { Transport } from "@tallyway/domain/model/transports";
 import { dequal } from "dequal";
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useDebounce } from "use-debounce";
 import { useSubscription } from "../../../hooks/useSubscription";
+import { combineWatches } from "../../../services/firebase/combineWatches";
 import type { WatchListener } from "../../../services/firebase/watch";
 import { watchTransports } from "../api/transportQueries";
 import type { TransportQuery } from "../boardQuery";
+import { joinResults, type Page } from "../joinResults";
 
 const FIRST_PAGE_SIZE = 25;
 /** The SDK also reports `fromCache` for a moment while it resolves a changed result. */
@@ -23,45 +25,55 @@ export interface PagedTransports {
   retry: () => void;
 }
 
+interface ListState {
+  key: string;
+  queries: TransportQuery[];
+  limit: number;
+  /** Shown until the listeners answer. */
+  previousPage?: Page<Transport>;
+}
+
 /**
- * Watches the first rows of `transportQuery` with one listener, so that no row falls between two pages.
- * `loadMore` doubles its limit, which keeps the total reads proportional to the rows shown.
- * While `listKey` stays the same, a changed query keeps the limit and shows the previous rows until it answers.
+ * Watches the first rows of each of `transportQueries` with one listener, so that no row falls between two pages.
+ * `loadMore` doubles the limit, which keeps the total reads proportional to the rows shown.
+ * While `listKey` stays the same, changed queries keep the limit and the previous rows.
  */
-export function usePagedTransports(listKey: string, transportQuery: TransportQuery | null): PagedTransports {
-  const [list, setList] = useState<{
-    key: string;
-    query: TransportQuery | null;
-    limit: number;
-    rows?: Transport[];
-  }>({
-    key: listKey,
-    query: transportQuery,
-    limit: FIRST_PAGE_SIZE,
-  });
-  const { query, limit } = list;
+export function usePagedTransports(listKey: string, transportQueries: TransportQuery[]): PagedTransports {
+  const initialList = { key: listKey, queries: transportQueries, limit: FIRST_PAGE_SIZE };
+  const [list, setList] = useState<ListState>(initialList);
+  const { queries, limit } = list;
   const subscribe = useCallback(
-    (listener: WatchListener<Transport[]>) =>
-      query ? watchTransports(query, limit, listener) : () => undefined,
-    [query, limit],
+    (listener: WatchListener<Transport[][]>) =>
+      combineWatches(
+        queries,
+        (query, queryListener) => watchTransports(query, limit, queryListener),
+        listener,
+      ),
+    [queries, limit],
   );
   const { data, status, isFromCache, retry } = useSubscription(subscribe);
-  const [isDisconnected] = useDebounce(isFromCache && data !== undefined, DISCONNECT_DEBOUNCE_MS);
-  const isLoading = query !== null && status === "loading";
-  const rows = query === null ? NO_TRANSPORTS : isLoading ? list.rows : data;
+  const currentPage = useMemo(
+    () => (data || queries.length === 0 ? joinResults(data ?? [], limit) : undefined),
+    [data, limit, queries],
+  );
+  const page =
+    currentPage ?? (status === "loading" || status === "unavailable" ? list.previousPage : undefined);
+  const [isDisconnected] = useDebounce(isFromCache && page !== undefined, DISCONNECT_DEBOUNCE_MS);
 
-  if (list.key !== listKey) setList({ key: listKey, query: transportQuery, limit: FIRST_PAGE_SIZE });
-  else if (!dequal(query, transportQuery)) setList({ ...list, query: transportQuery, rows });
+  if (list.key !== listKey) setList(initialList);
+  else if (!dequal(queries, transportQueries))
+    setList({ ...list, queries: transportQueries, previousPage: page });
 
-  const hasMore = rows?.length === limit;
+  const isLoadingMore = page !== undefined && page.limit < limit;
+  const hasMore = page !== undefined && page.hasMore && !isLoadingMore;
   return {
-    status: rows ? "ready" : isLoading ? "loading" : "failed",
-    transports: rows ?? NO_TRANSPORTS,
+    status: page ? "ready" : status === "loading" ? "loading" : "failed",
+    transports: page?.items ?? NO_TRANSPORTS,
     isDisconnected,
     hasMore,
-    isLoadingMore: isLoading && rows?.length === limit / 2,
+    isLoadingMore,
     loadMore: () => {
-      if (hasMore) setList({ ...list, limit: limit * 2, rows });
+      if (hasMore) setList({ ...list, limit: limit * 2, previousPage: page });
     },
     retry,
   };
