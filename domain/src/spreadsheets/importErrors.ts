@@ -20,6 +20,8 @@ export const IMPORT_ERROR_MESSAGES = {
     "The spreadsheet replaced the value with scientific notation or an error; format the column as text",
   conflicting_value: "The value differs from an earlier row of the same transport or stop",
   duplicate_value: "Another stop or line of the transport has the same value",
+  shared_reference:
+    "Rows with this reference have different order ids; name the column external_id for separate transports or customer_reference for one",
   window_order: "The window ends before it starts",
   extra_cells: "The row has more cells than the header; quote values that contain the delimiter",
   too_many_items: `A transport has at most ${LIMITS.maxStopsPerTransport} stops, ${LIMITS.maxLinesPerStop} lines a stop and ${LIMITS.maxLinesPerTransport} lines`,

@@ -6,7 +6,7 @@ import { ImportError, type RowError } from "./importErrors";
 import { inferDateOrder } from "./parseDateTime";
 import { inferDecimalSeparator } from "./parseNumber";
 import { readRow, type ImportOptions, type ParsedRow } from "./readRow";
-import { getCellText, getColumnLetters, isEmptyRow, type Cell, type Sheet } from "./sheet";
+import { foldText, getCellText, getColumnLetters, isEmptyRow, type Cell, type Sheet } from "./sheet";
 
 export interface ImportedOrder {
   externalId: string;
@@ -27,6 +27,20 @@ type OrderRows = [ParsedRow, ...ParsedRow[]];
 
 function getExternalId({ values }: ParsedRow): string {
   return values.external_id ?? values.reference ?? "";
+}
+
+/** A column such as "Order no" can hold the customers' orders on one load, which must not split that load. */
+function flagSharedReferences(rows: readonly ParsedRow[]): void {
+  const idsByReference = new Map<string, Set<string>>();
+  const getReferenceKey = ({ values }: ParsedRow): string => values.reference?.toLowerCase() ?? "";
+  for (const row of rows.filter(getReferenceKey)) {
+    const ids = idsByReference.get(getReferenceKey(row)) ?? new Set();
+    idsByReference.set(getReferenceKey(row), ids.add(getExternalId(row).toLowerCase()));
+  }
+  for (const row of rows) {
+    if ((idsByReference.get(getReferenceKey(row))?.size ?? 0) > 1)
+      row.errors.push({ field: "external_id", code: "shared_reference" });
+  }
 }
 
 function groupOrders(rows: readonly ParsedRow[]): OrderRows[] {
@@ -89,6 +103,8 @@ export function importSheet(
   };
 
   const parsedRows = dataRows.map(([rowIndex, cells]) => readRow(cells, rowIndex, layout, resolvedOptions));
+  if (foldText(header[fields.indexOf("external_id")]) !== foldText("external_id"))
+    flagSharedReferences(parsedRows);
   const orders = groupOrders(parsedRows).map((orderRows): ImportedOrder => {
     const identity = { externalId: getExternalId(orderRows[0]), row: orderRows[0].rowIndex + 1 };
     const extraCellErrors = orderRows.flatMap(listExtraCellErrors);

@@ -30,6 +30,8 @@ export interface ParsedRow {
 
 const EMPTY_MARKER_PATTERN = /^(|-|–|—|#?n\/a|null|nan)$/i;
 const DAMAGED_VALUE_PATTERN = /^(\d([.,]\d+)?E\+\d+|#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!)|#{3,})$/i;
+/** Spreadsheets keep 15 digits of a number and replace the rest with zeros. */
+const MIN_TRUNCATED_NUMBER = 1e15;
 const ADDRESS_PARTS = ["postcode", "city"] as const;
 
 function requireValue<Value>(value: Value | null | undefined, code: ImportErrorCode): Value {
@@ -39,8 +41,19 @@ function requireValue<Value>(value: Value | null | undefined, code: ImportErrorC
 
 function parseText(cell: Cell): string {
   const text = getCellText(cell);
-  if (DAMAGED_VALUE_PATTERN.test(text)) throw new ImportError("damaged_value");
+  if (DAMAGED_VALUE_PATTERN.test(text) || (typeof cell === "number" && cell >= MIN_TRUNCATED_NUMBER))
+    throw new ImportError("damaged_value");
   return text;
+}
+
+/**
+ * Moves a `windowTo` of 00:00 to the end of its day where the window starts on that day or at 00:00,
+ * which is how a date-and-time column stores dates that have no time.
+ */
+function resolveMidnight(windowFrom: string | undefined, windowTo: string | undefined): string | undefined {
+  if (!windowFrom || !windowTo?.endsWith("T00:00:00")) return windowTo;
+  const day = windowTo.slice(0, 10);
+  return windowFrom.startsWith(day) || windowFrom.endsWith("T00:00:00") ? `${day}T23:59:00` : windowTo;
 }
 
 export function readRow(
@@ -95,7 +108,7 @@ export function readRow(
     lat: readField("lat", parseCoordinate),
     lng: readField("lng", parseCoordinate),
     window_from: isDayWindow ? `${day.date}T${day.time ?? "00:00:00"}` : windowFrom,
-    window_to: isDayWindow ? `${day.date}T${day.time ?? "23:59:00"}` : windowTo,
+    window_to: isDayWindow ? `${day.date}T${day.time ?? "23:59:00"}` : resolveMidnight(windowFrom, windowTo),
     time_zone: readText("time_zone"),
     description: readText("description"),
     ordered_qty: readField("ordered_qty", (cell) => parseNumber(cell, decimalSeparator)),

@@ -93,6 +93,14 @@ test.each([
   ]);
 });
 
+test("order numbers do not split a load, unless their column is named external_id", () => {
+  const buildText = (header) => `Load,${header},Type,Address\nA,1,delivery,Dock 1\nA,2,delivery,Dock 2`;
+  expect(listErrors(buildText("Order no"))).toMatchObject(
+    [2, 3].map((row) => ({ row, column: "Order no", code: "shared_reference" })),
+  );
+  expect(importText(buildText("external_id")).orders).toMatchObject([{ errors: [] }, { errors: [] }]);
+});
+
 test("rows of one numbered stop must agree", () => {
   expect(listErrors("reference,stop,kind,address\nA,1,pickup,Dock 1\nA,1,pickup,Dock 2")).toMatchObject([
     { row: 3, code: "conflicting_value" },

@@ -2,15 +2,18 @@ import type { Cell, Sheet } from "@tallyway/domain/spreadsheets/sheet";
 import type { CellValue } from "exceljs";
 
 /** A workbook's dates have no time zone; the library returns their wall-clock time as UTC. */
-function convertDate(date: Date): string {
+function convertDate(date: Date, numberFormat: string): string {
   const text = new Date(Math.round(date.getTime() / 1000) * 1000).toISOString().slice(0, 19);
   const isTimeOnly = date.getUTCFullYear() <= 1904;
-  return isTimeOnly ? text.slice(11) : text.replace("T00:00:00", "");
+  if (isTimeOnly) return text.slice(11);
+  // Only the format distinguishes midnight from a date without a time.
+  return /h\W*m/i.test(numberFormat) ? text : text.replace("T00:00:00", "");
 }
 
 function convertValue(value: CellValue, numberFormat = ""): Cell {
   if (value === null || value === undefined) return "";
-  if (value instanceof Date) return Number.isNaN(value.getTime()) ? "#VALUE!" : convertDate(value);
+  if (value instanceof Date)
+    return Number.isNaN(value.getTime()) ? "#VALUE!" : convertDate(value, numberFormat);
   // A format such as 00000 shows leading zeros that the stored number lacks.
   if (typeof value === "number")
     return /^00+$/.test(numberFormat) ? String(value).padStart(numberFormat.length, "0") : value;
