@@ -16,7 +16,9 @@ import { useChatStore } from "../../store/chatStore";
 import { useSessionStore } from "../../store/sessionStore";
 import { useSyncStore } from "../../store/syncStore";
 import { SubscriptionMap } from "../firebase/SubscriptionMap";
-import { watchDocument, watchQuery } from "../firebase/watch";
+import { watchDocument, watchQuery, type WatchListener } from "../firebase/watch";
+
+const MAX_UNANSWERED_THREAD_COUNT = 100;
 
 function isChatLicensed(principalId: string | null): boolean {
   return (
@@ -48,14 +50,34 @@ function buildThreadQuery(firestore: Firestore, profile: UserProfile, threadLimi
       );
 }
 
+/** Watches the threads that no dispatcher has read, so that newer threads cannot push them out of the list. */
+function watchUnansweredThreads(profile: UserProfile, listener: WatchListener<ChatThread[]>): Unsubscribe {
+  if (profile.role !== "dispatcher") return () => undefined;
+  return watchQuery(
+    (firestore) =>
+      query(
+        collection(firestore, "chats"),
+        where("carrier_id", "==", profile.carrier_id),
+        where("is_unread_by_dispatch", "==", true),
+        limit(MAX_UNANSWERED_THREAD_COUNT),
+      ),
+    listener,
+  );
+}
+
 function watchCompanyThreads(profile: UserProfile): Unsubscribe[] {
   let threads: ChatThread[] = [];
+  let unansweredThreads: ChatThread[] = [];
+  const publishAllThreads = (): void =>
+    publishThreads([
+      ...new Map([...unansweredThreads, ...threads].map((thread) => [thread.channel_id, thread])).values(),
+    ]);
   const listeners = new SubscriptionMap((threadLimit) =>
     watchQuery<ChatThread>(
       (firestore) => buildThreadQuery(firestore, profile, Number(threadLimit)),
       ({ data }) => {
         threads = data ?? threads;
-        publishThreads(threads);
+        publishAllThreads();
         useChatStore.setState({
           status: data ? "ready" : "unavailable",
           hasOlderThreads: threads.length === Number(threadLimit),
@@ -67,10 +89,14 @@ function watchCompanyThreads(profile: UserProfile): Unsubscribe[] {
     listeners.setKeys(
       isChatLicensed(profile.principal_id) ? [String(useChatStore.getState().threadLimit)] : [],
     );
-    publishThreads(threads);
+    publishAllThreads();
   };
   updateListeners();
   return [
+    watchUnansweredThreads(profile, ({ data }) => {
+      unansweredThreads = data ?? unansweredThreads;
+      publishAllThreads();
+    }),
     useSessionStore.subscribe(updateListeners),
     useChatStore.subscribe((state, previousState) => {
       if (state.threadLimit !== previousState.threadLimit) updateListeners();

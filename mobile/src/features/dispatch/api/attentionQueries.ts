@@ -1,4 +1,3 @@
-import type { ChatThread } from "@tallyway/domain/model/chat";
 import type { FailedReport } from "@tallyway/domain/model/failedReports";
 import type { LatestPosition } from "@tallyway/domain/model/positions";
 import type { Transport } from "@tallyway/domain/model/transports";
@@ -11,22 +10,6 @@ const MAX_IN_VALUE_COUNT = 30;
 
 /** Attention counts stop here and are shown as "99+". */
 export const MAX_ATTENTION_COUNT = 100;
-
-export function watchUnreadChats(
-  carrierId: string | null,
-  listener: WatchListener<ChatThread[]>,
-): () => void {
-  return watchQuery<ChatThread>(
-    (firestore) =>
-      query(
-        collection(firestore, "chats"),
-        where("carrier_id", "==", carrierId),
-        where("is_unread_by_dispatch", "==", true),
-        limit(MAX_ATTENTION_COUNT),
-      ),
-    listener,
-  );
-}
 
 export function watchOpenFailedReports(
   carrierId: string | null,

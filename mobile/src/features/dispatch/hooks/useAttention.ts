@@ -5,9 +5,10 @@ import { listDueAttentionItems } from "@tallyway/domain/transports/attention";
 import { useCallback } from "react";
 import { useSubscription } from "../../../hooks/useSubscription";
 import type { WatchListener } from "../../../services/firebase/watch";
-import { useProfile, useSessionStore } from "../../../store/sessionStore";
+import { useChatThreads } from "../../../store/chatStore";
+import { useProfile } from "../../../store/sessionStore";
 import { watchPendingUsers } from "../../team/api";
-import { watchOpenFailedReports, watchUnreadChats } from "../api/attentionQueries";
+import { watchOpenFailedReports } from "../api/attentionQueries";
 import type { AttentionTopic } from "../boardFilters";
 import { useAttentionCounts } from "./useAttentionCounts";
 import { useStalePositions, type StalePosition } from "./useStalePositions";
@@ -37,13 +38,10 @@ function useCarrierDocuments<T>(
 
 /** Everything that needs a dispatcher's attention. It reads nothing until `isEnabled`. */
 export function useAttention(now: string, isEnabled: boolean): Attention {
-  const principals = useSessionStore((state) => state.principals);
   const { counts, hasFailed } = useAttentionCounts(isEnabled);
   const stalePositions = useStalePositions(now, isEnabled);
   const pendingUsers = useCarrierDocuments(watchPendingUsers, isEnabled);
-  const unreadChats = useCarrierDocuments(watchUnreadChats, isEnabled).filter(
-    (thread) => thread.principal_id === null || principals[thread.principal_id]?.licence_flags.chat,
-  );
+  const unreadChats = useChatThreads().filter((thread) => thread.is_unread_by_dispatch);
   const scanReports = useCarrierDocuments(watchOpenFailedReports, isEnabled).filter(
     ({ scan }) => scan !== null,
   );
