@@ -4,6 +4,7 @@ import { buildEventInput, buildHandoverInput, buildReport, buildSignature } from
 import { getBoardRow, openBoardRow, submitAssignSheet } from "./support/dispatchActions";
 import { DESKTOP_VIEWPORT, expect, PHONE_VIEWPORT, test } from "./support/fixtures";
 import { buildTimedStops, createLinkedCompanies, getTimeFromNow, storeImage } from "./support/staffScenarios";
+import { getTimelineEntry } from "./support/transportActions";
 
 const TOPICS = [
   "Failed reports",
@@ -183,5 +184,15 @@ test("each attention topic is counted, opens its fix and can be handled", async 
       await buttons.first().click();
     }
     await expect(page.getByText("Nothing needs attention")).toBeVisible();
+  });
+
+  await test.step("cancelling the scanned duplicate", async () => {
+    await page.getByRole("button", { name: "Open", exact: true }).click();
+    await openBoardRow(page, "late-1");
+    await page.getByRole("button", { name: "More", exact: true }).click();
+    await page.getByRole("button", { name: "Cancel transport" }).click();
+    await sheet.getByRole("textbox", { name: "Reason" }).fill("Scanned twice");
+    await sheet.getByRole("button", { name: "Cancel transport" }).click();
+    await expect(getTimelineEntry(page, "Cancelled")).toContainText("Scanned twice");
   });
 });
