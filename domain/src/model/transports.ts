@@ -50,8 +50,6 @@ export const transportSummarySchema = z.object({
   /** Finished stops with a known arrival, and their total waiting time. */
   waited_stop_count: countSchema,
   waiting_minutes: countSchema,
-  /** When the earliest unhandled attention item becomes due; null when there is none. */
-  attention_at: timestampSchema.nullable(),
   /** The kinds of the unhandled attention items, due or not. */
   attention_kinds: z.array(z.string()),
   /** The overview figures whose drill-down lists this transport. */

@@ -25,7 +25,7 @@ export interface AttentionItem {
   fingerprint: string;
 }
 
-type AttentionSource = Omit<Transport, "attention_at" | "attention_kinds" | "figure_keys">;
+type AttentionSource = Omit<Transport, "attention_kinds" | "figure_keys">;
 
 /** The kinds that become due by the passing of time, without a write. */
 const TIMED_KINDS: readonly AttentionKind[] = ["overdue", "waiting_exceeded"];

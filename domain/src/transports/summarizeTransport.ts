@@ -64,7 +64,6 @@ export function summarizeTransport(core: TransportCore, stops: readonly Stop[]):
   return {
     ...transport,
     handled_attention: pruneHandledAttention(transport),
-    attention_at: getEarliestTime(attentionItems.map((item) => item.due_at)),
     attention_kinds: attentionItems.map((item) => item.kind),
     figure_keys: figureKeySchema.options.filter((key) => isInFigure[key]),
   };

@@ -35,7 +35,7 @@ export const RUNTIME_QUERIES = {
   "mobile/src/features/dispatch/api/transportQueries.ts": [
     ...buildBoardQueries(["is_open"], "asc"),
     ...buildBoardQueries(["status", "search_keys", "figure_keys"], "desc"),
-    ...["attention_at", "updated_at"].map((name) => buildTransportQuery(["carrier_id"], [name, "desc"])),
+    buildTransportQuery(["carrier_id"], ["updated_at", "desc"]),
     ...["scheduled_at", "overdue_at", "free_waiting_ends_at"].map((name) =>
       buildTransportQuery(["carrier_id", "attention_kinds"], [name, "asc"]),
     ),

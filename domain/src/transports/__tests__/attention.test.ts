@@ -25,7 +25,7 @@ function listDueKinds(transport, now = NOW, stalePositionAt = null) {
 describe("listDueAttentionItems", () => {
   it("raises timed items only once they are due", () => {
     const accepted = buildAcceptedBundle();
-    expect(accepted.transport).toMatchObject({ attention_kinds: ["overdue"], attention_at: WINDOW_END });
+    expect(accepted.transport.attention_kinds).toEqual(["overdue"]);
     expect(listDueKinds(accepted.transport, addMinutes(NOW, 59))).toEqual([]);
     expect(listDueKinds(accepted.transport, addMinutes(NOW, 61))).toEqual(["overdue"]);
 
