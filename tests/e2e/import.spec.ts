@@ -59,6 +59,7 @@ test("field case Silent import loss: the preview names the other sheet, the unkn
   await page.getByRole("button", { name: /Gate code/ }).click();
   await page.getByRole("radio", { name: "Instructions" }).click();
   await importTransports(page, "Import 1 transport");
+  await expect(page.getByText("1 transport with errors was left out")).toBeVisible();
 
   const transports = await server.listDocuments("transports", { carrier_id: company.carrier.id });
   expect(transports).toMatchObject([{ reference: "00042" }]);

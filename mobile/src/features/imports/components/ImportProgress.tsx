@@ -14,9 +14,12 @@ import EntryList from "./EntryList";
 
 export default function ImportProgress({
   run: { status, results, totalCount },
+  heldBackCount,
   onContinue,
 }: {
   run: ImportRun;
+  /** The transports that were not sent because their rows have errors. */
+  heldBackCount: number;
   onContinue: () => void;
 }): ReactElement {
   const { t } = useTranslation("imports");
@@ -63,6 +66,7 @@ export default function ImportProgress({
           />
         ))}
       </View>
+      {heldBackCount > 0 && <Notice tone="warning" message={t("run.heldBack", { count: heldBackCount })} />}
       <EntryList
         title={t("run.failed", { count: failures.length })}
         tone="danger"

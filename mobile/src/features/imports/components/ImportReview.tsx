@@ -32,8 +32,9 @@ export default function ImportReview({ spreadsheet, principal, onBack }: Props):
   const errors = orders.flatMap((order) => order.errors);
   const { run, startRun } = useImportRun(principal.id, requests);
   const otherSheetNames = spreadsheet.sheets.flatMap((other) => (other === sheet ? [] : other.name));
+  const heldBackCount = orders.length - requests.length;
 
-  if (run) return <ImportProgress run={run} onContinue={startRun} />;
+  if (run) return <ImportProgress run={run} heldBackCount={heldBackCount} onContinue={startRun} />;
   return (
     <Screen
       title={spreadsheet.fileName}
@@ -70,7 +71,7 @@ export default function ImportReview({ spreadsheet, principal, onBack }: Props):
         <Notice tone="warning" message={t("preview.ignoredColumns", { names: ignoredColumns.join(", ") })} />
       )}
       {errors.length > 0 && (
-        <Notice tone="danger" message={t("preview.heldBack", { count: orders.length - requests.length })} />
+        <Notice tone="danger" message={t("preview.heldBack", { count: heldBackCount })} />
       )}
       <ImportQuestions plan={plan} errors={errors} />
       <ColumnMapping key={sheet.name} plan={plan} />
