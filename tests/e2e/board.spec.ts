@@ -1,6 +1,7 @@
 import { buildEventInput } from "../support/domainFixtures";
 import { assignTransport, getBoardRow, openBoardRow, submitAssignSheet } from "./support/dispatchActions";
 import { DESKTOP_VIEWPORT, expect, PHONE_VIEWPORT, test } from "./support/fixtures";
+import { signProof } from "./support/proofActions";
 import { signIn } from "./support/signIn";
 import {
   buildTimedStops,
@@ -8,6 +9,7 @@ import {
   startReadCounter,
   storeBoardRows,
 } from "./support/staffScenarios";
+import { getButton, getTimelineEntry } from "./support/transportActions";
 
 const MINUTES_PER_DAY = 1440;
 
@@ -113,12 +115,31 @@ test("a dispatcher filters, searches and assigns on the board, and a stakeholder
     await expect(details).toBeHidden();
   });
 
-  await test.step("assigning myself on a phone", async () => {
+  await test.step("driving a transport myself on a phone", async () => {
     await page.setViewportSize(PHONE_VIEWPORT);
     await assignTransport(page, "TR-2", dispatcher.display_name);
     await expect(page.getByRole("tab", { name: "Transports" })).toBeVisible();
     await openBoardRow(page, "TR-2");
     await expect(page).toHaveURL(new RegExp(`/transports/${second.transport.id}`));
+    for (const name of ["Accept", "Arrived"]) await getButton(page, name).click();
+    await expect
+      .poll(() => server.readBundle(second.transport.id))
+      .toMatchObject({ events: [{ type: "accepted" }, { type: "arrived", channel: "app" }] });
+    await getButton(page, "Back").click();
+  });
+
+  await test.step("signing on a driver's behalf", async () => {
+    await server.sendReports(first.transport.id, [
+      buildEventInput("accepted"),
+      buildEventInput("arrived", first.stops[0]),
+    ]);
+    await openBoardRow(page, "TR-1");
+    await getButton(page, "Pickup done").click();
+    await signProof(page);
+    await expect(getTimelineEntry(page, "Proof of pickup")).toContainText("On the driver's behalf");
+    await expect
+      .poll(() => server.readBundle(first.transport.id))
+      .toMatchObject({ proofs: [{ user_id: dispatcher.id, channel: "dispatcher", status: "uploaded" }] });
   });
 
   await test.step("the stakeholder's board", async () => {

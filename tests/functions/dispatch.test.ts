@@ -70,6 +70,7 @@ describe("a carrier's transport that duplicates an order of the principal", () =
     await expect(cancelTransport(orderedId)).rejects.toMatchObject({ code: "permission-denied" });
     await cancelTransport(importedId);
     await cancelTransport(importedId);
+    expect(await importOrder("DUP-1")).toMatchObject({ result: "unchanged", transport_id: importedId });
     expect(await server.readBundle(importedId)).toMatchObject({
       transport: { status: "cancelled", attention_kinds: [] },
       events: [{ type: "cancelled", note: "Entered twice", user_id: "dispatcher-1", channel: "dispatcher" }],
