@@ -89,6 +89,20 @@ describe("processPendingReports", () => {
     expect(stored.stops[0].status).toBe("arrived");
   });
 
+  test("a report that fills its document loses the excess, so that its receipt fits", async () => {
+    const bundle = await createAcceptedTransport();
+    const qty_changes = Array(200).fill("x".repeat(5000));
+    await server.storeReport(
+      buildReport(bundle, { kind: "deviation", stop_id: bundle.stops[0].id, qty_changes }),
+    );
+    await cancelStoredTransport(bundle.transport.id);
+    const { transport, events } = await server.readBundle(bundle.transport.id);
+    expect(transport.status).toBe("cancelled");
+    expect(events.filter(({ type }) => type === "deviation")).toMatchObject([
+      { failure_reason: "invalid_report", qty_changes: [] },
+    ]);
+  });
+
   test("the sweep processes a report and a proof whose triggers were lost", async () => {
     const bundle = await createAcceptedTransport();
     await server.storeReport(markUploaded(buildReport(bundle, buildHandoverInput(bundle.stops[0]))));

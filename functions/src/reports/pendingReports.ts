@@ -16,6 +16,10 @@ import { fileFailedReport } from "./fileFailedReport";
 
 const READ_CONCURRENCY = 25;
 
+/** Over twice the JSON of the largest valid document, and under half of that of a document at Firestore's limit. */
+const MAX_DOCUMENT_JSON_LENGTH = 100_000;
+const EMPTY_LISTS = { events: { qty_changes: [] }, incidents: { line_ids: [] }, proofs: {} };
+
 function compareStoredOrder(
   left: QueryDocumentSnapshot<ReportDocument>,
   right: QueryDocumentSnapshot<ReportDocument>,
@@ -107,7 +111,12 @@ export async function applyPendingReports(
     });
     const receipt = { received_at: change.now, failure_reason: failureReason, author_name: authorName };
     for (const name of REPORT_COLLECTIONS) {
-      for (const { id } of report[name]) change.batch.update(getCollection(context, name).doc(id), receipt);
+      for (const document of report[name]) {
+        // List elements can fill a document until its receipt no longer fits, which would fail every commit.
+        const isOversized = failureReason && JSON.stringify(document).length > MAX_DOCUMENT_JSON_LENGTH;
+        const fields = { ...receipt, ...(isOversized && EMPTY_LISTS[name]) };
+        change.batch.update(getCollection(context, name).doc(document.id), fields);
+      }
     }
     if (failureReason) {
       // The rules cannot check list elements. A malformed report stays refused in place: its copy could exceed

@@ -29,6 +29,8 @@ export function createReportFunctions(getContext: GetContext): Record<string, un
           await processUploadedAttachment(getContext(), attachment);
       },
     ),
-    sweepReports: onSchedule("every 5 minutes", () => sweepReports(getContext())),
+    sweepReports: onSchedule({ schedule: "every 5 minutes", timeoutSeconds: 300 }, () =>
+      sweepReports(getContext()),
+    ),
   };
 }

@@ -19,11 +19,15 @@ export async function sweepReports(context: ServerContext): Promise<void> {
 
   const pendingPages = await Promise.all(
     REPORT_COLLECTIONS.map((name) =>
-      getCollection(context, name).where("received_at", "==", null).limit(SWEEP_PAGE_SIZE).get(),
+      getCollection(context, name)
+        .where("received_at", "==", null)
+        .limit(SWEEP_PAGE_SIZE)
+        .select("transport_id")
+        .get(),
     ),
   );
   const transportIds = new Set(
-    pendingPages.flatMap((page) => page.docs.map((snapshot) => snapshot.data().transport_id)),
+    pendingPages.flatMap((page) => page.docs.map((snapshot) => String(snapshot.get("transport_id")))),
   );
   await Promise.all([...transportIds].map((id) => runLogged(id, () => processPendingReports(context, id))));
 
