@@ -1,3 +1,4 @@
+import { getLinkDriverId } from "@tallyway/domain/access/linkDrivers";
 import { LIMITS } from "@tallyway/domain/limits";
 import { MEDIA_CHUNK_BYTES } from "@tallyway/domain/media/mediaProtocol";
 import { addChatMessage } from "@tallyway/functions/chat/addChatMessage";
@@ -5,7 +6,14 @@ import { getManifestReference, removeFile } from "@tallyway/functions/media/mani
 import { readMedia, storeMedia } from "@tallyway/functions/media/mediaFiles";
 import { sweepMedia } from "@tallyway/functions/media/sweepMedia";
 import { beforeEach, expect, test } from "vitest";
-import { addMinutes, buildEventInput, buildFile, buildReport, NOW } from "../support/domainFixtures";
+import {
+  addMinutes,
+  buildEventInput,
+  buildFile,
+  buildReport,
+  buildStopRequest,
+  NOW,
+} from "../support/domainFixtures";
 import { buildJpegBytes, createMediaClient } from "../support/mediaRequests";
 import { createTestServer } from "../support/testServer";
 
@@ -101,6 +109,25 @@ test.each(REPORT_HOLDERS)(
     expect(await isStored(file)).toBe(false);
   },
 );
+
+test("keeps the upload of a link's holder until the link expires", async () => {
+  const stops = [
+    buildStopRequest("pickup"),
+    buildStopRequest("delivery", { window_to: addMinutes(NOW, 40 * 24 * 60) }),
+  ];
+  const { transport } = await server.createTransport({ stops, reference: "TR-2" });
+  const link = await server.callAs("dispatcher-1", "createDriverLink", {
+    transport_id: transport.id,
+    driver_name: "Link Driver",
+    vehicle_plate: "",
+  });
+  const file = await storeMedia(server.context, getLinkDriverId(link), buildJpegBytes());
+
+  await sweepOnDay(RETENTION_DAYS + 1);
+  expect(await isStored(file)).toBe(true);
+  await sweepOnDay(2 * RETENTION_DAYS + 2);
+  expect(await isStored(file)).toBe(false);
+});
 
 test("uploading a file again restarts its retention period and defeats a removal in progress", async () => {
   const bytes = buildJpegBytes();

@@ -8,3 +8,8 @@ export function getLinkDriverId(link: { id: string }): string {
 export function isLinkDriverId(driverId: string | null): boolean {
   return driverId?.startsWith(LINK_DRIVER_PREFIX) ?? false;
 }
+
+/** Returns the link's id, or null when `driverId` is the id of an account. */
+export function parseLinkDriverId(driverId: string): string | null {
+  return isLinkDriverId(driverId) ? driverId.slice(LINK_DRIVER_PREFIX.length) : null;
+}

@@ -1,8 +1,10 @@
+import { parseLinkDriverId } from "@tallyway/domain/access/linkDrivers";
 import { getMediaOwnerId } from "@tallyway/domain/media/mediaProtocol";
 import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
 import { error as logError } from "firebase-functions/logger";
 import pLimit from "p-limit";
 import type { ServerContext } from "../context";
+import { getLinkCollection, isLinkWithdrawn } from "../links/linkStore";
 import { findDocument, getCollection } from "../store/collections";
 import { getManifestCollection, getReviewDate, removeFile, type Manifest } from "./manifests";
 import { isMediaInUse } from "./mediaAccess";
@@ -28,6 +30,14 @@ async function hasUnlinkedAttachment(context: ServerContext, ownerId: string): P
   return !attachments.empty || filedAttachments.some((attachment) => attachment.remote_key === null);
 }
 
+/** The conversation of a driver link holds the photos of an unfinished report for as long as the link works. */
+async function isAwaitingFile(context: ServerContext, ownerId: string): Promise<boolean> {
+  const linkId = parseLinkDriverId(ownerId);
+  if (linkId === null) return hasUnlinkedAttachment(context, ownerId);
+  const link = (await getLinkCollection(context).doc(linkId).get()).data();
+  return link !== undefined && !isLinkWithdrawn(link, context.getNow());
+}
+
 async function reviewFile(context: ServerContext, snapshot: QueryDocumentSnapshot<Manifest>): Promise<void> {
   const { remote_key: remoteKey, mime } = snapshot.data();
   const setReviewDate = async (reviewDate: string | null): Promise<void> => {
@@ -35,8 +45,7 @@ async function reviewFile(context: ServerContext, snapshot: QueryDocumentSnapsho
   };
   if (mime === null) return removeFile(context, snapshot);
   if (await isMediaInUse(context, remoteKey)) return setReviewDate(null);
-  if (await hasUnlinkedAttachment(context, getMediaOwnerId(remoteKey)))
-    return setReviewDate(getReviewDate(context));
+  if (await isAwaitingFile(context, getMediaOwnerId(remoteKey))) return setReviewDate(getReviewDate(context));
   // The phone can have linked the file between the two checks above.
   return (await isMediaInUse(context, remoteKey)) ? setReviewDate(null) : removeFile(context, snapshot);
 }
