@@ -14,6 +14,7 @@ import {
   buildEventInput,
   buildFile,
   buildHandoverInput,
+  buildReport,
   buildUser,
   NOW,
 } from "../support/domainFixtures";
@@ -228,9 +229,13 @@ describe("exportUserData", () => {
   test("gives file URLs to an active user only", async () => {
     const { transport } = await server.createTransport();
     const photos = [buildFile({ remote_key: `driver-1/${"a".repeat(64)}` })];
-    await server.sendReports(transport.id, [buildEventInput("accepted", null, { photos })]);
+    const input = buildEventInput("accepted", null, { photos });
+    const report = buildReport(await server.sendReports(transport.id, [input]), input);
+    await server.callAs("driver-1", "createFailedReport", { report });
 
-    expect((await exportData()).attachments[0].file_url).toContain(photos[0].remote_key);
+    const { attachments, failedReports } = await exportData();
+    expect(attachments[0].file_url).toContain(photos[0].remote_key);
+    expect(failedReports[0].file_urls).toEqual([expect.stringContaining(photos[0].remote_key)]);
     await server.callAs("dispatcher-1", "setUserStatus", { user_id: "driver-1", status: "blocked" });
     expect((await exportData()).attachments[0]).not.toHaveProperty("file_url");
   });

@@ -15,6 +15,15 @@ function buildRecord(snapshot: QueryDocumentSnapshot): Record<string, unknown> {
   return { path: snapshot.ref.path, ...Object.fromEntries(entries) };
 }
 
+/** A failed report holds its files in `remote_keys`; every other document holds at most one, in `remote_key`. */
+function addFileUrls(context: ServerContext, record: Record<string, unknown>): Record<string, unknown> {
+  const createUrl = (remoteKey: string): string => createMediaUrl(context, remoteKey, FILE_URL_TTL_SECONDS);
+  if (Array.isArray(record.remote_keys)) return { ...record, file_urls: record.remote_keys.map(createUrl) };
+  return typeof record.remote_key === "string"
+    ? { ...record, file_url: createUrl(record.remote_key) }
+    : record;
+}
+
 /** Returns one page of the documents that `userId` wrote. As everywhere, only an active user gets file URLs. */
 export async function exportUserData(
   context: ServerContext,
@@ -38,11 +47,7 @@ export async function exportUserData(
   return {
     records: docs
       .map(buildRecord)
-      .map((record) =>
-        user?.status === "active" && typeof record.remote_key === "string"
-          ? { ...record, file_url: createMediaUrl(context, record.remote_key, FILE_URL_TTL_SECONDS) }
-          : record,
-      ),
+      .map((record) => (user?.status === "active" ? addFileUrls(context, record) : record)),
     next_cursor: (isMessageSection ? lastSnapshot?.ref.path : lastSnapshot?.id) ?? null,
   };
 }
