@@ -11,6 +11,7 @@ import {
   buildUser,
 } from "../support/domainFixtures";
 import { createSeededIntegrationServer } from "../support/integrationServer";
+import { buildIdToken, createMediaClient } from "../support/mediaRequests";
 
 vi.mock("firebase-functions/logger");
 
@@ -137,6 +138,18 @@ it("does not replay another principal's delivery through one's own endpoint", as
   const { id } = await createWebhookEndpoint(server.context, "principal-2", ENDPOINT_SETTINGS);
   const path = `/v1/webhook-endpoints/${id}/deliveries/${parameters.delivery_id}/replay`;
   expect((await server.requestWithKey(otherKey.key, "POST", path)).status).toBe(404);
+});
+
+it("accepts a key only on the API, and no other credential there", async () => {
+  await server.context.auth.createUser({ uid: "stakeholder-1" });
+  for (const credential of [LINK_TOKEN, buildIdToken(server.projectId, "stakeholder-1")])
+    expect((await server.requestWithKey(credential, "GET", "/v1/transports")).status).toBe(401);
+  for (const credential of [LINK_TOKEN, server.key]) {
+    const headers = { authorization: `Bearer ${credential}` };
+    expect((await createMediaClient(server, null).sendRequest("POST", "/urls", { headers })).status).toBe(
+      401,
+    );
+  }
 });
 
 it("neither stores nor logs a key, and logs no request data", async () => {
