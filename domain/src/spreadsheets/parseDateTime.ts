@@ -44,7 +44,8 @@ function padNumber(value: number | string): string {
 
 function formatDate(yearText = "", month: number | string = 0, day: number | string = 0): string {
   const year = Number(yearText.length === 2 ? `20${yearText}` : yearText);
-  if (year < 1970 || !isExists(year, Number(month) - 1, Number(day))) throw new ImportError("invalid_date");
+  if (year < 1970 || year > 2998 || !isExists(year, Number(month) - 1, Number(day)))
+    throw new ImportError("invalid_date");
   return `${year}-${padNumber(Number(month))}-${padNumber(Number(day))}`;
 }
 

@@ -79,6 +79,7 @@ test.each([
   ["A,delivery,,,,,,", "address", "required"],
   ["A,transfer,Dock,,,,,", "kind", "invalid_kind"],
   ["A,delivery,Dock,2027-02-30,,,,", "window_from", "invalid_date"],
+  ["A,delivery,Dock,9999-12-31,,,,", "window_from", "invalid_date"],
   ["A,delivery,Dock,2027-03-15 10:00,08:00,,,", "window_to", "window_order"],
   ["A,delivery,Dock,,,Tiles,-1,kg", "ordered_qty", "invalid_quantity"],
   ["A,delivery,Dock,,,Tiles,3,tons", "unit", "invalid_unit"],
