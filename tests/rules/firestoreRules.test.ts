@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { collection, doc, getDocs, query, runTransaction, where } from "firebase/firestore/lite";
-import { beforeEach, describe, expect, test } from "vitest";
+import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { buildFile, buildHandoverInput, buildPrincipal } from "../support/domainFixtures";
-import { evaluatePredicate, listCases } from "./matrix/cases";
+import { DEFAULT_VARIANT, evaluatePredicate, listCases } from "./matrix/cases";
 import { CLIENT_COLLECTION_NAMES, COLLECTION_ROWS, SERVER_COLLECTION_NAMES } from "./matrix/collectionRows";
 import { buildUserReport, RUNNING, USERS } from "./matrix/dataset";
 import { createMatrixEnvironment } from "./matrix/environment";
@@ -12,9 +12,10 @@ import { readRootFile } from "./sourceFiles";
 
 let environment;
 
-beforeEach(async () => {
+beforeAll(async () => {
   environment = await createMatrixEnvironment();
 });
+beforeEach(() => environment.applyVariant(DEFAULT_VARIANT));
 
 function getOperation(row) {
   return row.name.split(" ")[0];

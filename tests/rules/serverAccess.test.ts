@@ -2,7 +2,7 @@ import { CALL_HANDLERS } from "@tallyway/functions/calls/routeCall";
 import { createExportApp } from "@tallyway/functions/exports/createExportApp";
 import { createMediaApp } from "@tallyway/functions/media/createMediaApp";
 import { processPendingReports } from "@tallyway/functions/transports/changeTransport";
-import { beforeEach, describe, expect, test } from "vitest";
+import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { buildEventInput, buildFile } from "../support/domainFixtures";
 import { CALLABLE_ROWS } from "./matrix/callableRows";
 import { DEFAULT_VARIANT, describeMismatch, listCases } from "./matrix/cases";
@@ -13,9 +13,10 @@ import { MEDIA_ROWS } from "./matrix/mediaRows";
 
 let environment;
 
-beforeEach(async () => {
+beforeAll(async () => {
   environment = await createMatrixEnvironment();
 });
+beforeEach(() => environment.applyVariant(DEFAULT_VARIANT));
 
 async function readDatabase() {
   const { firestore } = environment.context;
@@ -27,26 +28,27 @@ async function readDatabase() {
 }
 
 describe("callable operations", () => {
+  const cases = listCases(CALLABLE_ROWS);
   const operationNames = new Set(CALLABLE_ROWS.map((row) => row.operationName));
 
   test("each has a row in matrix/callableRows.ts", () => {
     expect(operationNames).toEqual(new Set(CALL_HANDLERS.map(({ name }) => name)));
   });
 
-  test.each([...operationNames])("%s agrees with the access matrix", async (operationName) => {
-    const rows = CALLABLE_ROWS.filter((row) => row.operationName === operationName);
-
-    expect(await environment.findMismatches(rows)).toEqual([]);
-  });
-
-  test("write nothing when they refuse a caller", async () => {
-    const refusals = listCases(CALLABLE_ROWS).filter(
-      ({ isAllowed, variant }) => !isAllowed && variant === DEFAULT_VARIANT,
-    );
+  test("refuse whom the matrix refuses, and then write nothing", async () => {
     const expectedDocuments = await readDatabase();
 
-    expect((await environment.runCases(refusals)).map(describeMismatch)).toEqual([]);
+    const mismatches = await environment.runCases(cases.filter(({ isAllowed }) => !isAllowed));
+
+    expect(mismatches.map(describeMismatch)).toEqual([]);
+    await environment.applyVariant(DEFAULT_VARIANT);
     expect(await readDatabase()).toEqual(expectedDocuments);
+  });
+
+  test("allow whom the matrix allows", async () => {
+    const mismatches = await environment.runCases(cases.filter(({ isAllowed }) => isAllowed));
+
+    expect(mismatches.map(describeMismatch)).toEqual([]);
   });
 });
 

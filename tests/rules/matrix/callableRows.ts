@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { WriteBatch } from "firebase-admin/firestore";
+import { vi } from "vitest";
 import { buildEventInput, buildStopRequest, buildTransportRequest } from "../../support/domainFixtures";
 import { grantActive, grantAnyStatus, grantReporters, grantViewers, SIGNED_IN } from "./cases";
 import { buildUserReport, FAILED_REPORT, RUNNING, SUPPORT_CHANNEL_ID, USERS } from "./dataset";
@@ -103,10 +105,11 @@ const CALLS = [
   ["markAttentionHandled", grantDispatcher(), { ...TRANSPORT, kind: "deviations", fingerprint: "1" }],
 ];
 
-/** Also deletes the new documents that would change the result of a later call. */
-async function undoCall({ context, datasetPaths, restoreDocuments }) {
-  const { docs: messages } = await context.firestore.collection("webhookMessages").select().get();
-  await restoreDocuments([...datasetPaths, "users/no-profile", ...messages.map(({ ref }) => ref.path)]);
+/** Every write of the Admin SDK, also that of a document reference or a transaction, is added to a batch. */
+const WRITE_SPIES = ["create", "set", "update", "delete"].map((name) => vi.spyOn(WriteBatch.prototype, name));
+
+function listWrittenPaths() {
+  return [...new Set(WRITE_SPIES.flatMap((spy) => spy.mock.calls.map(([reference]) => reference.path)))];
 }
 
 export const CALLABLE_ROWS = CALLS.map(([operationName, grants, input], rowIndex) => ({
@@ -115,7 +118,8 @@ export const CALLABLE_ROWS = CALLS.map(([operationName, grants, input], rowIndex
   grants,
   sendRequest: async (environment, identity) => {
     const uid = identity.isSignedOut ? null : identity.id;
+    for (const spy of WRITE_SPIES) spy.mockClear();
     await environment.callAs(uid, operationName, typeof input === "function" ? input(identity) : input);
-    await undoCall(environment);
+    await environment.restoreDocuments(listWrittenPaths());
   },
 }));

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { initializeApp } from "firebase/app";
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from "firebase/firestore/lite";
 import { LOOPBACK_HOST } from "../../../dev/ports";
@@ -35,10 +36,10 @@ export async function createMatrixEnvironment() {
   const { firestore } = server.context;
   const documents = new Map([...FIXED_DOCUMENTS, ...buildVariantDocuments(DEFAULT_VARIANT)]);
   const clients = new Map();
-  let variantName;
 
   /** Undoes writes to `paths`. */
   async function restoreDocuments(paths) {
+    if (paths.length === 0) return;
     const batch = firestore.batch();
     for (const path of paths) {
       if (documents.has(path)) batch.set(firestore.doc(path), documents.get(path));
@@ -58,12 +59,12 @@ export async function createMatrixEnvironment() {
     return clients.get(identity);
   }
 
-  async function applyVariant(testCase) {
-    if (variantName === testCase.variantName) return;
-    variantName = testCase.variantName;
-    const variantDocuments = buildVariantDocuments(testCase.variant);
-    for (const [path, document] of variantDocuments) documents.set(path, document);
-    await restoreDocuments(variantDocuments.keys());
+  async function applyVariant(variant) {
+    const changes = [...buildVariantDocuments(variant)].filter(
+      ([path, document]) => !isDeepStrictEqual(documents.get(path), document),
+    );
+    for (const [path, document] of changes) documents.set(path, document);
+    await restoreDocuments(changes.map(([path]) => path));
   }
 
   async function isRequestAllowed({ row, identityName, title }) {
@@ -80,7 +81,7 @@ export async function createMatrixEnvironment() {
   async function runCases(cases, { stopsAtFirstMismatch = false } = {}) {
     const mismatches = [];
     for (const batch of splitIntoBatches([...cases].sort(compareByVariant))) {
-      await applyVariant(batch[0]);
+      await applyVariant(batch[0].variant);
       const results = await Promise.all(batch.map(isRequestAllowed));
       mismatches.push(...batch.filter(({ isAllowed }, index) => results[index] !== isAllowed));
       if (stopsAtFirstMismatch && mismatches.length > 0) break;
@@ -90,13 +91,13 @@ export async function createMatrixEnvironment() {
 
   const environment = {
     ...server,
-    datasetPaths: [...documents.keys()],
+    applyVariant,
     getClient,
     restoreDocuments,
     runCases,
     getStoredDocument: (path) => documents.get(path),
     findMismatches: async (rows) => (await runCases(listCases(rows))).map(describeMismatch),
   };
-  await restoreDocuments(documents.keys());
+  await restoreDocuments([...documents.keys()]);
   return environment;
 }
