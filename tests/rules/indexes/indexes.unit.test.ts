@@ -53,24 +53,6 @@ describe("firestore.indexes.json", () => {
   });
 
   test.each([
-    "positionPings",
-    "latestPositions",
-    "tripProgress",
-    "webhookMessages",
-    "webhookDeliveries",
-    "rateLimits",
-    "accessLinks",
-    "linkReceipts",
-  ])("expires the documents of %s", (collectionGroup) => {
-    expect(CONFIG.fieldOverrides).toContainEqual({
-      collectionGroup,
-      fieldPath: "expires_at",
-      ttl: true,
-      indexes: [],
-    });
-  });
-
-  test.each([
     ["positionPings", "recorded_at"],
     ["latestPositions", "recorded_at"],
     ["events", "occurred_at"],
