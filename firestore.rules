@@ -265,14 +265,14 @@ service cloud.firestore {
 
     // Positions
 
-    // `expires_at` may be twice the retention period ahead, so that a wrong device clock causes no refusal.
+    // The app counts `expires_at` from its token's issue time, so a wrong device clock causes no refusal.
     function isValidPosition(data, transport) {
       return isAssignedDriver(transport)
         && getFlags(transport.principal_id).gps
         && (transport.is_open || data.recorded_at <= transport.closed_at)
         && hasPosition(data)
         && isTime(data.recorded_at)
-        && data.expires_at < request.time + duration.value(180, 'd');
+        && data.expires_at < request.time + duration.value(91, 'd');
     }
 
     match /positionPings/{id} {

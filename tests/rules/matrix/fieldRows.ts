@@ -84,7 +84,7 @@ const POSITION_FIELDS = [
   defineValues(
     "expires_at",
     [],
-    [new Date(Date.now() + (2 * LIMITS.positionRetentionDays + 1) * 86_400_000), NOW, null],
+    [new Date(Date.now() + (LIMITS.positionRetentionDays + 2) * 86_400_000), NOW, null],
   ),
   { bundle: COMPLETED, ...defineValues("recorded_at", [NOW], [addMinutes(NOW, 1)]) },
 ];
