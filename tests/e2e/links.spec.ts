@@ -72,7 +72,7 @@ async function readTmsMessages(server, company, { id, reference }) {
   await expect.poll(() => company.listTmsMessages(reference)).toHaveLength(messageCount);
   // Predictions depend on when the position's trigger runs.
   const messages = (await company.listTmsMessages(reference)).filter(({ type }) => type !== "eta_changed");
-  const variableKey = /(^|_)(id|at|eta|reference|sequence_number|channel|mime)$/;
+  const variableKey = /(^|_)(id|at|eta|reference|sequence_number|channel|url|mime)$/;
   return JSON.parse(JSON.stringify(messages, (key, value) => (variableKey.test(key) ? undefined : value)));
 }
 
