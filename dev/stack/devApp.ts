@@ -28,6 +28,8 @@ export async function startMetro(portOffset: number, lanHost: string | undefined
     preferLocal: true,
     env: {
       ...OFFLINE_ENVIRONMENT,
+      // Otherwise Expo downloads the desktop debugger at each start, even in offline mode.
+      EXPO_UNSTABLE_HEADLESS: "1",
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
       NODE_OPTIONS: "--dns-result-order=ipv4first",
     },
