@@ -1,7 +1,9 @@
 import type { ExpoConfig } from "expo/config";
+import permissionTexts from "./src/i18n/permissions/locales/en.json";
 
 const NAVY = "#0B1F3A";
 const APPLICATION_ID = "app.tallyway.mobile";
+const LANGUAGE_CODES = ["en", "de", "es", "fr", "nl", "pl", "ro", "uk"];
 
 const NATIVE_BUILD_VARIABLES = [
   "EXPO_PUBLIC_FIREBASE_API_KEY",
@@ -19,10 +21,7 @@ if (environment.EAS_BUILD && missingNames.length > 0) {
 }
 
 const defaultMapsKey = environment.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY;
-const cameraPermission =
-  "Tallyway uses the camera to scan transport documents and to photograph goods and signed papers.";
-const backgroundLocationPermission =
-  "With sharing on, Tallyway notices when you reach a stop and, while a transport is in progress, sends your position to your dispatcher and the transport's principal, even when the app is closed.";
+const cameraPermission = permissionTexts.ios.NSCameraUsageDescription;
 
 const config: ExpoConfig = {
   name: "Tallyway",
@@ -34,6 +33,9 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   // These paths also resolve from the sibling workspace that extends this configuration.
   icon: "../mobile/assets/icon.png",
+  locales: Object.fromEntries(
+    LANGUAGE_CODES.map((code) => [code, `../mobile/src/i18n/permissions/locales/${code}.json`]),
+  ),
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
   android: {
     package: APPLICATION_ID,
@@ -62,17 +64,17 @@ const config: ExpoConfig = {
       "expo-image-picker",
       {
         cameraPermission,
-        photosPermission: "Tallyway attaches the photos that you choose to reports and chat messages.",
+        photosPermission: permissionTexts.ios.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
     [
       "expo-location",
       {
-        locationWhenInUsePermission:
-          "Tallyway adds your position to your reports, shows it on the map and notices when you reach a stop.",
-        locationAlwaysAndWhenInUsePermission: backgroundLocationPermission,
-        locationAlwaysPermission: backgroundLocationPermission,
+        locationWhenInUsePermission: permissionTexts.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission:
+          permissionTexts.ios.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: permissionTexts.ios.NSLocationAlwaysUsageDescription,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,

@@ -34,33 +34,37 @@ const MAX_HEADER_CANDIDATE_COUNT = 30;
 
 const findField = createKeywordLookup(IMPORT_FIELDS, {
   reference:
-    "ref|transport|transport reference|transport no|transport number|load|load no|load number|shipment|shipment number|referenz|transportnummer|referentie|referencja|referință|referencia|номер",
+    "ref|transport|transport reference|transport no|transport number|load|load no|load number|shipment|shipment number|referenz|transportnummer|referentie|referencja|referință|referencia|номер|numer referencyjny",
   external_id:
-    "order id|order|order no|order number|auftrag|auftragsnummer|ordernummer|commande|zlecenie|comandă|pedido|замовлення",
-  seq: "stop|stop seq|stop no|stop number|sequence|stopp|reihenfolge|volgorde|arrêt|kolejność|oprire|parada|зупинка",
-  kind: "type|stop type|stop kind|action|activity|art|typ|soort|rodzaj|tip|tipo|тип",
+    "order id|order|order no|order number|auftrag|auftragsnummer|ordernummer|commande|zlecenie|comandă|pedido|замовлення|id de commande|id zlecenia|id comandă|id de pedido|id замовлення",
+  seq: "stop|stop seq|stop no|stop number|sequence|stopp|reihenfolge|volgorde|arrêt|kolejność|oprire|parada|зупинка|stoppnummer|stopnummer|numéro d’arrêt|numer punktu|număr oprire|número de parada|номер зупинки",
+  kind: "type|stop type|stop kind|action|activity|art|typ|soort|rodzaj|tip|tipo|тип|stoppart|soort stop|type d’arrêt|rodzaj punktu|tip oprire|tipo de parada|тип зупинки",
   company_name: "company|name|site|firma|bedrijf|société|empresa|компанія",
   address: "street|street address|adresse|anschrift|straße|strasse|adres|straat|adresă|dirección|адреса",
   postcode:
     "postal code|zip|zip code|plz|postleitzahl|code postal|kod pocztowy|cod poștal|código postal|індекс",
-  city: "town|ort|stadt|plaats|ville|miasto|oraș|ciudad|місто",
+  city: "town|ort|stadt|plaats|ville|miasto|oraș|ciudad|місто|miejscowość|localitate|localidad",
   country: "land|pays|kraj|țară|país|країна",
-  window_from: "from|window start|earliest|time from|von|zeitfenster von|van|début|od|de la|desde|з",
-  window_to: "to|until|window end|latest|time to|bis|zeitfenster bis|tot|fin|do|până la|hasta|до",
+  window_from:
+    "from|window start|earliest|time from|von|zeitfenster von|van|début|od|de la|desde|з|tijdvenster van|début du créneau|okno od|început interval|inicio de franja|початок вікна",
+  window_to:
+    "to|until|window end|latest|time to|bis|zeitfenster bis|tot|fin|do|până la|hasta|до|tijdvenster tot|fin du créneau|okno do|sfârșit interval|fin de franja|кінець вікна",
   description:
-    "goods|goods description|item|product|ware|waren|artikel|goederen|marchandise|towar|marfă|mercancía|вантаж",
+    "goods|goods description|item|product|ware|waren|artikel|goederen|marchandise|towar|marfă|mercancía|вантаж|товар",
   ordered_qty:
     "quantity|qty|ordered|ordered quantity|menge|anzahl|aantal|quantité|ilość|cantitate|cantidad|кількість",
   unit: "uom|units|einheit|eenheid|unité|jednostka|unitate|unidad|одиниця",
-  customer_reference: "customer ref|po|po number|kundenreferenz|klantreferentie|référence client",
+  customer_reference:
+    "customer ref|po|po number|kundenreferenz|klantreferentie|référence client|referencja klienta|referință client|referencia del cliente|референс клієнта",
   contact_phone: "phone|telephone|tel|telefon|telefoon|teléfono|телефон",
-  instructions: "notes|note|remarks|hinweise|bemerkung|instructies|uwagi|instrucțiuni|instrucciones|примітки",
+  instructions:
+    "notes|note|remarks|hinweise|bemerkung|instructies|uwagi|instrucțiuni|instrucciones|примітки|consignes|instrukcje|вказівки",
   date: "day|datum|data|fecha|дата",
-  time_zone: "tz|zeitzone|tijdzone|fuseau horaire",
-  lat: "latitude|breitengrad",
-  lng: "lon|long|longitude|längengrad",
-  stop_external_id: "stop id",
-  line_external_id: "line id",
+  time_zone: "tz|zeitzone|tijdzone|fuseau horaire|strefa czasowa|fus orar|zona horaria|часовий пояс",
+  lat: "latitude|breitengrad|breedtegraad|szerokość geograficzna|latitudine|latitud|широта",
+  lng: "lon|long|longitude|längengrad|lengtegraad|długość geograficzna|longitudine|longitud|довгота",
+  stop_external_id: "stop id|stopp-id|id d’arrêt|id punktu|id oprire|id de parada|id зупинки",
+  line_external_id: "line id|positions-id|regel-id|id de ligne|id pozycji|id linie|id de línea|id позиції",
 });
 
 export const findStopKind = createKeywordLookup(stopKindSchema.options, {

@@ -13,6 +13,12 @@ interface AppLanguage {
 export const APP_LANGUAGES: readonly AppLanguage[] = [
   { code: "en", nativeName: "English", loadResources: () => Promise.resolve({ default: initialResources }) },
   { code: "de", nativeName: "Deutsch", loadResources: () => import("./locales/de/resources") },
+  { code: "es", nativeName: "Español", loadResources: () => import("./locales/es/resources") },
+  { code: "fr", nativeName: "Français", loadResources: () => import("./locales/fr/resources") },
+  { code: "nl", nativeName: "Nederlands", loadResources: () => import("./locales/nl/resources") },
+  { code: "pl", nativeName: "Polski", loadResources: () => import("./locales/pl/resources") },
+  { code: "ro", nativeName: "Română", loadResources: () => import("./locales/ro/resources") },
+  { code: "uk", nativeName: "Українська", loadResources: () => import("./locales/uk/resources") },
 ];
 
 export function findLanguage(code: string | null): AppLanguage | undefined {

@@ -58,12 +58,15 @@ test("the last requested language wins over one that loads more slowly", async (
   expect(getActiveLanguage()).toBe("en");
 });
 
-test("every locale directory is a listed language that loads all of its files", async () => {
-  const listDirectory = (name) => readdirSync(new URL(`../locales/${name}`, import.meta.url)).sort();
-  expect(APP_LANGUAGES.map(({ code }) => code).sort()).toEqual(listDirectory(""));
-  for (const { code } of APP_LANGUAGES) {
-    await activateLanguage(code);
-    const loadedFiles = Object.keys(i18n.getDataByLanguage(code)).map((namespace) => `${namespace}.json`);
-    expect([...loadedFiles, "resources.ts"].sort()).toEqual(listDirectory(code));
-  }
+const listDirectory = (name) => readdirSync(new URL(`../locales/${name}`, import.meta.url)).sort();
+const languageCodes = APP_LANGUAGES.map(({ code }) => code).sort();
+
+test("every locale directory is a listed language", () => {
+  expect(languageCodes).toEqual(listDirectory(""));
+});
+
+test.each(languageCodes)("%s loads all of its files", async (code) => {
+  await activateLanguage(code);
+  const loadedFiles = Object.keys(i18n.getDataByLanguage(code)).map((namespace) => `${namespace}.json`);
+  expect([...loadedFiles, "resources.ts"].sort()).toEqual(listDirectory(code));
 });
