@@ -1,15 +1,16 @@
 import { useEffect, useId, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { createStyleHook } from "../theme/createStyleHook";
 import { useTheme } from "../theme/useTheme";
 import { registerConfirmationHost, resolveConfirmation, useConfirmationStore } from "./feedback/confirmation";
+import AppModal from "./ui/AppModal";
 import AppText from "./ui/AppText";
 import Button from "./ui/Button";
 import ModalFrame from "./ui/ModalFrame";
 
-/** Renders the dialog of `requestConfirmation`. Mounted at the root and inside each modal. */
-export default function ConfirmationHost(): ReactElement | null {
+/** Renders the dialog of `requestConfirmation`. Mounted at the root and inside each sheet. */
+export default function ConfirmationHost({ isInModal }: { isInModal?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { sizes } = useTheme();
@@ -18,13 +19,9 @@ export default function ConfirmationHost(): ReactElement | null {
   useEffect(() => registerConfirmationHost(hostId), [hostId]);
   if (!request) return null;
 
-  return (
-    <ModalFrame
-      title={request.title}
-      position="center"
-      maxWidth={sizes.dialog}
-      onClose={() => resolveConfirmation(false)}
-    >
+  const cancelRequest = (): void => resolveConfirmation(false);
+  const dialog = (
+    <ModalFrame position="center" maxWidth={sizes.dialog} onClose={cancelRequest}>
       <ScrollView contentContainerStyle={styles.content}>
         <AppText role="heading" aria-level={2} variant="heading">
           {request.title}
@@ -34,7 +31,7 @@ export default function ConfirmationHost(): ReactElement | null {
           <Button
             variant="secondary"
             label={request.cancelLabel ?? t("actions.cancel")}
-            onPress={() => resolveConfirmation(false)}
+            onPress={cancelRequest}
             style={styles.action}
           />
           <Button
@@ -46,6 +43,18 @@ export default function ConfirmationHost(): ReactElement | null {
         </View>
       </ScrollView>
     </ModalFrame>
+  );
+  // The answer can close the sheet too. Of two nested modals dismissed at once, iOS leaves the outer one on screen.
+  if (isInModal && Platform.OS === "ios")
+    return (
+      <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+        {dialog}
+      </View>
+    );
+  return (
+    <AppModal isTransparent label={request.title} onClose={cancelRequest}>
+      {dialog}
+    </AppModal>
   );
 }
 

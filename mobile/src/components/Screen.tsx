@@ -1,12 +1,13 @@
 import { NavigationContext } from "@react-navigation/native";
 import { useContext, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Platform, RefreshControl, View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppNavigation } from "../navigation/useAppNavigation";
 import { createStyleHook } from "../theme/createStyleHook";
 import { showToast } from "./feedback/toast";
 import ScreenHeader from "./ScreenHeader";
+import FormScrollView from "./ui/FormScrollView";
 import IconButton from "./ui/IconButton";
 
 type Props = {
@@ -92,18 +93,17 @@ export default function Screen({
         {headerContent}
       </ScreenHeader>
       {isScrollable ? (
-        <ScrollView
+        <FormScrollView
           scrollEnabled={isScrollEnabled}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContainer}
+          bodyStyle={[styles.scrollBody, columnStyle, bodyInsetStyle]}
           refreshControl={
             onRefresh && !isWeb ? (
               <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} />
             ) : undefined
           }
         >
-          <View style={[styles.scrollBody, columnStyle, bodyInsetStyle]}>{children}</View>
-        </ScrollView>
+          {children}
+        </FormScrollView>
       ) : (
         <View style={[styles.fixedBody, columnStyle, bodyInsetStyle]}>{children}</View>
       )}
@@ -119,7 +119,6 @@ export default function Screen({
 const useStyles = createStyleHook(({ colors, spacing, sizes }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { width: "100%", maxWidth: sizes.content, alignSelf: "center" },
-  scrollContainer: { flexGrow: 1 },
   scrollBody: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
   fixedBody: { flex: 1 },
   footer: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.card },

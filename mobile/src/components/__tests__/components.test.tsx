@@ -3,7 +3,7 @@ import { quantitySchema } from "@tallyway/domain/model/common";
 import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { shareAsync } from "expo-sharing";
-import { Platform, RefreshControl, Share } from "react-native";
+import { Modal, Platform, RefreshControl, ScrollView, Share, TextInput } from "react-native";
 import * as z from "zod";
 import { createLazyScreen } from "../../navigation/createLazyScreen";
 import { shareFile } from "../../services/files/shareFile";
@@ -105,8 +105,38 @@ test("a confirmation is presented from the open sheet and supersedes an earlier 
     results.push(requestConfirmation({ title: "Second", message: "", confirmLabel: "Reassign" }));
   });
   expect(screen.getAllByText("Second")).toHaveLength(1);
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === "ios" ? 1 : 2);
   fireEvent.press(within(screen.UNSAFE_getByType(Sheet)).getByRole("button", { name: "Reassign" }));
   expect(await Promise.all(results)).toEqual([false, true]);
+});
+
+test("on iOS a sheet waits for an open sibling, but not for its parent", () => {
+  const renderSheets = (isFirstVisible) => (
+    <>
+      <Sheet isVisible={isFirstVisible} title="First" onClose={jest.fn()}>
+        <Sheet isVisible title="Nested" onClose={jest.fn()} />
+      </Sheet>
+      <Sheet isVisible title="Sibling" onClose={jest.fn()} />
+    </>
+  );
+  const listModalLabels = () => screen.UNSAFE_getAllByType(Modal).map((modal) => modal.props["aria-label"]);
+  render(renderSheets(true));
+  expect(listModalLabels()).toEqual(
+    Platform.OS === "ios" ? ["First", "Nested"] : ["First", "Nested", "Sibling"],
+  );
+  screen.rerender(renderSheets(false));
+  expect(listModalLabels()).toEqual(["Sibling"]);
+});
+
+test("on iOS a screen scrolls to a focused field that the keyboard covers", () => {
+  const getFocusedInput = jest
+    .spyOn(TextInput.State, "currentlyFocusedInput")
+    .mockReturnValue({ measureLayout: (_ancestor, onSuccess) => onSuccess(0, 500, 300, 100) });
+  render(<Screen title="Report incident" />);
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+  for (const height of [700, 300]) fireEvent(scrollView, "layout", { nativeEvent: { layout: { height } } });
+  expect(scrollView.instance.scrollTo.mock.calls).toEqual(Platform.OS === "ios" ? [[{ y: 316 }]] : []);
+  getFocusedInput.mockRestore();
 });
 
 test.each([

@@ -10,7 +10,7 @@ interface ConfirmationOptions {
 
 interface ConfirmationState {
   request: (ConfirmationOptions & { resolve: (isConfirmed: boolean) => void }) | null;
-  /** Mounted hosts, oldest first. iOS presents a modal only from the topmost one, so the last host renders. */
+  /** Mounted hosts, oldest first. The last one is in the topmost sheet and renders the request. */
   hostIds: string[];
 }
 

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { createStyleHook } from "../../theme/createStyleHook";
 import { useIsWideLayout } from "../../theme/useIsWideLayout";
 import ConfirmationHost from "../ConfirmationHost";
+import AppModal from "./AppModal";
 import AppText from "./AppText";
+import FormScrollView from "./FormScrollView";
 import IconButton from "./IconButton";
 import ModalFrame from "./ModalFrame";
 
@@ -34,28 +36,23 @@ export default function Sheet({
   const isWide = useIsWideLayout();
   if (!isVisible) return null;
   return (
-    <ModalFrame
-      title={title}
-      position={isWide ? "center" : "bottom"}
-      maxWidth={MAX_SHEET_WIDTH}
-      onClose={onClose}
-    >
-      <View style={styles.header}>
-        <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
-          {title}
-        </AppText>
-        <IconButton icon="close" label={t("actions.close")} onPress={onClose} />
-      </View>
-      {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.content, styles.fixedContent]}>{children}</View>
-      )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-      <ConfirmationHost />
-    </ModalFrame>
+    <AppModal isTransparent label={title} onClose={onClose}>
+      <ModalFrame position={isWide ? "center" : "bottom"} maxWidth={MAX_SHEET_WIDTH} onClose={onClose}>
+        <View style={styles.header}>
+          <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label={t("actions.close")} onPress={onClose} />
+        </View>
+        {isScrollable ? (
+          <FormScrollView bodyStyle={styles.content}>{children}</FormScrollView>
+        ) : (
+          <View style={[styles.content, styles.fixedContent]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </ModalFrame>
+      <ConfirmationHost isInModal />
+    </AppModal>
   );
 }
 

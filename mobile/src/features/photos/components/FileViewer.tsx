@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import AppModal from "../../../components/ui/AppModal";
 import AppText from "../../../components/ui/AppText";
 import { CAPTURE_COLORS } from "../../../theme/captureColors";
 import { createStyleHook } from "../../../theme/createStyleHook";
@@ -8,7 +9,6 @@ import { getFileLabel, isPdf, type ViewableFile } from "../viewableFile";
 import FileContent from "./FileContent";
 import OverlayButton from "./OverlayButton";
 import OverlayFrame from "./OverlayFrame";
-import OverlayModal from "./OverlayModal";
 
 interface Props {
   files: readonly ViewableFile[];
@@ -32,7 +32,7 @@ export default function FileViewer({ files, initialIndex, onClose }: Props): Rea
     />
   );
   return (
-    <OverlayModal label={label} onClose={onClose}>
+    <AppModal label={label} onClose={onClose}>
       <OverlayFrame title={label} headerRight={zoomButton} onClose={onClose}>
         <FileContent key={index} file={file} label={label} isZoomed={isZoomed} />
         {files.length > 1 && (
@@ -55,7 +55,7 @@ export default function FileViewer({ files, initialIndex, onClose }: Props): Rea
           </View>
         )}
       </OverlayFrame>
-    </OverlayModal>
+    </AppModal>
   );
 }
 

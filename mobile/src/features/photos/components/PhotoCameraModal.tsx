@@ -1,10 +1,10 @@
 import type { ReportFile } from "@tallyway/domain/reports/reportInput";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import AppModal from "../../../components/ui/AppModal";
 import { useTheme } from "../../../theme/useTheme";
 import CameraCapture from "../camera/CameraCapture";
 import OverlayButton from "./OverlayButton";
-import OverlayModal from "./OverlayModal";
 import Thumbnail from "./Thumbnail";
 
 interface Props {
@@ -20,7 +20,7 @@ export default function PhotoCameraModal({ photos, errorMessage, onCapture, onCl
   const { sizes } = useTheme();
   const lastPhoto = photos.at(-1);
   return (
-    <OverlayModal label={t("camera.title")} onClose={onClose}>
+    <AppModal label={t("camera.title")} onClose={onClose}>
       <CameraCapture
         title={lastPhoto ? t("camera.photosTaken", { count: photos.length }) : t("camera.title")}
         shutterLabel={t("camera.shutter")}
@@ -32,6 +32,6 @@ export default function PhotoCameraModal({ photos, errorMessage, onCapture, onCl
         onCapture={onCapture}
         onClose={onClose}
       />
-    </OverlayModal>
+    </AppModal>
   );
 }
