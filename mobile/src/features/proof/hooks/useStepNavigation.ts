@@ -1,6 +1,6 @@
 import { NavigationContext } from "@react-navigation/native";
-import { useContext, useEffect, useEffectEvent } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useContext, useEffect } from "react";
+import { useHardwareBack } from "../../../navigation/useHardwareBack";
 import { PROOF_STEPS, type ProofStep } from "../proofDraft";
 
 /**
@@ -13,19 +13,8 @@ export function useStepNavigation(
 ): (() => void) | undefined {
   const navigation = useContext(NavigationContext);
   const previousStep = PROOF_STEPS[PROOF_STEPS.indexOf(step) - 1];
-
-  const handleBackPress = useEffectEvent((): boolean => {
-    if (!previousStep || !navigation?.isFocused()) return false;
-    onStepChange(previousStep);
-    return true;
-  });
-
-  useEffect(() => {
-    navigation?.setOptions({ gestureEnabled: !previousStep });
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
-    return () => subscription.remove();
-  }, [navigation, previousStep]);
-
-  return previousStep && (() => onStepChange(previousStep));
+  const goToPreviousStep = previousStep && ((): void => onStepChange(previousStep));
+  useHardwareBack(goToPreviousStep);
+  useEffect(() => navigation?.setOptions({ gestureEnabled: !previousStep }), [navigation, previousStep]);
+  return goToPreviousStep;
 }

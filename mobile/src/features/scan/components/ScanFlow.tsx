@@ -5,6 +5,7 @@ import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { requestConfirmation } from "../../../components/feedback/confirmation";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { useHardwareBack } from "../../../navigation/useHardwareBack";
 import { useFileImport } from "../../photos/hooks/useFileImport";
 import { usePageRecognition } from "../hooks/usePageRecognition";
 import { EMPTY_SCAN_DRAFT, isScanDraftEmpty, type ScanDraft } from "../scanDraft";
@@ -73,6 +74,9 @@ export default function ScanFlow({ principals, draft, setDraft, clearDraft }: Pr
     onAdd: addPage,
   });
 
+  const closeCamera = isScanDraftEmpty(draft) ? goBack : (): void => setIsCameraOpen(false);
+  useHardwareBack(isCameraOpen ? closeCamera : undefined);
+
   return isCameraOpen ? (
     <ScanCamera
       pages={draft.pages}
@@ -81,7 +85,7 @@ export default function ScanFlow({ principals, draft, setDraft, clearDraft }: Pr
       fileImport={fileImport}
       onBarcode={addBarcode}
       onContinue={() => setIsCameraOpen(false)}
-      onClose={isScanDraftEmpty(draft) ? goBack : () => setIsCameraOpen(false)}
+      onClose={closeCamera}
     />
   ) : (
     <ScanForm
