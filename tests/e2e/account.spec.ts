@@ -12,7 +12,7 @@ test("acceptance 1: a registered driver waits until a dispatcher approves them",
   createCompany,
   openApp,
 }) => {
-  const { carrier, createUser } = await createCompany();
+  const { carrier, createUser, createTransport } = await createCompany();
   const email = `applicant@${carrier.id}.test`;
   const [page, dispatcherPage] = await Promise.all([
     openApp(null, { path: "/register?code=OUTDATED" }),
@@ -50,6 +50,13 @@ test("acceptance 1: a registered driver waits until a dispatcher approves them",
     page.getByText("No transports yet. Scan a transport document or wait for an assignment."),
   ).toBeVisible();
   expect(await server.readDocument(`users/${profile.id}`)).toEqual({ ...profile, status: "active" });
+
+  await server.writeDocuments({ users: [{ ...profile, status: "blocked" }] });
+  await expect(page.getByRole("heading", { name: "Account blocked" })).toBeVisible();
+  await expect(page.getByRole("tab")).toHaveCount(0);
+  await server.writeDocuments({ users: [{ ...profile, status: "active" }] });
+  await createTransport({ driverId: profile.id });
+  await expect(getButton(page, "Accept")).toBeVisible();
 });
 
 test("a visitor gets inline sign-in errors, resets the password and reads Help offline", async ({

@@ -64,6 +64,17 @@ test("acceptance 10: with the chat flag off there is no Chat action and the serv
   await writeMessageDirectly(driver, transport.id, "accepted");
   await expect(getMessageList(page)).toContainText("Direct message");
   await expect(page.getByRole("button", { name: "Choose a photo" })).toBeHidden();
+
+  const stakeholderPage = await openApp(await company.createUser("stakeholder"), { path: "/chats" });
+  await stakeholderPage.getByRole("button", { name: `${transport.reference}, 1 unread message` }).click();
+  await getComposer(stakeholderPage).fill("Dock 3 is free");
+  await getSendButton(stakeholderPage).click();
+  await expect(getMessageList(page)).toContainText("Dock 3 is free");
+  await stakeholderPage.getByRole("button", { name: "Back" }).click();
+  await expect(stakeholderPage.getByRole("tab", { name: "Chats", exact: true })).toBeVisible();
+  await server.setLicenceFlags(company.principal.id, { chat: false });
+  await expect(stakeholderPage.getByRole("tab", { name: "Chats" })).toBeHidden();
+  await expect(stakeholderPage.getByRole("button", { name: transport.reference })).toBeHidden();
 });
 
 test("a driver and a dispatcher chat through a lost response, an outage and an expired session", async ({

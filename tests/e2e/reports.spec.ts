@@ -50,6 +50,9 @@ test("acceptance 3: accept; acceptance 9: location denied; acceptance 6: volume 
       transport: { status: "in_progress" },
       events: [{}, { type: "arrived", note: "At gate 4", lat: null, lng: null, accuracy_m: null }],
     });
+    await getButton(page, "Report event").click();
+    await expect(page.getByRole("textbox", { name: "Note" })).toHaveValue("");
+    await getButton(page, "Back").click();
   });
 
   await test.step("correct 10 pieces to 8", async () => {
