@@ -1,13 +1,10 @@
 import { expect, test, waitForServiceWorker } from "./support/fixtures";
-import { chooseFiles, drawTextImage } from "./support/proofActions";
+import { chooseFiles, drawTextImage, signProof } from "./support/proofActions";
+import { getButton, getVisibleText } from "./support/transportActions";
 
 /** `*TR-4711*` in Code 39: narrow and wide elements, alternating between bar and space. */
 const CODE_39_ELEMENTS =
   "nwnnwnwnn nnnnwnwwn wnnnnnwwn nwnnnnwnw nnnwwnnnw nnnwnnwnw wnnwnnnnw wnnwnnnnw nwnnwnwnn";
-
-function getButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 function getReferenceField(page) {
   return page.getByRole("textbox", { name: "Reference", exact: true });
@@ -32,6 +29,15 @@ function showBarcodeToCamera(page) {
       return stream;
     };
   }, CODE_39_ELEMENTS);
+}
+
+/** Prevents the summary's iframe from being attached, until the page is reloaded. */
+function breakSummaryRendering(page) {
+  return page.evaluate(() => {
+    document.body.append = () => {
+      throw new Error("Rendering failed");
+    };
+  });
 }
 
 test("acceptance 2: two scanned pages become a requested transport", async ({
@@ -115,7 +121,7 @@ test("offline, recognition offers candidates and the pages attach to the open tr
   expect(await server.listDocuments("transports", { carrier_id: company.carrier.id })).toHaveLength(1);
 });
 
-test("with the camera denied, a typed reference creates the chosen principal's transport", async ({
+test("offline and with the camera denied, a typed reference becomes a transport that is worked to its end", async ({
   createCompany,
   server,
   openApp,
@@ -138,17 +144,44 @@ test("with the camera denied, a typed reference creates the chosen principal's t
   await expect(page.getByText("Choose whose transport this is.")).toBeVisible();
   await expect(page.getByText("Enter a quantity")).toBeVisible();
 
+  await waitForServiceWorker(page);
+  await page.context().setOffline(true);
   await page.getByRole("textbox", { name: "Quantity" }).fill("8,5");
   await page.getByText("Whose transport is it?").click();
   await page.getByRole("radio", { name: "Second Principal" }).click();
   await getButton(page, "Confirm").click();
   await expect(page).toHaveURL(/\/transports\/[0-9a-f-]{36}$/);
+  const transportId = page.url().split("/").at(-1);
+
+  await getButton(page, "Accept").click();
+  await getButton(page, "Arrived").click();
+  await getButton(page, "Pickup done").click();
+  await breakSummaryRendering(page);
+  await signProof(page);
+  await expect(getVisibleText(page, "Proof saved without a summary")).toBeVisible();
+  await page.reload();
+  await getButton(page, "Add documents").click();
+  await getButton(page, "Create summary").click();
+  await expect(getButton(page, "Proof summary")).toBeVisible();
+  await getButton(page, "Back").click();
+  await getButton(page, "Arrived").click();
+  await getButton(page, "Delivery done").click();
+  await signProof(page);
+  await expect(page.getByText("7 reports queued")).toBeVisible();
+  expect(await server.readDocument(`transports/${transportId}`)).toBeUndefined();
+
+  await page.context().setOffline(false);
+  await expect(page.getByText(/reports? queued/)).toBeHidden();
   await expect
-    .poll(() => server.readBundle(page.url().split("/").at(-1)))
+    .poll(() => server.readBundle(transportId))
     .toMatchObject({
-      transport: { reference: "TR-2", principal_id: principal.id },
+      transport: { reference: "TR-2", principal_id: principal.id, status: "completed", outcome: "full" },
       stops: [{ address: "Noorderlaan 127, Antwerp" }, { address: "" }],
       lines: [{ description: "Floor tiles", ordered_qty: 8.5, unit: "pallets" }, { ordered_qty: 8.5 }],
-      attachments: [],
+      events: ["accepted", "arrived", "pickup", "arrived", "delivery"].map((type) => ({ type })),
+      proofs: [{ status: "uploaded" }, { status: "uploaded" }],
     });
+  await expect
+    .poll(() => server.listDocuments("attachments", { transport_id: transportId, is_summary: true }))
+    .toMatchObject([{ upload_state: "uploaded" }, { upload_state: "uploaded" }]);
 });

@@ -1,29 +1,10 @@
-import { buildProofSummary } from "@tallyway/domain/proof/buildProofSummary";
 import { previewHandover, type PreviewContext } from "@tallyway/domain/proof/previewHandover";
-import type { HandoverInput, ReportFile, SignatureInput } from "@tallyway/domain/reports/reportInput";
-import pTimeout from "p-timeout";
+import type { HandoverInput, SignatureInput } from "@tallyway/domain/reports/reportInput";
 import { storeLocalFile } from "../../services/media/storeLocalFile";
-import { removeTemporaryFile } from "../photos/files/deviceFiles";
 import type { ProofDraft } from "./proofDraft";
 import { countSignaturePoints } from "./signature/signature";
-import { printSummary } from "./summary/printSummary";
-import { renderSummaryHtml, type SummaryLocale } from "./summary/renderSummaryHtml";
-
-const SUMMARY_TIMEOUT_MS = 10_000;
-
-async function createSummaryFile(
-  input: HandoverInput,
-  signatureDataUrl: string,
-  context: PreviewContext,
-  locale: SummaryLocale,
-): Promise<ReportFile | null> {
-  const preview = previewHandover(input, context);
-  const proof = preview.ok && preview.report.proofs[0];
-  if (!proof) return null;
-  const html = renderSummaryHtml(buildProofSummary(preview.state, proof), signatureDataUrl, locale);
-  const { uri, mime } = await printSummary(html);
-  return storeLocalFile(uri, mime).finally(() => removeTemporaryFile(uri));
-}
+import { createSummaryFile } from "./summary/createSummaryFile";
+import type { SummaryLocale } from "./summary/renderSummaryHtml";
 
 /**
  * Stores the signature of `draft` and its summary document, and returns `handover` with both.
@@ -45,11 +26,10 @@ export async function signHandover(
     point_count: countSignaturePoints(draft.signature),
     file: await storeLocalFile(image_data_url, "image/png"),
   };
-  const summary = await pTimeout(
-    createSummaryFile({ ...handover, signature }, image_data_url, context, locale),
-    {
-      milliseconds: SUMMARY_TIMEOUT_MS,
-    },
-  ).catch(() => null);
+  const preview = previewHandover({ ...handover, signature }, context);
+  const proof = preview.ok && preview.report.proofs[0];
+  const summary = proof
+    ? await createSummaryFile(preview.state, proof, image_data_url, locale).catch(() => null)
+    : null;
   return { ...handover, signature: { ...signature, summary } };
 }

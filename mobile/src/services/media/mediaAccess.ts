@@ -1,6 +1,7 @@
 import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 import { getDependencies } from "../../dependencies";
 import { requireUserId } from "../auth/requireUserId";
+import { readFileBytes } from "../files/readFileBytes";
 import { createFunctionEndpoint } from "../firebase/currentUser";
 import { parseFileName } from "./fileNames";
 import { createHttpMediaStore } from "./httpMediaStore";
@@ -9,6 +10,7 @@ import type { MediaStore } from "./mediaStore";
 
 /** Well within a signed URL's validity. Reusing the URL lets the HTTP cache serve the image. */
 const URL_REUSE_MS = 5 * 60_000;
+const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 export interface MediaSource {
   local_uri?: string | null;
@@ -46,4 +48,17 @@ function getSignedUrl(remoteKey: string): Promise<string> {
 export async function resolveMediaUrl({ local_uri, remote_key }: MediaSource): Promise<string | null> {
   const localUrl = local_uri ? await resolveLocalFileUrl(local_uri) : null;
   return localUrl ?? (remote_key ? getSignedUrl(remote_key) : null);
+}
+
+/** Returns the file as a `data:` URL, for a self-contained document. Rejects when it cannot be read. */
+export async function readMediaDataUrl(file: MediaSource & { mime: string }): Promise<string> {
+  const url = await resolveMediaUrl(file);
+  if (url === null) throw new Error(`File ${file.local_uri} is neither on this device nor uploaded`);
+  const response = url.startsWith("http")
+    ? await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) })
+    : null;
+  if (response?.ok === false)
+    throw new Error(`Download of ${file.remote_key} failed with status ${response.status}`);
+  const bytes = new Uint8Array(await (response?.arrayBuffer() ?? readFileBytes(url)));
+  return `data:${file.mime};base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""))}`;
 }

@@ -13,6 +13,7 @@ import AttachmentGallery from "../../photos/components/AttachmentGallery";
 import PhotoField from "../../photos/components/PhotoField";
 import SaveFooter from "../../reports/components/SaveFooter";
 import { useSaveReport } from "../../reports/hooks/useSaveReport";
+import MissingSummaryNotice from "./MissingSummaryNotice";
 
 const NO_DOCUMENTS: ReportFile[] = [];
 
@@ -57,6 +58,7 @@ export default function ProofDocumentsForm({ bundle, proof }: Props): ReactEleme
         <AttachmentGallery
           attachments={bundle.attachments.filter((attachment) => attachment.owner_id === proof.id)}
         />
+        <MissingSummaryNotice bundle={bundle} proof={proof} />
       </Card>
       {draft.isLoaded ? (
         <PhotoField
