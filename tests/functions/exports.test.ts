@@ -76,11 +76,13 @@ async function createCompletedTransport() {
       }),
     ],
   });
-  const sign = (overrides) => buildSignature({ file: signatureFile, ...overrides });
+  const buildStoredSignature = (overrides) => buildSignature({ file: signatureFile, ...overrides });
   const [line_id] = delivery.line_ids;
   await sendReportsAt(id, -30, [buildEventInput("arrived", pickup)]);
   await sendReportsAt(id, 45, [
-    buildHandoverInput(pickup, { signature: sign({ signer_name: "Ștefan Țăran", signer_role: "driver" }) }),
+    buildHandoverInput(pickup, {
+      signature: buildStoredSignature({ signer_name: "Ștefan Țăran", signer_role: "driver" }),
+    }),
   ]);
   await sendReportsAt(id, 55, [
     buildEventInput("departed", pickup, { note: "Seal {{number}} $t(report.title)" }),
@@ -95,7 +97,7 @@ async function createCompletedTransport() {
   await sendReportsAt(id, 1515, [
     buildHandoverInput(delivery, {
       qty_changes: [{ line_id, ordered_qty: 12, actual_qty: 10, reason: "damaged" }],
-      signature: sign({
+      signature: buildStoredSignature({
         signer_name: "Євген Їжакевич",
         remarks: "$t(report.title) <b>2</b> wet",
         summary: photoFile,

@@ -67,9 +67,9 @@ export function getLabelledCities(zoom: number): City[] {
   const citiesByRow = new Map<number, City[]>();
   for (const city of CITIES) {
     const row = Math.floor(city.point.y / height);
-    const overlaps = ({ point }: City): boolean =>
+    const overlapsCity = ({ point }: City): boolean =>
       Math.abs(point.x - city.point.x) < width && Math.abs(point.y - city.point.y) < height;
-    if ([row - 1, row, row + 1].some((index) => citiesByRow.get(index)?.some(overlaps))) continue;
+    if ([row - 1, row, row + 1].some((index) => citiesByRow.get(index)?.some(overlapsCity))) continue;
     citiesByRow.set(row, [...(citiesByRow.get(row) ?? []), city]);
   }
   const cities = [...citiesByRow.values()].flat();
