@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { UserProfile } from "@tallyway/domain/model/users";
 import { randomUUID } from "expo-crypto";
+import { AppState } from "react-native";
 import { shallow } from "zustand/vanilla/shallow";
 import { getDependencies } from "../../dependencies";
 import { useSessionStore } from "../../store/sessionStore";
@@ -15,6 +16,8 @@ import { SyncEngine } from "./SyncEngine";
 
 let active: { engine: SyncEngine; loading: Promise<void> } | null = null;
 let stopping = Promise.resolve();
+let deferralCount = 0;
+let deferredChange: (() => void) | null = null;
 
 function publishState(engine: SyncEngine, userId: string): void {
   const bundles = engine.getBundles();
@@ -37,12 +40,38 @@ function publishState(engine: SyncEngine, userId: string): void {
   }));
 }
 
+export function publishDeferredChange(): void {
+  const publishChange = deferredChange;
+  deferredChange = null;
+  publishChange?.();
+}
+
+/** Publishes the changes of `save` after its request has started, because rendering them would delay the request. */
+export async function deferRendering<Result>(save: () => Promise<Result>): Promise<Result> {
+  // In the background nothing renders, and timers may not fire.
+  if (AppState.currentState !== "active") return save();
+  deferralCount += 1;
+  try {
+    const result = await save();
+    // Firestore starts a transaction from a zero-delay timer, which is set before the second of these.
+    await new Promise((resolve) => setTimeout(() => setTimeout(resolve, 0), 0));
+    return result;
+  } finally {
+    deferralCount -= 1;
+    publishDeferredChange();
+  }
+}
+
 /** The engine lives as long as the session of `profile` is active, with or without a user interface. */
 function startEngine(profile: UserProfile): NonNullable<typeof active> {
   let user: UserContext = { ...useSessionStore.getState(), profile };
   let isLoaded = false;
-  const handleChange = (): void => {
+  const publishChange = (): void => {
     if (isLoaded && active?.engine === engine) publishState(engine, profile.id);
+  };
+  const handleChange = (): void => {
+    deferredChange = publishChange;
+    if (deferralCount === 0) publishDeferredChange();
   };
   const engine = new SyncEngine({
     storage: AsyncStorage,

@@ -10,7 +10,7 @@ import { scheduleFlushTask } from "../background/flushTask";
 import { CacheUpdater, type ListenerStatuses } from "../cache/CacheUpdater";
 import { watchAssignedTransports, watchBundle } from "../cache/transportListeners";
 import { watchStorage } from "../storage/watchStorage";
-import { loadEngine } from "./activeEngine";
+import { loadEngine, publishDeferredChange } from "./activeEngine";
 import { removeExpiredData } from "./localData";
 import type { SyncEngine } from "./SyncEngine";
 
@@ -24,7 +24,10 @@ function logFailure(error: unknown): void {
 
 function publishStatuses(statuses: ListenerStatuses): void {
   const { listStatus, hasLoadedList, bundleStatuses } = useSyncStore.getState();
-  if (!dequal(statuses, { listStatus, hasLoadedList, bundleStatuses })) useSyncStore.setState(statuses);
+  if (dequal(statuses, { listStatus, hasLoadedList, bundleStatuses })) return;
+  // A status must not appear before the transports that it describes.
+  publishDeferredChange();
+  useSyncStore.setState(statuses);
 }
 
 function createCacheUpdater(engine: SyncEngine, firestore: Firestore, profile: UserProfile): CacheUpdater {

@@ -4,7 +4,7 @@ import type { PrepareResult } from "@tallyway/domain/reports/prepareReport";
 import type { ReportFile, ReportInput } from "@tallyway/domain/reports/reportInput";
 import type { ScannedTransport } from "@tallyway/domain/transports/scannedTransport";
 import { useSyncStore } from "../../store/syncStore";
-import { loadEngine } from "./activeEngine";
+import { deferRendering, loadEngine, publishDeferredChange } from "./activeEngine";
 import type { SaveOptions, SyncEngine } from "./SyncEngine";
 
 let latestFix: PositionFix | null = null;
@@ -30,7 +30,8 @@ export async function saveReport(
   input: ReportInput,
   { fix = latestFix, ...options }: SaveOptions = {},
 ): Promise<PrepareResult> {
-  return (await requireEngine()).saveReport(transportId, input, { ...options, fix });
+  const engine = await requireEngine();
+  return deferRendering(() => engine.saveReport(transportId, input, { ...options, fix }));
 }
 
 export async function saveScan(scan: ScannedTransport, pages: ReportFile[]): Promise<PrepareResult> {
@@ -58,6 +59,7 @@ export async function discardQueueItem(id: string): Promise<void> {
 /** Returns the user's assigned transports with the queue applied. It needs no network and no user interface. */
 export async function readCachedBundles(): Promise<TransportBundle[]> {
   await loadEngine();
+  publishDeferredChange();
   return useSyncStore.getState().assignedBundles;
 }
 

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { waitFor } from "@testing-library/react-native";
 import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 import { getReactNativePersistence, initializeAuth, onAuthStateChanged } from "firebase/auth";
+import { AppState } from "react-native";
 import {
   buildBundle,
   buildCarrier,
@@ -15,6 +16,7 @@ import { useSessionStore } from "../../../store/sessionStore";
 import { useSyncStore } from "../../../store/syncStore";
 import { createFirebaseConnection } from "../../firebase/firebaseConnection";
 import { checkIsOnline } from "../../network/networkMonitor";
+import { loadEngine } from "../../sync/activeEngine";
 import { readCachedBundles, saveReport } from "../../sync/syncActions";
 import { signOut } from "../authActions";
 import { startSession } from "../startSession";
@@ -89,6 +91,23 @@ test("signing out clears the cache, and keeps an unsent report for its author al
     expect(await readCachedBundles()).toEqual([]);
     expect(useSyncStore.getState().queuedCount).toBe(queuedCount);
   }
+});
+
+test("in the foreground a report is shown after its request has started, and before the save resolves", async () => {
+  const { currentState } = AppState;
+  AppState.currentState = "active";
+  const getQueuedCount = () => useSyncStore.getState().queuedCount;
+  const startRequest = jest.fn(getQueuedCount);
+  jest.spyOn((await loadEngine()).sender, "flushQueue").mockImplementation(async () => {
+    await Promise.resolve();
+    setTimeout(startRequest, 0);
+  });
+
+  await saveReport(bundle.transport.id, buildEventInput("accepted"));
+  AppState.currentState = currentState;
+
+  expect(startRequest).toHaveReturnedWith(0);
+  expect(getQueuedCount()).toBe(1);
 });
 
 test("deleting the account also erases unsent reports", async () => {
