@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -90,7 +91,8 @@ function BoardRow({
   );
 }
 
-export default memo(BoardRow);
+// Each snapshot replaces every row object, also those whose transport did not change.
+export default memo(BoardRow, dequal);
 
 const useStyles = createStyleHook(({ colors, radius, sizes, spacing }) => ({
   row: {
