@@ -16,6 +16,11 @@ export interface ExportOptions {
   hasSourceMaps?: boolean;
 }
 
+/** Files are precached one at a time. The chunk that follows sign-in goes first, while the user types. */
+function getPrecacheRank(url: string): number {
+  return url.includes("/accountModules-") ? 0 : 1;
+}
+
 async function addServiceWorker(webDirectory: string): Promise<void> {
   const indexFile = path.join(webDirectory, "index.html");
   await writeFile(
@@ -31,6 +36,11 @@ async function addServiceWorker(webDirectory: string): Promise<void> {
     runtimeCaching: [{ urlPattern: /\/recognition\//, handler: "StaleWhileRevalidate" }],
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    manifestTransforms: [
+      (entries) => ({
+        manifest: entries.sort((left, right) => getPrecacheRank(left.url) - getPrecacheRank(right.url)),
+      }),
+    ],
     swDest: path.join(webDirectory, "service-worker.js"),
     navigateFallback: "/index.html",
     clientsClaim: true,
