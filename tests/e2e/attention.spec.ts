@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { addChatMessage } from "@tallyway/functions/chat/addChatMessage";
 import { buildEventInput, buildHandoverInput, buildReport, buildSignature } from "../support/domainFixtures";
+import { buildLatestPosition } from "../support/positionFixtures";
 import { getBoardRow, openBoardRow, submitAssignSheet } from "./support/dispatchActions";
 import { DESKTOP_VIEWPORT, expect, PHONE_VIEWPORT, test } from "./support/fixtures";
 import { buildTimedStops, createLinkedCompanies, getTimeFromNow, storeImage } from "./support/staffScenarios";
@@ -45,19 +46,10 @@ async function storeAttentionItems(server, company, dispatcher) {
     ],
     { occurredAt: getTimeFromNow(-180) },
   );
-  const { id: transport_id, carrier_id, principal_id } = transport;
+  const { id: transport_id, principal_id } = transport;
   const fix = { lat: 51.26, lng: 4.41, accuracy_m: 10, recorded_at: getTimeFromNow(-70) };
   await server.writeDocuments({
-    latestPositions: [
-      {
-        id: `${transport_id}_${driver.id}`,
-        user_id: driver.id,
-        transport_id,
-        carrier_id,
-        principal_id,
-        ...fix,
-      },
-    ],
+    latestPositions: [buildLatestPosition(transport, fix)],
   });
   await addChatMessage(server.context, transport_id, {
     user_id: driver.id,

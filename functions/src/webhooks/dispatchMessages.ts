@@ -1,3 +1,4 @@
+import { getShard } from "@tallyway/domain/model/shards";
 import type { ServerContext } from "../context";
 import { hashKey } from "../store/hashKey";
 import { retryOnConflict } from "../store/retryOnConflict";
@@ -63,6 +64,7 @@ function buildDelivery(context: ServerContext, message: WebhookMessage, endpoint
     message_id: payload.id,
     type: payload.type,
     control_number: null,
+    shard: getShard(transport_id),
     created_at: context.getNow(),
     last_attempt_at: null,
     last_response_status: null,

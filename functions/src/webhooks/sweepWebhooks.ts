@@ -1,4 +1,5 @@
 import { addSeconds } from "@tallyway/domain/positions/time";
+import { SHARDS } from "@tallyway/domain/model/shards";
 import { error as logError } from "firebase-functions/logger";
 import pLimit from "p-limit";
 import type { ServerContext } from "../context";
@@ -27,6 +28,7 @@ export async function sweepWebhooks(context: ServerContext): Promise<void> {
   const now = context.getNow();
   const deliveries = await getDeliveryCollection(context)
     .where("status", "==", "pending")
+    .where("shard", "in", SHARDS)
     .where("sweep_at", "<=", now)
     .orderBy("sweep_at")
     .limit(SWEEP_PAGE_SIZE)

@@ -46,6 +46,7 @@ export type WebhookDelivery = z.infer<typeof deliveryLogEntrySchema> & {
   created_at: string;
   /** When the sweep assumes that the task of this pending delivery is lost. */
   sweep_at: string;
+  shard: number;
   expires_at: Timestamp;
 };
 

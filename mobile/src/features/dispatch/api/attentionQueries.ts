@@ -1,5 +1,6 @@
 import type { FailedReport } from "@tallyway/domain/model/failedReports";
 import type { LatestPosition } from "@tallyway/domain/model/positions";
+import { SHARDS } from "@tallyway/domain/model/shards";
 import type { Transport } from "@tallyway/domain/model/transports";
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
 import { combineWatches } from "../../../services/firebase/combineWatches";
@@ -53,6 +54,7 @@ export function watchPositionsBefore(
       query(
         collection(firestore, "latestPositions"),
         where("carrier_id", "==", carrierId),
+        where("shard", "in", SHARDS),
         where("recorded_at", "<", recordedBefore),
         orderBy("recorded_at", "desc"),
         limit(MAX_ATTENTION_COUNT),
