@@ -3,8 +3,8 @@ import { approveUser } from "./support/dispatchActions";
 import { DESKTOP_VIEWPORT, expect, test, waitForServiceWorker } from "./support/fixtures";
 import { signIn } from "./support/signIn";
 import { TEST_PASSWORD } from "./support/testCompany";
+import { getButton } from "./support/transportActions";
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const getField = (page, name) => page.getByRole("textbox", { name, exact: true });
 
 test("acceptance 1: a registered driver waits until a dispatcher approves them", async ({

@@ -2,6 +2,7 @@ import { readMedia } from "@tallyway/functions/media/mediaFiles";
 import { buildEventInput, buildHandoverInput, buildStopRequest } from "../support/domainFixtures";
 import { expect, test } from "./support/fixtures";
 import { chooseFiles, drawSignature, getSignaturePad } from "./support/proofActions";
+import { getButton } from "./support/transportActions";
 
 const MEGABYTE = 2 ** 20;
 /** An APP1 segment whose only tag is Orientation 6: the stored pixels need a clockwise quarter turn. */
@@ -9,10 +10,6 @@ const EXIF_ROTATION_SEGMENT = Buffer.from(
   "ffe100224578696600004d4d002a00000008000101120003000000010006000000000000",
   "hex",
 );
-
-function getButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 function countInkPixels(page) {
   return getSignaturePad(page)
