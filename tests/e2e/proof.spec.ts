@@ -224,14 +224,12 @@ test("a pickup shortage is carried into the delivery, with or without a signatur
       ],
     },
   );
-  const qty_changes = lines
-    .slice(0, 2)
-    .map(({ id, ordered_qty }) => ({
-      line_id: id,
-      ordered_qty,
-      actual_qty: ordered_qty - 2,
-      reason: "short",
-    }));
+  const qty_changes = lines.slice(0, 2).map(({ id, ordered_qty }) => ({
+    line_id: id,
+    ordered_qty,
+    actual_qty: ordered_qty - 2,
+    reason: "short",
+  }));
   await server.sendReports(transport.id, [
     buildHandoverInput(stops[0], { qty_changes }),
     buildEventInput("arrived", stops[1]),
