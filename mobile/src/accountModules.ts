@@ -15,4 +15,5 @@ export { ACCOUNT_SCREENS } from "./navigation/accountScreens";
 export { default as TabNavigator } from "./navigation/TabNavigator";
 export { watchSession } from "./services/auth/watchSession";
 export { clearCachedData, eraseUserData } from "./services/sync/localData";
+export { startUserServices } from "./startUserServices";
 export { default as UserServicesHost } from "./UserServicesHost";

@@ -16,6 +16,6 @@ export function createApp(dependencies: AppDependencies): ComponentType {
   watchSessionEnd();
   startSession();
   registerFlushTask();
-  registerLocationTask();
+  registerLocationTask(async () => (await import("./accountModules")).startUserServices());
   return App;
 }

@@ -64,7 +64,7 @@ const {
   stops: [, delivery],
 } = runningBundle;
 
-registerLocationTask();
+registerLocationTask(jest.fn());
 const [[taskName, executeTask]] = defineTask.mock.calls;
 let isTaskStarted;
 let watchCallback;
