@@ -27,7 +27,11 @@ beforeAll(async () => {
   });
   const { driver, stops, transport } = trip;
   await driver.selectChoices("Accept");
-  await driver.sendSignature(stops[0], { signer_name: "Link Driver", signer_role: "driver" });
+  await driver.sendSignature(stops[0], {
+    signer_name: "L. Driver",
+    signer_role: "driver",
+    remarks: "Private remark",
+  });
   await driver.sendSignature(stops[1], { signer_name: "Alpha Signer" });
   await driver.sendMessage({ kind: "position", lat: 51.123, lng: 4.456, accuracy_m: 9 });
   await driver.sendMessage({ kind: "text", text: "Private remark" });
@@ -86,7 +90,7 @@ describe("tracking links", () => {
     const content = await link.readContent();
     expect(content).toMatchObject({ headline: "On the way", progress: { value: 2, max: 4 } });
     expect(content.stops[0].proof).toMatchObject({ signaturePath: null });
-    expect(await readPage(link)).not.toMatch(/Link Driver|link_|1-LNK-1|Private remark|51\.123/);
+    expect(await readPage(link)).not.toMatch(/(Link|L\.) Driver|link_|1-LNK-1|Private remark|51\.123/);
     expect((await link.sendRequest(`/signatures/${proofIds[0]}`)).status).toBe(404);
   });
 
@@ -100,7 +104,7 @@ describe("tracking links", () => {
     ];
     expect(await betaLink.readContent()).toMatchObject({
       estimate: { basis: "Reported by the driver" },
-      progress: { label: "Your stop is next" },
+      progress: { label: null },
     });
     expect(await readPage(betaLink)).not.toMatch(/Alpha|Gamma|Antwerp/);
     expect(await alphaLink.readContent()).toMatchObject({
@@ -117,6 +121,34 @@ describe("tracking links", () => {
     await server.setLicenceFlags("principal-1", { proof: false });
     expect(await getSignatureStatus(alphaLink)).toBe(404);
     expect(await readPage(alphaLink)).not.toContain("Alpha Signer");
+  });
+
+  test("hide a driver who signs in the default role", async () => {
+    const { transport, stops, driver, createTrackingLink } = await server.createLinkedTransport();
+    await driver.selectChoices("Accept");
+    await driver.sendSignature(stops[0], { signer_name: "link driver" });
+    const link = await createTrackingLink(stops[0]);
+    const { proofs } = await server.readBundle(transport.id);
+    expect((await link.readContent()).stops[0].proof.facts.at(-1)).toBe("Confirmed by the carrier");
+    expect((await link.sendRequest(`/signatures/${proofs[0].id}`)).status).toBe(404);
+  });
+
+  test("for one stop depend neither on the number of other stops nor on the work there", async () => {
+    const { transport, stops, driver, createTrackingLink } = await server.createLinkedTransport({
+      stops: [buildStopRequest("pickup"), ...["Alpha", "Beta"].map(buildDelivery)],
+    });
+    await driver.selectChoices("Accept", "I have arrived");
+    const [alphaLink, betaLink] = await Promise.all(stops.slice(1).map(createTrackingLink));
+    const expectedPage = await readPage(betaLink);
+    expect((await betaLink.readContent()).progress).toEqual((await alphaLink.readContent()).progress);
+
+    await driver.sendSignature(stops[0]);
+    await driver.sendSignature(stops[1]);
+    expect((await server.readBundle(transport.id)).transport.finished_stop_count).toBe(2);
+    expect(await readPage(betaLink)).toBe(expectedPage);
+    const { version } = await (await betaLink.sendRequest("/view")).json();
+    await driver.selectChoices("I have arrived");
+    expect((await betaLink.sendRequest(`/view?version=${version}`)).status).toBe(200);
   });
 
   test.each([{ stop_id: "Delta" }, { stop_id: null }, { stop: "Beta" }])(

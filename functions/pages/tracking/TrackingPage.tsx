@@ -41,7 +41,7 @@ function StopCard({ stop, labels }: { stop: TrackedStop; labels: Labels }): JSX.
         <p className="label">{kind}</p>
         <Badge {...status} />
       </div>
-      <h3>{site}</h3>
+      <h3>{site ?? kind}</h3>
       <FactList facts={facts} />
       {proof && (
         <div className="section">

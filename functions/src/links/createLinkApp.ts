@@ -18,10 +18,14 @@ import {
 } from "./linkRequests";
 import { createPageRoutes } from "./pageRoutes";
 import type { PageBundles } from "./renderPage";
-import { findSignatureKey, readEstimates, readTracking } from "./trackingView";
+import { findSignatureKey, readTracking, readTrackingVersion } from "./trackingView";
 import { LOCALES } from "./translations";
 
-const TRACKING_PAGE = { kind: "tracking", readVersion: readEstimates, readContent: readTracking } as const;
+const TRACKING_PAGE = {
+  kind: "tracking",
+  readVersion: readTrackingVersion,
+  readContent: readTracking,
+} as const;
 
 export function createLinkApp(
   context: ServerContext,

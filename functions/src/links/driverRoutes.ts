@@ -12,7 +12,7 @@ import { getMessageCollection } from "../chat/chatChannels";
 import type { ServerContext } from "../context";
 import { parseJson, validateInput } from "../integration/parseInput";
 import { storeMedia } from "../media/mediaFiles";
-import { readChatVersion, readConversationView } from "./driverView";
+import { readConversationVersion, readConversationView } from "./driverView";
 import {
   consumeMessageLimit,
   createRateLimitError,
@@ -29,7 +29,7 @@ import type { PageBundle } from "./renderPage";
 
 const DRIVER_PAGE = {
   kind: "driver",
-  readVersion: readChatVersion,
+  readVersion: readConversationVersion,
   readContent: readConversationView,
 } as const;
 const MAX_FIELD_BYTES = 64 * 1024;

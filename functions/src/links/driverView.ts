@@ -5,14 +5,14 @@ import type { Language } from "@tallyway/domain/model/languages";
 import type { ServerContext } from "../context";
 import { findDocument } from "../store/collections";
 import { buildConversationState, getConversation, readChatReplies } from "./conversations";
-import type { LinkAccess } from "./linkStore";
+import { getAccessVersion, type LinkAccess } from "./linkStore";
 import { readStopLines, readStops } from "./readStops";
 import { createTranslator, type Translate } from "./translations";
 import type { ChatEntry, ConversationView } from "./views";
 
-/** Returns what, besides the transport and its flags, changes the page. It costs one read. */
-export async function readChatVersion(context: ServerContext, { transport }: LinkAccess): Promise<unknown> {
-  return (await findDocument(context, "chats", transport.id))?.message_count;
+export async function readConversationVersion(context: ServerContext, access: LinkAccess): Promise<unknown> {
+  const chat = await findDocument(context, "chats", access.transport.id);
+  return [getAccessVersion(access), chat?.message_count];
 }
 
 async function readEntries(

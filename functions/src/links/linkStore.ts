@@ -4,7 +4,7 @@ import type { LinkKind, LinkSummary } from "@tallyway/domain/callables/links";
 import type { Choice, Dialog } from "@tallyway/domain/conversation/conversationState";
 import type { Text } from "@tallyway/domain/conversation/texts";
 import { LIMITS } from "@tallyway/domain/limits";
-import type { LicenceFlags } from "@tallyway/domain/model/companies";
+import { FEATURES, type LicenceFlags } from "@tallyway/domain/model/companies";
 import type { Transport } from "@tallyway/domain/model/transports";
 import { addSeconds } from "@tallyway/domain/positions/time";
 import type { CollectionReference, Timestamp } from "firebase-admin/firestore";
@@ -39,6 +39,8 @@ export type AccessLink = Omit<LinkSummary, "expires_at"> & {
   revoked_at: string | null;
   /** Null until a driver link's first message. */
   conversation: Conversation | null;
+  /** True while the conversation holds a description or photos that the dispatchers do not have. */
+  has_unsent_draft?: boolean;
 };
 
 export interface LinkAccess {
@@ -47,6 +49,11 @@ export interface LinkAccess {
   flags: LicenceFlags;
   /** Changes with every write to the transport, its stops, its lines or the link's conversation. */
   updateTime: Timestamp | undefined;
+}
+
+/** Returns a value that changes with the transport and its flags. */
+export function getAccessVersion({ updateTime, flags }: LinkAccess): unknown {
+  return [updateTime, FEATURES.map((feature) => flags[feature])];
 }
 
 export function getLinkCollection(context: ServerContext): CollectionReference<AccessLink> {

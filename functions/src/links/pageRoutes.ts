@@ -1,5 +1,4 @@
 import type { LinkKind } from "@tallyway/domain/callables/links";
-import { FEATURES } from "@tallyway/domain/model/companies";
 import { LANGUAGES, type Language } from "@tallyway/domain/model/languages";
 import { Hono } from "hono";
 import type { ServerContext } from "../context";
@@ -20,7 +19,7 @@ const LANGUAGE_NAMES = Object.fromEntries(LANGUAGES.map((language) => [language,
 
 export interface PageSource<Content> {
   kind: LinkKind;
-  /** Returns, cheaply, whatever changes the content besides the transport and its flags. */
+  /** Returns a value that changes with the content. Every poll calls it. */
   readVersion: (context: ServerContext, access: LinkAccess) => Promise<unknown>;
   readContent: (context: ServerContext, access: LinkAccess, language: Language) => Promise<Content>;
 }
@@ -30,11 +29,7 @@ async function readVersion<Content>(
   source: PageSource<Content>,
   access: LinkAccess | null,
 ): Promise<string> {
-  const parts = access && [
-    access.updateTime,
-    FEATURES.map((feature) => access.flags[feature]),
-    await source.readVersion(http.var.context, access),
-  ];
+  const parts = access && (await source.readVersion(http.var.context, access));
   return hashKey(getLanguage(http), parts).slice(0, 16);
 }
 

@@ -16,8 +16,8 @@ import { getFinalQuantity } from "@tallyway/domain/reports/quantities";
 import { isStopFinished } from "@tallyway/domain/transports/stopProgress";
 import type { ServerContext } from "../context";
 import { findLatestPosition } from "../integration/transportResources";
-import { findDocument } from "../store/collections";
-import type { LinkAccess } from "./linkStore";
+import { createNotFoundError, findDocument, getStopCollection } from "../store/collections";
+import { getAccessVersion, type LinkAccess } from "./linkStore";
 import { readStopLines, readStops } from "./readStops";
 import { createTranslator, type Translate } from "./translations";
 import type { Tone, TrackedStop, Tracking } from "./views";
@@ -29,13 +29,22 @@ const TONE_BY_STOP_STATUS: Record<StopStatus, Tone> = {
   failed: "danger",
 };
 const TONE_BY_GRADE: Record<EstimateGrade, Tone> = { on_time: "success", at_risk: "warning", late: "danger" };
+/** The headlines that a stop's link passes before its stop is finished. */
+const STOP_STAGES = ["requested", "accepted", "in_progress", "arrived"];
 
 function isStopVisible({ link }: LinkAccess, stopId: string): boolean {
   return link.stop_id === null || link.stop_id === stopId;
 }
 
+async function readVisibleStops(context: ServerContext, { link }: LinkAccess): Promise<Stop[]> {
+  if (link.stop_id === null) return readStops(context, link.transport_id);
+  const stop = (await getStopCollection(context, link.transport_id).doc(link.stop_id).get()).data();
+  if (!stop) throw createNotFoundError("stops", link.stop_id);
+  return [stop];
+}
+
 /** Returns the estimates that the link may show. It costs at most one read. */
-export async function readEstimates(
+async function readEstimates(
   context: ServerContext,
   access: LinkAccess,
 ): Promise<{ estimates: StopEstimate[]; positionTime: string | undefined }> {
@@ -47,14 +56,24 @@ export async function readEstimates(
   return { estimates, positionTime: position?.recorded_at };
 }
 
-/** Returns null unless the link may show the signature: a driver's or dispatcher's would identify them. */
+/**
+ * False for a driver's or dispatcher's own proof, whose name, signature and remarks can identify them. The name is
+ * compared too, because `site` is the default role.
+ */
+function isSignedBySite({ transport }: LinkAccess, proof: Proof): boolean {
+  const isSigner = (name: string | null): boolean =>
+    name?.localeCompare(proof.signer_name, "en", { sensitivity: "base" }) === 0;
+  return proof.signer_role === "site" && ![proof.author_name, transport.driver_name].some(isSigner);
+}
+
+/** Returns null unless the link may show the signature. */
 export async function findSignatureKey(
   context: ServerContext,
   access: LinkAccess,
   proof: Proof | undefined,
 ): Promise<string | null> {
   if (!access.flags.proof || proof?.transport_id !== access.transport.id) return null;
-  if (!isStopVisible(access, proof.stop_id) || proof.signer_role !== "site") return null;
+  if (!isStopVisible(access, proof.stop_id) || !isSignedBySite(access, proof)) return null;
   const attachment = await findDocument(context, "attachments", proof.signature_file_id);
   return attachment?.owner_id === proof.id ? attachment.remote_key : null;
 }
@@ -72,10 +91,11 @@ async function readProof(
     readStopLines(context, stop),
   ]);
   if (!proof) return null;
+  const isSiteProof = isSignedBySite(access, proof);
   const facts = [
     ...lines.map((line) => describeLine(line, getFinalQuantity(line), line.deviation_reason)),
-    proof.remarks && describeValue(createText("tracking.remarks"), proof.remarks),
-    proof.signer_role === "site"
+    isSiteProof && proof.remarks && describeValue(createText("tracking.remarks"), proof.remarks),
+    isSiteProof
       ? createText("tracking.signedBy", { name: proof.signer_name })
       : createText("tracking.signedByCarrier"),
   ];
@@ -103,27 +123,27 @@ function listStopFacts(stop: Stop, estimate: StopEstimate | undefined): Text[] {
 
 /** A stop's link states that stop's result; the transport's outcome would tell how the other stops went. */
 function getHeadlineKey({ status, outcome, is_open }: Transport, ownStop: Stop | undefined): string {
-  if (ownStop && isStopFinished(ownStop)) return `${ownStop.status}_${ownStop.kind}`;
-  if (ownStop?.status === "arrived" && is_open) return "arrived";
-  return outcome ?? status;
+  if (!ownStop) return outcome ?? status;
+  if (isStopFinished(ownStop)) return `${ownStop.status}_${ownStop.kind}`;
+  return ownStop.status === "arrived" && is_open ? "arrived" : status;
 }
 
+/** A stop's link counts its own stages: a count of stops would tell how many others there are, and when each ends. */
 function getProgress(
   transport: Transport,
-  stops: readonly Stop[],
   ownStop: Stop | undefined,
   translate: Translate,
 ): Tracking["progress"] {
-  const route = stops.filter((stop) => !ownStop || stop.seq <= ownStop.seq);
-  const total = route.length;
-  const finished = ownStop && isStopFinished(ownStop) ? total : route.filter(isStopFinished).length;
-  const progress = { value: finished, max: total, label: null };
-  if (!ownStop) return { ...progress, label: translate(createText("detail.progress", { finished, total })) };
-  if (ownStop.status !== "open" || !transport.is_open) return progress;
-  const count = total - finished - 1;
+  if (ownStop) {
+    const max = STOP_STAGES.length;
+    const stageIndex = Math.max(0, STOP_STAGES.indexOf(getHeadlineKey(transport, ownStop)));
+    return { value: isStopFinished(ownStop) ? max : stageIndex, max, label: null };
+  }
+  const [finished, total] = [transport.finished_stop_count, transport.stop_ids.length];
   return {
-    ...progress,
-    label: translate(createText(count > 0 ? "tracking.stopsBefore" : "tracking.next", { count })),
+    value: finished,
+    max: total,
+    label: translate(createText("detail.progress", { finished, total })),
   };
 }
 
@@ -135,10 +155,9 @@ export async function readTracking(
   const { link, transport } = access;
   const translate = createTranslator(language);
   const [stops, { estimates, positionTime }] = await Promise.all([
-    readStops(context, transport.id),
+    readVisibleStops(context, access),
     readEstimates(context, access),
   ]);
-  const visibleStops = stops.filter((stop) => isStopVisible(access, stop.id));
   const ownStop = stops.find((stop) => stop.id === link.stop_id);
   const findEstimate = (stop: Stop): StopEstimate | undefined =>
     estimates.find(({ stop_id }) => stop_id === stop.id);
@@ -164,12 +183,13 @@ export async function readTracking(
     reference: transport.reference,
     sender: transport.principal_name,
     headline: translate(createText(`headline.${getHeadlineKey(transport, ownStop)}`)),
-    estimate: visibleStops.map(describeEstimate).find((estimate) => estimate !== null) ?? null,
-    progress: getProgress(transport, stops, ownStop, translate),
+    estimate: stops.map(describeEstimate).find((estimate) => estimate !== null) ?? null,
+    progress: getProgress(transport, ownStop, translate),
     stops: await Promise.all(
-      visibleStops.map(async (stop) => ({
+      stops.map(async (stop) => ({
         kind: translate(createText(`stopKind.${stop.kind}`)),
-        site: translate(describeSite(stop)),
+        // Without a name or an address, a site is described by its number in the route.
+        site: ownStop && !stop.company_name && !stop.address ? null : translate(describeSite(stop)),
         status: {
           label: translate(createText(`stopStatus.${stop.status}`)),
           tone: TONE_BY_STOP_STATUS[stop.status],
@@ -179,4 +199,10 @@ export async function readTracking(
       })),
     ),
   };
+}
+
+/** A stop's link is versioned by its content, because the transport also changes with work at other stops. */
+export async function readTrackingVersion(context: ServerContext, access: LinkAccess): Promise<unknown> {
+  if (access.link.stop_id !== null) return readTracking(context, access, "en");
+  return [getAccessVersion(access), await readEstimates(context, access)];
 }

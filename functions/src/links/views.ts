@@ -46,7 +46,7 @@ export interface Status {
 
 export interface TrackedStop {
   kind: string;
-  site: string;
+  site: string | null;
   status: Status;
   facts: string[];
   proof: { title: string; facts: string[]; signaturePath: string | null } | null;
