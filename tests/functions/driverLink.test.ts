@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { LIMITS } from "@tallyway/domain/limits";
 import { addChatMessage } from "@tallyway/functions/chat/addChatMessage";
+import { sweepLinkDrafts } from "@tallyway/functions/links/sweepLinkDrafts";
 import { afterEach, beforeAll, describe, expect, test, vi } from "vitest";
 import { ALL_FLAGS } from "../support/domainFixtures";
 import { createLinkServer } from "../support/linkServer";
@@ -78,6 +79,57 @@ test.each([
   expect((await driver.sendSignature(stops[0])).status).toBe(410);
   await server.callAs("dispatcher-1", "acceptFailedReport", { failed_report_id: failedReports[0].id });
   expect((await server.readBundle(transport.id)).stops[0].status).toBe("done");
+});
+
+describe("an unsent draft", () => {
+  const listFiledPhotos = async (transport) =>
+    (await listFailedReports(transport)).flatMap(({ remote_keys }) => remote_keys);
+
+  test.each([
+    [
+      "is revoked",
+      (id, link) => server.callAs("dispatcher-1", "revokeLink", { transport_id: id, link_id: link.id }),
+    ],
+    [
+      "is reassigned",
+      (id) => server.callAs("dispatcher-1", "assignDriver", { transport_ids: [id], driver_id: "driver-1" }),
+    ],
+    [
+      "is about to expire",
+      (_id, link) =>
+        server.advanceClock((Date.parse(link.expires_at) - Date.parse(server.context.getNow())) / 1000 - 600),
+    ],
+  ])("is filed once when its link %s", async (_state, endLink) => {
+    const { transport, driver } = await server.createLinkedTransport();
+    await driver.sendMessage({
+      kind: "choice",
+      label: "Damage",
+      action: { type: "start_incident", incident_type: "damage" },
+    });
+    await driver.sendMessage({ kind: "text", text: "Pallet crushed" });
+    await driver.sendPhoto();
+    await sweepLinkDrafts(server.context);
+    expect(await listFailedReports(transport)).toEqual([]);
+
+    await endLink(transport.id, driver);
+    await sweepLinkDrafts(server.context);
+    await sweepLinkDrafts(server.context);
+    const failedReports = await listFailedReports(transport);
+    expect(failedReports).toHaveLength(1);
+    await server.callAs("dispatcher-1", "acceptFailedReport", { failed_report_id: failedReports[0].id });
+    expect(await server.readBundle(transport.id)).toMatchObject({
+      incidents: [{ type: "damage", description: "Unsent draft: Pallet crushed" }],
+      attachments: [{ kind: "photo", upload_state: "uploaded" }],
+    });
+  });
+
+  test("is filed with its paper when abandoned without the photos flag", async () => {
+    await disableFlag("photos");
+    const { transport, driver } = await reachSignature();
+    await driver.selectChoices("Back", "Back");
+    expect(await listFiledPhotos(transport)).toHaveLength(1);
+    expect(await listChatMessages(transport)).toEqual([]);
+  });
 });
 
 test("a link cannot report on another transport's stop or line", async () => {

@@ -3,7 +3,7 @@ import type { PositionFix } from "../model/positions";
 import type { IncidentType, QuantityChange } from "../model/reports";
 import type { Stop, StopFailureReason } from "../model/stops";
 import type { TransportState } from "../model/transports";
-import type { ReportFile, ReportInput } from "../reports/reportInput";
+import type { IncidentInput, ReportFile, ReportInput } from "../reports/reportInput";
 import type { Action } from "./messages";
 import type { Keywords } from "./parseText";
 import type { Text } from "./texts";
@@ -92,6 +92,8 @@ export interface ConversationResult {
   /** To be submitted, and filed for the dispatchers when it is refused. */
   report?: { input: ReportInput; occurredAt: string; fix: PositionFix | null };
   chatPosts?: ChatPost[];
+  /** To be filed for the dispatchers, never submitted. */
+  unsentDraft?: IncidentInput;
   /** The message's file has no use here, so the sender must keep it. */
   isFileDeclined?: true;
 }

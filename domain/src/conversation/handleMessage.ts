@@ -8,8 +8,8 @@ import {
   type ChatPost,
   type ConversationResult,
   type ConversationState,
-  type Step,
 } from "./conversationState";
+import { buildUnsentDraft, listDraftPhotos } from "./drafts";
 import { getCurrentDialog } from "./getPrompt";
 import { handleText } from "./handleText";
 import { canReportIncident, startIncident } from "./incidentFlow";
@@ -19,11 +19,6 @@ import { runAction } from "./runAction";
 import { createText } from "./texts";
 
 type MessageOfKind<Kind> = Extract<Message, { kind: Kind }>;
-
-function listDraftPhotos(step: Step): ReportFile[] {
-  if (step.name === "incident") return step.incident.photos;
-  return "quantities" in step ? [...step.quantities.photos, ...step.quantities.documents] : [];
-}
 
 function listReportedPhotos(input: ReportInput | undefined): ReportFile[] {
   if (!input || !("photos" in input)) return [];
@@ -105,20 +100,19 @@ function routeMessage(state: ConversationState, message: Message): ConversationR
 }
 
 /**
- * Advances a driver's conversation by one message, for every conversational channel. Pure: the caller stores
- * `dialog`, submits `report`, posts `chatPosts`, and shows `replies` followed by `getPrompt` of the new state.
+ * Advances a driver's conversation by one message, for every conversational channel. Pure: the caller stores the
+ * result, and shows `replies` followed by `getPrompt` of the new state.
  */
 export function handleMessage(state: ConversationState, message: Message): ConversationResult {
   const result = routeMessage(state, message);
-  if (!state.flags.chat || !state.flags.photos) return result;
+  const { step } = state.dialog;
 
-  // The browser no longer holds an uploaded photo, so those of a draft that ends without a report go to the chat.
+  // The browser no longer holds an uploaded photo, so the dispatchers get those of a draft that ends without a report.
   const keptPhotos = [...listDraftPhotos(result.dialog.step), ...listReportedPhotos(result.report?.input)];
-  const orphanedPhotos = listDraftPhotos(state.dialog.step).filter((photo) => !keptPhotos.includes(photo));
+  const orphanedPhotos = listDraftPhotos(step).filter((photo) => !keptPhotos.includes(photo));
   if (orphanedPhotos.length === 0) return result;
-  return {
-    ...result,
-    replies: [...result.replies, createText("notice.photosForwarded")],
-    chatPosts: [...orphanedPhotos.map(createPhotoPost), ...(result.chatPosts ?? [])],
-  };
+  const replies = [...result.replies, createText("notice.photosForwarded")];
+  return state.flags.chat && state.flags.photos
+    ? { ...result, replies, chatPosts: [...orphanedPhotos.map(createPhotoPost), ...(result.chatPosts ?? [])] }
+    : { ...result, replies, unsentDraft: buildUnsentDraft(step, orphanedPhotos) };
 }

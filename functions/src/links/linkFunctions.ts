@@ -1,7 +1,9 @@
 import type { getRequestListener } from "@hono/node-server";
 import { onRequest } from "firebase-functions/https";
+import { onSchedule } from "firebase-functions/scheduler";
 import type { GetContext } from "../context";
 import { LINK_FUNCTION_NAME } from "./linkStore";
+import { sweepLinkDrafts } from "./sweepLinkDrafts";
 
 type RequestListener = ReturnType<typeof getRequestListener>;
 
@@ -26,6 +28,9 @@ export function createLinkFunctions(getContext: GetContext): Record<string, unkn
         const handleRequest = await (listener ??= loadListener());
         await handleRequest(request, response);
       },
+    ),
+    sweepLinkDrafts: onSchedule({ schedule: "every 5 minutes", timeoutSeconds: 300 }, () =>
+      sweepLinkDrafts(getContext()),
     ),
   };
 }

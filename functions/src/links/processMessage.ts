@@ -6,6 +6,7 @@ import {
   type ConversationState,
   type Prompt,
 } from "@tallyway/domain/conversation/conversationState";
+import { buildUnsentDraft } from "@tallyway/domain/conversation/drafts";
 import { getPrompt } from "@tallyway/domain/conversation/getPrompt";
 import { handleMessage } from "@tallyway/domain/conversation/handleMessage";
 import type { Message, MessageContent } from "@tallyway/domain/conversation/messages";
@@ -26,7 +27,7 @@ import {
   type AccessLink,
   type Conversation,
 } from "./linkStore";
-import { storeLinkReport } from "./storeLinkReport";
+import { fileUnsentDraft, storeLinkReport } from "./storeLinkReport";
 
 const MAX_TURN_COUNT = 40;
 
@@ -84,6 +85,8 @@ async function runEngine(
   const { question } = getPrompt(getState());
   const result = handleMessage(getState(), message);
   if (result.report) await storeLinkReport(change, link, channel, result.report);
+  if (result.unsentDraft)
+    await fileUnsentDraft(change, link, result.unsentDraft, message.sent_at, "feature_not_licensed");
   return { result, question, prompt: getPrompt(getState(result.dialog)) };
 }
 
@@ -155,7 +158,14 @@ export async function processMessage(
     if (storedReceipt) return storedReceipt;
 
     const applied = await applyMessage(change, link, incoming);
-    change.batch.update(linkReference, "conversation", applied.conversation);
+    const hasUnsentDraft = buildUnsentDraft(applied.conversation.dialog.step) !== undefined;
+    change.batch.update(
+      linkReference,
+      "conversation",
+      applied.conversation,
+      "has_unsent_draft",
+      hasUnsentDraft,
+    );
     change.batch.create(receiptReference, applied.receipt);
     return applied.receipt;
   });

@@ -2,11 +2,12 @@ import { getLinkDriverId } from "@tallyway/domain/access/linkDrivers";
 import type { ConversationResult } from "@tallyway/domain/conversation/conversationState";
 import { LIMITS } from "@tallyway/domain/limits";
 import type { PositionFix } from "@tallyway/domain/model/positions";
-import type { Channel } from "@tallyway/domain/model/reports";
+import type { Channel, FailureReason } from "@tallyway/domain/model/reports";
 import { buildLatestPosition } from "@tallyway/domain/positions/buildLatestPosition";
 import { addSeconds } from "@tallyway/domain/positions/time";
 import { buildReportDocuments } from "@tallyway/domain/reports/buildReportDocuments";
 import { isWellFormedReport } from "@tallyway/domain/reports/reportDocuments";
+import type { IncidentInput } from "@tallyway/domain/reports/reportInput";
 import { Timestamp } from "firebase-admin/firestore";
 import { fileFailedReport } from "../reports/fileFailedReport";
 import { buildPrepareContext, submitReport } from "../reports/submitReport";
@@ -42,4 +43,18 @@ export async function storeLinkReport(
   const report = buildReportDocuments(input, buildPrepareContext(change, author, options));
   if (isWellFormedReport(report))
     await fileFailedReport(change, report, result?.reason ?? "driver_not_assigned", author.name);
+}
+
+/** Files `draft` for the dispatchers. Its photos were licensed when uploaded, and accepting it checks the flags again. */
+export async function fileUnsentDraft(
+  change: TransportChange,
+  link: AccessLink,
+  draft: IncidentInput,
+  occurredAt: string,
+  reason: FailureReason,
+): Promise<void> {
+  const author = { id: getLinkDriverId(link), name: link.driver_name, channel: "link" } as const;
+  const context = buildPrepareContext(change, author, { occurredAt });
+  const report = buildReportDocuments(draft, { ...context, flags: { ...context.flags, photos: true } });
+  await fileFailedReport(change, report, reason, author.name);
 }

@@ -164,6 +164,22 @@ test("confirms a stop out of order, and can fail it", () => {
   expect(chat.bundle.stops[1]).toMatchObject({ status: "failed", failure_reason: "closed" });
 });
 
+test("yields a discarded draft's photo for filing while chat is off", () => {
+  const chat = startConversation({ flags: { chat: false } });
+  chat.selectChoices(
+    "Accept",
+    "I have arrived",
+    "Report a problem",
+    "This stop cannot be done",
+    "Site closed",
+  );
+  chat.sendTexts("Gate locked");
+  const { report, unsentDraft } = chat.selectChoices("Add a photo", "Discard");
+  expect(report).toBeUndefined();
+  expect(unsentDraft).toMatchObject({ description: "Unsent draft: Gate locked", photos: [{}] });
+  expect(unsentDraft.stop_failure_reason).toBeUndefined();
+});
+
 test("under any licence, every offered choice is translated and accepted, and no photo is dropped", () => {
   const choiceIndexes = fc.array(fc.oneof(fc.constant(0), fc.nat(5)), { minLength: 60, maxLength: 60 });
   const property = fc.property(
@@ -181,10 +197,10 @@ test("under any licence, every offered choice is translated and accepted, and no
         const texts = [question, ...details, ...choices.map(({ label }) => label), ...result.replies];
         expect(texts.map(translateText).join("\n")).not.toMatch(/[a-z]\.[a-z]|\{\{/);
         expect(result.replies.map(({ key }) => key)).not.toContain("notice.outdated");
-        photoCount +=
-          Number(answer.kind === "photo" && !result.isFileDeclined) - (result.chatPosts?.length ?? 0);
+        const forwardedPhotos = result.chatPosts ?? result.unsentDraft?.photos ?? [];
+        photoCount += Number(answer.kind === "photo" && !result.isFileDeclined) - forwardedPhotos.length;
       }
-      if (chat.flags.chat && chat.flags.photos && chat.dialog.step.name === "idle")
+      if (chat.dialog.step.name === "idle")
         expect(chat.bundle.attachments.filter(({ kind }) => kind !== "signature")).toHaveLength(photoCount);
     },
   );
