@@ -11,7 +11,7 @@ import {
 } from "./conversationState";
 import { buildUnsentDraft, listDraftPhotos } from "./drafts";
 import { getCurrentDialog } from "./getPrompt";
-import { handleText } from "./handleText";
+import { forwardUnconfirmedText, handleText } from "./handleText";
 import { canReportIncident, startIncident } from "./incidentFlow";
 import type { Message } from "./messages";
 import { recordReport } from "./recordReport";
@@ -84,6 +84,11 @@ function handlePosition(state: ConversationState, message: MessageOfKind<"positi
   );
 }
 
+function canAnswerConfirmation(message: Message): boolean {
+  if (message.kind !== "choice") return message.kind === "text";
+  return ["confirm", "back", "forward_text"].includes(message.action.type);
+}
+
 function routeMessage(state: ConversationState, message: Message): ConversationResult {
   switch (message.kind) {
     case "text":
@@ -104,7 +109,8 @@ function routeMessage(state: ConversationState, message: Message): ConversationR
  * result, and shows `replies` followed by `getPrompt` of the new state.
  */
 export function handleMessage(state: ConversationState, message: Message): ConversationResult {
-  const result = routeMessage(state, message);
+  const routedResult = routeMessage(state, message);
+  const result = canAnswerConfirmation(message) ? routedResult : forwardUnconfirmedText(state, routedResult);
   const { step } = state.dialog;
 
   // The browser no longer holds an uploaded photo, so the dispatchers get those of a draft that ends without a report.

@@ -104,15 +104,20 @@ function interpretFreeText(state: ConversationState, answer: TypedAnswer): Conve
   return confirmChoice(state, answer, { label, action: { type: "delay", minutes } });
 }
 
+/** Answers that were queued offline arrive in a row. A text whose confirmation `result` replaces goes to the chat. */
+export function forwardUnconfirmedText(
+  state: ConversationState,
+  result: ConversationResult,
+): ConversationResult {
+  const { confirmation } = state.dialog;
+  if (!confirmation?.typed_text || !state.flags.chat || result.dialog.confirmation === confirmation)
+    return result;
+  const post = { text: confirmation.typed_text, remote_key: null };
+  return { ...result, chatPosts: [post, ...(result.chatPosts ?? [])] };
+}
+
 export function handleText(state: ConversationState, text: string, sentAt: string): ConversationResult {
   const answer = { text, sentAt, intent: findIntent(text, state.vocabulary) };
   if (text === "" || answer.intent === "repeat") return keepDialog(state);
-  const promptResult = answerPrompt(state, answer);
-  if (promptResult) return promptResult;
-
-  // Texts that were queued offline arrive in a row. One that is replaced before its confirmation goes to the chat.
-  const result = interpretFreeText(state, answer);
-  const unconfirmedText = state.dialog.confirmation?.typed_text;
-  if (!unconfirmedText || !state.flags.chat || result.dialog === state.dialog) return result;
-  return { ...result, chatPosts: [{ text: unconfirmedText, remote_key: null }, ...(result.chatPosts ?? [])] };
+  return answerPrompt(state, answer) ?? forwardUnconfirmedText(state, interpretFreeText(state, answer));
 }
