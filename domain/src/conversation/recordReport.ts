@@ -1,5 +1,5 @@
 import type { PositionFix } from "../model/positions";
-import { prepareReport } from "../reports/prepareReport";
+import { prepareReport, type PrepareResult } from "../reports/prepareReport";
 import type { ReportInput } from "../reports/reportInput";
 import { IDLE_DIALOG, type ConversationResult, type ConversationState } from "./conversationState";
 import { createText, type Text } from "./texts";
@@ -11,15 +11,13 @@ interface RecordOptions {
   fix?: PositionFix;
 }
 
-/** Yields `input` as a report, with the reply that matches what submitting it to `state` does. */
-export function recordReport(
+/** Returns what submitting `report` to `state` does. */
+export function previewReport(
   state: ConversationState,
-  input: ReportInput,
-  { occurredAt, receipt, fix }: RecordOptions,
-): ConversationResult {
-  const report = { input, occurredAt, fix: fix ?? null };
+  report: NonNullable<ConversationResult["report"]>,
+): PrepareResult {
   let idCount = 0;
-  const result = prepareReport(input, {
+  return prepareReport(report.input, {
     ...report,
     state,
     flags: state.flags,
@@ -31,6 +29,16 @@ export function recordReport(
     // Choosing another stop has its own confirmation; otherwise the stop was next when the question was asked.
     isOutOfOrderConfirmed: true,
   });
+}
+
+/** Yields `input` as a report, with the reply that matches its preview. */
+export function recordReport(
+  state: ConversationState,
+  input: ReportInput,
+  { occurredAt, receipt, fix }: RecordOptions,
+): ConversationResult {
+  const report = { input, occurredAt, fix: fix ?? null };
+  const result = previewReport(state, report);
   if (!result.ok && result.reason === "invalid_report")
     return { dialog: IDLE_DIALOG, replies: [createText("notice.outdated")], isFileDeclined: true };
 

@@ -1,3 +1,4 @@
+import type { SignedContent } from "@tallyway/domain/conversation/messages";
 import type { ComponentChildren, JSX } from "preact";
 import { useLayoutEffect, useRef, useState } from "preact/hooks";
 import type { ChatEntry, ConversationView, DriverView } from "../../src/links/views";
@@ -5,6 +6,7 @@ import FactList from "../shared/FactList";
 import { getLinkUrl } from "../shared/ViewSource";
 import { readPosition, resizePhoto } from "./capture";
 import Composer from "./Composer";
+import { findOpenPrompt } from "./findOpenPrompt";
 import type { Answer, OutboxEntry } from "./Outbox";
 import SignatureDialog from "./SignatureDialog";
 
@@ -38,21 +40,22 @@ function Bubble({
 
 export default function Conversation(props: Props): JSX.Element {
   const { conversation, labels, pendingEntries, isOffline, onAnswer, children } = props;
-  const { entries, question, details, choices, expects } = conversation;
+  const { entries } = conversation;
+  const prompt = findOpenPrompt(
+    conversation,
+    pendingEntries.map(({ content }) => content),
+  );
+  const { question, details, choices, expects } = prompt ?? conversation;
   const promptRef = useRef<HTMLDivElement>(null);
   const fileInputRef = useRef<HTMLInputElement>(null);
   const [isBusy, setIsBusy] = useState(false);
-  const [isSigning, setIsSigning] = useState(false);
+  const [signing, setSigning] = useState<{ signedContent: SignedContent; details: string[] } | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const signedContent = choices
-    .map(({ action }) => action)
-    .find((action) => action.type === "capture_signature");
-  // A queued text replaces an open confirmation, after which "Yes" would confirm something else.
-  const isConfirming = choices.some(({ action }) => action.type === "confirm");
-  const isAnswered = pendingEntries.some(
-    ({ content }) => isConfirming || !["text", "photo"].includes(content.kind),
-  );
-  if (isSigning && !signedContent) setIsSigning(false);
+  // A signature is void once the server no longer asks for it, or the quantities above it change.
+  const isSignatureRequested =
+    choices.some(({ action }) => action.type === "capture_signature") &&
+    details.join() === signing?.details.join();
+  if (signing && prompt && !isSignatureRequested) setSigning(null);
 
   useLayoutEffect(() => {
     const showPrompt = (): void => promptRef.current?.scrollIntoView();
@@ -81,7 +84,7 @@ export default function Conversation(props: Props): JSX.Element {
 
   function sendTappedAnswer(answer: Answer): void {
     setIsBusy(true);
-    setIsSigning(false);
+    setSigning(null);
     setErrorMessage(null);
     setTimeout(() => setIsBusy(false), DOUBLE_TAP_MS);
     onAnswer(answer);
@@ -89,7 +92,7 @@ export default function Conversation(props: Props): JSX.Element {
 
   function selectChoice({ label, action }: ConversationView["choices"][number]): void {
     if (action.type === "capture_photo") fileInputRef.current?.click();
-    else if (action.type === "capture_signature") setIsSigning(true);
+    else if (action.type === "capture_signature") setSigning({ signedContent: action, details });
     else if (action.type !== "capture_position")
       sendTappedAnswer({ content: { kind: "choice", action, label }, label });
     else
@@ -106,13 +109,6 @@ export default function Conversation(props: Props): JSX.Element {
           {entries.map((entry, index) => (
             <Bubble key={index} {...entry} photoLabel={labels.photo} />
           ))}
-        </div>
-        {children}
-        <div className="stack" ref={promptRef}>
-          <section className="card prompt" aria-live="polite">
-            <h2>{question}</h2>
-            <FactList facts={details} />
-          </section>
           {pendingEntries.map(({ id, label }) => (
             <Bubble
               key={id}
@@ -121,12 +117,21 @@ export default function Conversation(props: Props): JSX.Element {
               caption={isOffline ? labels.waiting : labels.sending}
             />
           ))}
+        </div>
+        {children}
+        <div className="stack" ref={promptRef} aria-live="polite">
+          {prompt && (
+            <section className="card prompt">
+              <h2>{question}</h2>
+              <FactList facts={details} />
+            </section>
+          )}
           {errorMessage && (
             <p className="error" role="alert">
               {errorMessage}
             </p>
           )}
-          {!isAnswered && (
+          {prompt && (
             <div className="choices">
               {choices.map((choice, index) => (
                 <button
@@ -155,13 +160,12 @@ export default function Conversation(props: Props): JSX.Element {
         hidden
         onChange={(event) => sendPhoto(event.currentTarget)}
       />
-      {isSigning && signedContent && (
+      {signing && (
         <SignatureDialog
-          // A signature is void once the quantities above it change.
-          key={details.join()}
-          {...{ signedContent, details, labels }}
+          {...signing}
+          labels={labels}
           onSign={sendTappedAnswer}
-          onClose={() => setIsSigning(false)}
+          onClose={() => setSigning(null)}
         />
       )}
     </main>

@@ -25,8 +25,13 @@ function renderPage(): void {
   );
 }
 
-source.onChange = renderPage;
-outbox.onChange = renderPage;
+/** A response changes the view and then the outbox. Rendering in a later task shows both changes at once. */
+function scheduleRender(): void {
+  setTimeout(renderPage);
+}
+
+source.onChange = scheduleRender;
+outbox.onChange = scheduleRender;
 addEventListener("online", () => void outbox.sendEntries());
 source.startPolling(POLL_INTERVAL_MS);
 renderPage();

@@ -1,5 +1,6 @@
-import { findStop } from "@tallyway/domain/conversation/conversationState";
+import { findStop, type ConversationState } from "@tallyway/domain/conversation/conversationState";
 import { getPrompt } from "@tallyway/domain/conversation/getPrompt";
+import { predictPrompts, type PromptTree } from "@tallyway/domain/conversation/predictPrompts";
 import { createText } from "@tallyway/domain/conversation/texts";
 import type { Language } from "@tallyway/domain/model/languages";
 import type { ServerContext } from "../context";
@@ -8,7 +9,10 @@ import { buildConversationState, getConversation, readChatReplies } from "./conv
 import { getAccessVersion, type LinkAccess } from "./linkStore";
 import { readStopLines, readStops } from "./readStops";
 import { createTranslator, type Translate } from "./translations";
-import type { ChatEntry, ConversationView } from "./views";
+import type { ChatEntry, ConversationView, PromptView } from "./views";
+
+/** A prediction reads all lines of the transport for every view. */
+const MAX_PREDICTION_LINE_COUNT = 200;
 
 export async function readConversationVersion(context: ServerContext, access: LinkAccess): Promise<unknown> {
   const chat = await findDocument(context, "chats", access.transport.id);
@@ -41,6 +45,33 @@ async function readEntries(
     .flatMap(([, entries]) => entries);
 }
 
+async function readPrompt(context: ServerContext, state: ConversationState): Promise<PromptTree> {
+  const { step } = state.dialog;
+  const lineCount = state.stops.flatMap((stop) => stop.line_ids).length;
+  if (state.transport.is_open && lineCount <= MAX_PREDICTION_LINE_COUNT) {
+    const lines = await Promise.all(state.stops.map((stop) => readStopLines(context, stop)));
+    return predictPrompts({ ...state, lines: lines.flat() });
+  }
+  const countedStop = "quantities" in step ? findStop(state, step.quantities.stop_id) : undefined;
+  return getPrompt({ ...state, lines: countedStop ? await readStopLines(context, countedStop) : [] });
+}
+
+function translatePrompt(
+  { question, details, choices, expects }: PromptTree,
+  translate: Translate,
+): PromptView {
+  return {
+    question: translate(question),
+    details: details.map(translate),
+    choices: choices.map(({ label, action, next }) => ({
+      label: translate(label),
+      action,
+      next: next && translatePrompt(next, translate),
+    })),
+    expects,
+  };
+}
+
 export async function readConversationView(
   context: ServerContext,
   access: LinkAccess,
@@ -59,19 +90,13 @@ export async function readConversationView(
     context.getNow(),
     language,
   );
-  const { step } = state.dialog;
-  const countedStop = "quantities" in step ? findStop(state, step.quantities.stop_id) : undefined;
-  const prompt = getPrompt({ ...state, lines: countedStop ? await readStopLines(context, countedStop) : [] });
   return {
     reference: transport.reference,
     progress: translate(
       createText("detail.progress", { finished: transport.finished_stop_count, total: stops.length }),
     ),
     entries,
-    question: translate(prompt.question),
-    details: prompt.details.map(translate),
-    choices: prompt.choices.map(({ label, action }) => ({ label: translate(label), action })),
-    expects: prompt.expects,
+    ...translatePrompt(await readPrompt(context, state), translate),
     canSendPhotos: flags.photos,
   };
 }

@@ -24,14 +24,18 @@ export interface ChatEntry {
   photoPath?: string;
 }
 
-export interface ConversationView {
+export interface PromptView {
+  question: string;
+  details: string[];
+  /** The page shows `next` while the choice is unsent. */
+  choices: { label: string; action: Action; next?: PromptView }[];
+  expects: Prompt["expects"];
+}
+
+export interface ConversationView extends PromptView {
   reference: string;
   progress: string;
   entries: ChatEntry[];
-  question: string;
-  details: string[];
-  choices: { label: string; action: Action }[];
-  expects: Prompt["expects"];
   canSendPhotos: boolean;
 }
 

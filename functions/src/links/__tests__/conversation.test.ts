@@ -4,6 +4,7 @@ import { IDLE_DIALOG } from "@tallyway/domain/conversation/conversationState";
 import { getPrompt } from "@tallyway/domain/conversation/getPrompt";
 import { handleMessage } from "@tallyway/domain/conversation/handleMessage";
 import { findIntent, parseDelayMinutes } from "@tallyway/domain/conversation/parseText";
+import { predictPrompts } from "@tallyway/domain/conversation/predictPrompts";
 import { describeQuantity } from "@tallyway/domain/conversation/texts";
 import { FEATURES } from "@tallyway/domain/model/companies";
 import { LANGUAGES } from "@tallyway/domain/model/languages";
@@ -47,6 +48,7 @@ function startConversation({ order, flags = {}, language = "en" } = {}) {
     vocabulary: getVocabulary(language),
   });
   chat.getPrompt = () => getPrompt(getState());
+  chat.predictPrompts = () => predictPrompts(getState());
   chat.sendMessage = (message) => {
     const result = handleMessage(getState(), { sent_at: NOW, ...message });
     chat.dialog = result.dialog;
@@ -117,7 +119,7 @@ test.each(["arrived", "yes", "1", "45 min late"])(
   },
 );
 
-test("passes on other text, a misread text, and a text that the next one replaces", () => {
+test("passes on other text, a misread text, and a text that the next answer replaces", () => {
   const chat = startConversation();
   const listPosts = (result) => result.chatPosts.map((post) => post.text);
   chat.selectChoices("Accept");
@@ -125,6 +127,26 @@ test("passes on other text, a misread text, and a text that the next one replace
   expect(listPosts(chat.sendTexts("30 min late", "arrived"))).toEqual(["30 min late"]);
   expect(listPosts(chat.selectChoices("Send it as a message"))).toEqual(["arrived"]);
   expect(chat.bundle.stops[0].status).toBe("open");
+  const queuedArrival = buildAnswer(chat.getPrompt().choices[0].action);
+  chat.sendTexts("45 min late");
+  expect(listPosts(chat.sendMessage(queuedArrival))).toEqual(["45 min late"]);
+});
+
+test.each([
+  [{}, ["Accept", "I have arrived", "Pickup done", "Quantities are", "Photograph", "No more pages"], "Sign"],
+  [{ events: false }, ["Accept", "Pickup done", "Quantities are", "No paper"], "Sign"],
+  [{ proof: false }, ["Accept", "I have arrived", "Pickup done"], "Quantities are"],
+  [{}, ["Accept", "I will be late"], "30 minutes"],
+])("with the flags %j, predicts the prompts after %j and none after %s", (flags, labels, lastLabel) => {
+  const chat = startConversation({ flags });
+  let prompt = chat.predictPrompts();
+  const findChoice = (label) => prompt.choices.find((choice) => translate(choice.label).startsWith(label));
+  for (const label of labels) {
+    prompt = findChoice(label).next;
+    chat.selectChoices(label);
+    expect(prompt).toMatchObject(chat.getPrompt());
+  }
+  expect(findChoice(lastLabel).next).toBeUndefined();
 });
 
 test("rejects with a typed reason", () => {
@@ -191,7 +213,7 @@ test("under any licence, every offered choice is translated and accepted, and no
       const translateText = createTranslator(language);
       let photoCount = 0;
       for (const index of indexes) {
-        const { question, details, choices } = chat.getPrompt();
+        const { question, details, choices } = chat.predictPrompts();
         const answer = choices.length > 0 && buildAnswer(choices[index % choices.length].action);
         const result = answer ? chat.sendMessage(answer) : { replies: [] };
         const texts = [question, ...details, ...choices.map(({ label }) => label), ...result.replies];
