@@ -115,9 +115,9 @@ test("a three-stop transport runs to completed by link, and the TMS gets the app
 
   await page.route("**/messages?*", (route) => route.abort());
   await signStop(page, MARKUP);
-  await expect(page.getByText("Not sent yet")).toBeVisible();
+  await expect(page.getByText("Not sent yet").last()).toBeVisible();
   await page.reload();
-  await expect(page.getByText("Not sent yet")).toBeVisible();
+  await expect(page.getByText("Not sent yet").last()).toBeVisible();
   await page.unrouteAll();
 
   await sendText(page, "45 min late");
@@ -143,12 +143,18 @@ test("a three-stop transport runs to completed by link, and the TMS gets the app
     locale: "de-DE",
     colorScheme: "dark",
   });
-  await expect(trackingPage.getByText("Ihr Stopp ist der nächste")).toBeVisible();
+  await expect(trackingPage.getByRole("heading", { name: "Unterwegs" })).toBeVisible();
   await trackingPage.clock.install();
   await trackingPage.getByRole("combobox").selectOption("English");
   await trackingPage.reload();
 
-  await selectChoices(page, "I have arrived", "Delivery done", "Quantities are correct", "No paper", "Sign");
+  await expect(page.getByRole("button", { name: "I have arrived" })).toBeVisible();
+  await page.context().setOffline(true);
+  await selectChoices(page, "I have arrived", "Delivery done", "Quantities are correct", "No paper");
+  await selectChoices(page, "Sign");
+  // The signature dialog stays open while the queued answers are sent.
+  await page.context().setOffline(false);
+  await expect(page.getByText(/Not sent yet|Sending…/)).toHaveCount(0);
   await signStop(page, MARKUP);
   await expect(page.getByRole("heading", { name: "The transport is completed" })).toBeVisible();
   await expect(page.getByRole("button", { name: "Report a problem" })).toBeEnabled();
@@ -168,31 +174,34 @@ test("a three-stop transport runs to completed by link, and the TMS gets the app
   );
 });
 
-test("a dispatcher creates and revokes links, and a revoked page keeps its unsent photo", async ({
+test("staff create and revoke links, and a revoked page keeps its unsent photo", async ({
   createCompany,
   openApp,
 }) => {
   const company = await createCompany();
   const { transport } = await company.createTransport();
-  const app = await openApp(await company.createUser("dispatcher"), { path: `/transports/${transport.id}` });
-  const openCreatedLink = async () => {
-    await selectChoices(app, "Create link");
+  const path = `/transports/${transport.id}`;
+  const app = await openApp(await company.createUser("dispatcher"), { path });
+  const openCreatedLink = async (staffApp) => {
+    await selectChoices(staffApp, "Create link");
     const page = await openApp(null, {
-      path: await app.getByText(/\/link\//).innerText(),
+      path: await staffApp.getByText(/\/link\//).innerText(),
       viewport: SMALL_VIEWPORT,
     });
-    await selectChoices(app, "Done");
+    await selectChoices(staffApp, "Done");
     return page;
   };
 
   await selectChoices(app, "Driver link");
   await app.getByRole("textbox", { name: "Driver or subcontractor" }).fill("Link Driver");
-  const driverPage = await openCreatedLink();
+  const driverPage = await openCreatedLink(app);
   await selectChoices(driverPage, "Accept");
   await expect(app.getByText(/Link Driver.*Driver link/)).toBeVisible();
-  await selectChoices(app, "Tracking link");
-  const trackingPage = await openCreatedLink();
-  await expect(trackingPage.getByText("1 stop before yours")).toBeVisible();
+  const stakeholderApp = await openApp(await company.createUser("stakeholder"), { path });
+  await selectChoices(stakeholderApp, "Tracking link");
+  const trackingPage = await openCreatedLink(stakeholderApp);
+  await expect(trackingPage.getByRole("heading", { name: "Scheduled" })).toBeVisible();
+  await expect(stakeholderApp.getByRole("button", { name: "Driver link" })).toHaveCount(0);
 
   await driverPage.context().setOffline(true);
   await pickPhoto(driverPage, "Send a photo");
