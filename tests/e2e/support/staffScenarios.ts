@@ -80,13 +80,12 @@ export async function startReadCounter(page) {
       return response;
     };
   });
-  return async () =>
-    aggregateCount +
-    (await page.evaluate(
-      () =>
-        window.firestoreResponses
-          .flat()
-          .join("")
-          .match(/"createTime"/g)?.length ?? 0,
-    ));
+  return async () => {
+    const text = await page.evaluate(() => window.firestoreResponses.flat().join(""));
+    // Unlike Firestore, the emulator sends a listener's whole result again after any write to its collection.
+    const changes = text.matchAll(
+      /"documentChange".*?"name": *"(.*?)".*?"updateTime": *"(.*?)".*?"targetIds": *\[(.*?)\]/gs,
+    );
+    return aggregateCount + new Set([...changes].map((match) => match.slice(1).join())).size;
+  };
 }
