@@ -21,7 +21,7 @@ export const figureKeySchema = z.enum(["late", "not_in_full", "incidents", "wait
 export type FigureKey = z.infer<typeof figureKeySchema>;
 
 /** Fields that `summarizeTransport` derives, so that a list row or an aggregate needs no other document. */
-export const transportSummarySchema = z.object({
+const transportSummarySchema = z.object({
   is_open: z.boolean(),
   reference_key: z.string(),
   search_keys: z.array(z.string()),
@@ -55,7 +55,6 @@ export const transportSummarySchema = z.object({
   /** The overview figures whose drill-down lists this transport. */
   figure_keys: z.array(figureKeySchema),
 });
-export type TransportSummary = z.infer<typeof transportSummarySchema>;
 
 export const transportCoreSchema = z.object({
   id: idSchema,
