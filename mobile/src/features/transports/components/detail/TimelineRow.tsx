@@ -1,5 +1,6 @@
 import { getStampDistance } from "@tallyway/domain/positions/stampDistance";
 import type { TimelineEntry, TimelineMark } from "@tallyway/domain/transports/timeline";
+import { dequal } from "dequal";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -97,7 +98,8 @@ function TimelineRow({ entry, isLast, isGpsLicensed }: Props): ReactNode {
   );
 }
 
-export default memo(TimelineRow);
+// Each report rebuilds every entry object.
+export default memo(TimelineRow, dequal);
 
 const useStyles = createStyleHook(({ colors, spacing, radius }) => ({
   row: { flexDirection: "row", gap: spacing.md },
