@@ -7,6 +7,7 @@ import { useAppNavigation } from "../navigation/useAppNavigation";
 import { createStyleHook } from "../theme/createStyleHook";
 import { showToast } from "./feedback/toast";
 import ScreenHeader from "./ScreenHeader";
+import FixedBar from "./ui/FixedBar";
 import FormScrollView from "./ui/FormScrollView";
 import IconButton from "./ui/IconButton";
 
@@ -68,6 +69,7 @@ export default function Screen({
 
   return (
     <KeyboardAvoidingView
+      role="main"
       behavior="padding"
       keyboardVerticalOffset={frame.y}
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
@@ -109,7 +111,7 @@ export default function Screen({
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-          <View style={[styles.footerContent, columnStyle]}>{footer}</View>
+          <FixedBar style={[styles.footerContent, columnStyle]}>{footer}</FixedBar>
         </View>
       ) : null}
     </KeyboardAvoidingView>

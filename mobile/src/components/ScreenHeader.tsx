@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStyleHook } from "../theme/createStyleHook";
+import { useIsCompactLayout } from "../theme/useIsCompactLayout";
 import { useTheme } from "../theme/useTheme";
 import AppText from "./ui/AppText";
+import FixedBar from "./ui/FixedBar";
 import IconButton from "./ui/IconButton";
 
 type Props = {
@@ -31,17 +33,23 @@ export default function ScreenHeader({
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const tabTitleVariant = useIsCompactLayout() ? "counter" : "title";
   const isTab = variant === "tab";
   const textStyle = !isTab && styles.centeredText;
 
   const content = (
-    <View style={[columnStyle, { paddingTop: insets.top }]}>
+    <FixedBar style={[columnStyle, { paddingTop: insets.top }]}>
       <View style={[styles.bar, isTab && styles.tabBar]}>
         {!isTab && (
           <IconButton variant="outlined" icon="chevron-back" label={t("actions.back")} onPress={onBack} />
         )}
         <View style={isTab ? styles.tabTitles : styles.pushedTitles}>
-          <AppText role="heading" variant={isTab ? "title" : "rowTitle"} numberOfLines={2} style={textStyle}>
+          <AppText
+            role="heading"
+            variant={isTab ? tabTitleVariant : "rowTitle"}
+            numberOfLines={2}
+            style={textStyle}
+          >
             {title}
           </AppText>
           {subtitle ? (
@@ -58,7 +66,7 @@ export default function ScreenHeader({
         <View style={[styles.actions, !isTab && styles.pushedActions]}>{actions}</View>
       </View>
       {children ? <View style={styles.content}>{children}</View> : null}
-    </View>
+    </FixedBar>
   );
 
   return isTab ? (

@@ -7,6 +7,7 @@ import { createStyleHook } from "../theme/createStyleHook";
 import { TONE_ICONS } from "../theme/icons";
 import AppText from "./ui/AppText";
 import Button from "./ui/Button";
+import FixedBar from "./ui/FixedBar";
 import Icon from "./ui/Icon";
 
 const TOAST_TONES = ["success", "warning", "danger"] as const;
@@ -18,7 +19,7 @@ function Toast({ message }: { message: MessageOptions }): ReactElement {
   const tone = TOAST_TONES.find((candidate) => candidate === message.type) ?? "info";
   return (
     <View style={[styles.frame, { marginTop: insets.top }, !message.onPress && styles.inert]}>
-      <View role="status" style={styles.toast}>
+      <FixedBar role="status" style={styles.toast}>
         <Icon name={TONE_ICONS[tone]} color={tone} />
         <View style={styles.text}>
           <AppText variant="bodyStrong">{message.message}</AppText>
@@ -38,7 +39,7 @@ function Toast({ message }: { message: MessageOptions }): ReactElement {
             }}
           />
         )}
-      </View>
+      </FixedBar>
     </View>
   );
 }

@@ -33,14 +33,16 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
 
   if (!isWide) {
     return (
-      <View
-        role="tablist"
-        style={[
-          styles.bottomBar,
-          { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
-        ]}
-      >
-        {buttons}
+      <View role="navigation">
+        <View
+          role="tablist"
+          style={[
+            styles.bottomBar,
+            { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+          ]}
+        >
+          {buttons}
+        </View>
       </View>
     );
   }

@@ -31,6 +31,8 @@ export default function TabButton({
       role="tab"
       aria-selected={isSelected}
       aria-label={unreadCount > 0 ? t("unreadLabel", { label, count: unreadCount }) : label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={isInSidebar ? [styles.sidebarButton, isSelected && styles.selected] : styles.bottomButton}
     >
@@ -39,6 +41,7 @@ export default function TabButton({
         variant={isInSidebar ? "body" : "caption"}
         color={color}
         numberOfLines={1}
+        allowFontScaling={isInSidebar}
         adjustsFontSizeToFit
         style={[styles.label, isInSidebar && styles.sidebarLabel]}
       >

@@ -54,6 +54,9 @@ const GRADIENT_END_COLORS = {
   dark: { driver: "#2FBF7A", staff: "#3B97E8" },
 };
 
+/** The light warning text colour looks brown as a solid area. */
+const LIGHT_WARNING_FILL = "#C77700";
+
 const TYPOGRAPHY = {
   title: { fontSize: 28, lineHeight: 34, fontWeight: "800", letterSpacing: -0.5 },
   counter: { fontSize: 22, lineHeight: 28, fontWeight: "800", fontVariant: ["tabular-nums"] },
@@ -82,7 +85,8 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 export type Theme = typeof SCALES & {
   isDark: boolean;
   colors: Record<ColorName, string>;
-  tones: Record<Tone, { foreground: string; background: string }>;
+  /** `fill` is for status edges and bars, which need a contrast of 3:1. */
+  tones: Record<Tone, { foreground: string; background: string; fill: string }>;
   accentGradient: readonly [string, string];
 };
 
@@ -97,6 +101,7 @@ export function createTheme(colorScheme: "light" | "dark", audience: "driver" | 
   const getToneColors = (tone: Tone): Theme["tones"][Tone] => ({
     foreground: colors[tone],
     background: colors[`${tone}Tint`],
+    fill: tone === "warning" && colorScheme === "light" ? LIGHT_WARNING_FILL : colors[tone],
   });
   return {
     ...SCALES,

@@ -3,5 +3,6 @@ import { useWindowDimensions } from "react-native";
 const MIN_WIDE_LAYOUT_WIDTH = 1000;
 
 export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.max(1, fontScale) >= MIN_WIDE_LAYOUT_WIDTH;
 }

@@ -2,6 +2,7 @@ import { createContext, useContext, useId, useLayoutEffect, type ReactElement, t
 import { Modal, Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { create } from "zustand";
+import { MaxFontScaleContext } from "../../theme/maxFontScale";
 
 type Props = { label: string; isTransparent?: boolean; onClose: () => void; children: ReactNode };
 
@@ -37,7 +38,10 @@ export default function AppModal({ label, isTransparent, onClose, children }: Pr
       onRequestClose={onClose}
     >
       <ParentIdContext value={id}>
-        <SafeAreaProvider>{children}</SafeAreaProvider>
+        {/* A modal that opens from a FixedBar must not inherit its limit. */}
+        <MaxFontScaleContext value={undefined}>
+          <SafeAreaProvider>{children}</SafeAreaProvider>
+        </MaxFontScaleContext>
       </ParentIdContext>
     </Modal>
   );

@@ -4,12 +4,13 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "r
 import { createStyleHook } from "../../theme/createStyleHook";
 import type { IconName } from "../../theme/icons";
 import type { ColorName } from "../../theme/theme";
+import { useIsCompactLayout } from "../../theme/useIsCompactLayout";
 import { useTheme } from "../../theme/useTheme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-type Variant = "main" | "primary" | "secondary" | "text" | "danger";
+type Variant = "main" | "primary" | "secondary" | "text" | "danger" | "dangerText";
 
 type Props = {
   label: string;
@@ -29,6 +30,7 @@ const LABEL_COLORS: Record<Variant, ColorName> = {
   secondary: "accent",
   text: "accent",
   danger: "danger",
+  dangerText: "danger",
 };
 
 export default function Button({
@@ -43,6 +45,7 @@ export default function Button({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors, accentGradient } = useTheme();
+  const isCompact = useIsCompactLayout();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -50,7 +53,7 @@ export default function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
     >
       {variant === "main" && (
         <LinearGradient colors={accentGradient} start={[0, 0]} end={[1, 1]} style={StyleSheet.absoluteFill} />
@@ -58,7 +61,7 @@ export default function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={color} />
+        icon && !isCompact && <Icon name={icon} size={20} color={color} />
       )}
       <AppText
         variant="bodyStrong"
@@ -75,6 +78,7 @@ const useStyles = createStyleHook(({ colors, spacing, radius, sizes }) => ({
   button: {
     minHeight: sizes.target,
     minWidth: sizes.target,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
@@ -93,6 +97,8 @@ const useStyles = createStyleHook(({ colors, spacing, radius, sizes }) => ({
   secondary: { borderWidth: 1, borderColor: colors.controlBorder, backgroundColor: colors.card },
   text: { paddingHorizontal: spacing.sm },
   danger: { borderWidth: 1, borderColor: colors.danger, backgroundColor: colors.dangerTint },
+  dangerText: { paddingHorizontal: spacing.sm },
+  compact: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   label: { flexShrink: 1, textAlign: "center" },
   mainLabel: { fontWeight: "800" },
 }));

@@ -24,11 +24,11 @@ export default function Card({
   style,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { colors, spacing } = useTheme();
+  const { tones, spacing } = useTheme();
   const cardStyle = [
     styles.card,
     isSelected && styles.selected,
-    edgeTone && { borderLeftWidth: spacing.xs, borderLeftColor: colors[edgeTone] },
+    edgeTone && { borderLeftWidth: spacing.xs, borderLeftColor: tones[edgeTone].fill },
     style,
   ];
   return onPress ? (

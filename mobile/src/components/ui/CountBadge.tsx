@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { createStyleHook } from "../../theme/createStyleHook";
+import { MAX_BAR_FONT_SCALE } from "../../theme/maxFontScale";
 import AppText from "./AppText";
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -12,7 +13,12 @@ export default function CountBadge({ count, style }: Props): ReactElement | null
   if (count <= 0) return null;
   return (
     <View style={[styles.badge, style]}>
-      <AppText variant="caption" color="onAccent" style={styles.count}>
+      <AppText
+        variant="caption"
+        color="onAccent"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.count}
+      >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </AppText>
     </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { createStyleHook } from "../../theme/createStyleHook";
 import type { Tone } from "../../theme/theme";
+import { useIsCompactLayout } from "../../theme/useIsCompactLayout";
 import AppText from "./AppText";
 import Card from "./Card";
 
@@ -11,8 +12,13 @@ type Props = { value: string | number; label: string; tone?: Tone; onPress?: () 
 export default function Counter({ value, label, tone, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
-    <Card accessibilityLabel={t("labelledValue", { label, value })} onPress={onPress} style={styles.counter}>
+    <Card
+      accessibilityLabel={t("labelledValue", { label, value })}
+      onPress={onPress}
+      style={[styles.counter, isCompact && styles.row]}
+    >
       <AppText variant="counter" color={tone}>
         {value}
       </AppText>
@@ -25,5 +31,6 @@ export default function Counter({ value, label, tone, onPress }: Props): ReactEl
 
 const useStyles = createStyleHook(({ spacing, sizes }) => ({
   counter: { flexGrow: 1, flexBasis: sizes.thumbnail, alignItems: "center", gap: 0, padding: spacing.md },
-  label: { textAlign: "center" },
+  row: { flexBasis: "100%", flexDirection: "row", gap: spacing.md },
+  label: { flexShrink: 1, textAlign: "center" },
 }));

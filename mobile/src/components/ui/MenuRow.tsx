@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import type { IconName } from "../../theme/icons";
 import type { Tone } from "../../theme/theme";
+import { useIsCompactLayout } from "../../theme/useIsCompactLayout";
 import AppText from "./AppText";
 import CountBadge from "./CountBadge";
 import Icon from "./Icon";
@@ -31,17 +32,21 @@ export default function MenuRow({
   onPress,
 }: Props): ReactElement {
   const styles = useRowStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
       <IconTile icon={icon} tone={tone} />
-      <RowText label={label} description={description} />
-      {value ? (
+      <RowText
+        label={label}
+        description={isCompact ? [value, description].filter(Boolean).join("\n") : description}
+      />
+      {value && !isCompact ? (
         <AppText variant="small" color="secondaryText" style={styles.value}>
           {value}
         </AppText>
       ) : null}
       <CountBadge count={badgeCount} />
-      <Icon name="chevron-forward" size={18} />
+      {!isCompact && <Icon name="chevron-forward" size={18} />}
     </Touchable>
   );
 }

@@ -70,6 +70,6 @@ const useStyles = createStyleHook(({ spacing, radius }) => ({
     borderRadius: radius.control,
   },
   text: { flex: 1 },
-  action: { alignSelf: "flex-start", maxWidth: "100%", marginTop: spacing.sm },
+  action: { alignSelf: "flex-start", marginTop: spacing.sm },
   dismiss: { margin: -spacing.md, marginLeft: 0 },
 }));

@@ -14,7 +14,7 @@ type Props = {
 
 export default function ProgressBar({ progress, label, tone = "accent" }: Props): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { tones } = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, progress || 0)) * 100);
   return (
     <View
@@ -26,7 +26,7 @@ export default function ProgressBar({ progress, label, tone = "accent" }: Props)
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={{ width: `${percent}%`, backgroundColor: colors[tone] }} />
+      <View style={{ width: `${percent}%`, backgroundColor: tones[tone].fill }} />
     </View>
   );
 }

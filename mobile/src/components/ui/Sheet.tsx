@@ -6,6 +6,7 @@ import { useIsWideLayout } from "../../theme/useIsWideLayout";
 import ConfirmationHost from "../ConfirmationHost";
 import AppModal from "./AppModal";
 import AppText from "./AppText";
+import FixedBar from "./FixedBar";
 import FormScrollView from "./FormScrollView";
 import IconButton from "./IconButton";
 import ModalFrame from "./ModalFrame";
@@ -38,18 +39,18 @@ export default function Sheet({
   return (
     <AppModal isTransparent label={title} onClose={onClose}>
       <ModalFrame position={isWide ? "center" : "bottom"} maxWidth={MAX_SHEET_WIDTH} onClose={onClose}>
-        <View style={styles.header}>
+        <FixedBar style={styles.header}>
           <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
             {title}
           </AppText>
           <IconButton icon="close" label={t("actions.close")} onPress={onClose} />
-        </View>
+        </FixedBar>
         {isScrollable ? (
           <FormScrollView bodyStyle={styles.content}>{children}</FormScrollView>
         ) : (
           <View style={[styles.content, styles.fixedContent]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <FixedBar style={styles.footer}>{footer}</FixedBar> : null}
       </ModalFrame>
       <ConfirmationHost isInModal />
     </AppModal>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable, StyleSheet, Switch, View } from "react-native";
 import type { IconName } from "../../theme/icons";
 import { BRAND_COLORS } from "../../theme/theme";
+import { useIsCompactLayout } from "../../theme/useIsCompactLayout";
 import { useTheme } from "../../theme/useTheme";
 import IconTile from "./IconTile";
 import RowText from "./RowText";
@@ -29,11 +30,12 @@ export default function SwitchRow({
 }: Props): ReactElement {
   const styles = useRowStyles();
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const toggleValue = (): void => {
     onChange(!value);
   };
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCompact && styles.wrappingRow]}>
       {icon && <IconTile icon={icon} />}
       <RowText label={label} description={description} />
       {/* Extends the touch target to the whole row; assistive technology uses the switch itself. */}

@@ -10,5 +10,6 @@ export const useRowStyles = createStyleHook(({ spacing, sizes }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  wrappingRow: { flexWrap: "wrap" },
   value: { flexShrink: 1, textAlign: "right" },
 }));

@@ -38,7 +38,7 @@ export default function AuthLayout({ title, children }: Props): ReactElement {
   return (
     <LinearGradient colors={[BRAND_COLORS.navy, BRAND_COLORS.lightNavy]} style={styles.fill}>
       {isFocused && <StatusBar style="light" />}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView role="main" behavior="padding" style={styles.fill}>
         <SafeAreaView style={styles.fill}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <View style={styles.brand}>

@@ -10,6 +10,7 @@ import IconTile from "../../../components/ui/IconTile";
 import { useFormat } from "../../../i18n/useFormat";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { createStyleHook } from "../../../theme/createStyleHook";
+import { useIsCompactLayout } from "../../../theme/useIsCompactLayout";
 import { getThreadPreview, getThreadTitle } from "../threadText";
 
 type Props = { thread: ChatThread; userId: string; now: string };
@@ -19,6 +20,7 @@ export default function ThreadRow({ thread, userId, now }: Props): ReactElement 
   const styles = useStyles();
   const { formatAge } = useFormat();
   const { navigate } = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const title = getThreadTitle(thread, userId);
   const preview = getThreadPreview(thread);
   const unreadCount = getUnreadCount(thread, userId);
@@ -32,8 +34,8 @@ export default function ThreadRow({ thread, userId, now }: Props): ReactElement 
     >
       <IconTile icon={thread.transport_id ? "cube-outline" : "headset-outline"} shape="circle" />
       <View style={styles.fill}>
-        <View style={styles.row}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.fill}>
+        <View style={!isCompact && styles.row}>
+          <AppText variant="rowTitle" numberOfLines={1} style={!isCompact && styles.fill}>
             {title}
           </AppText>
           <AppText variant="caption" color="secondaryText">

@@ -29,7 +29,7 @@ export default function DiscardButton({ itemId, loss, isDisabled }: Props): Reac
 
   return (
     <Button
-      variant="text"
+      variant={isDestructive ? "dangerText" : "text"}
       icon="trash-outline"
       label={label}
       isDisabled={isDisabled}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppText from "../../../components/ui/AppText";
+import FixedBar from "../../../components/ui/FixedBar";
 import Icon from "../../../components/ui/Icon";
 import Touchable from "../../../components/ui/Touchable";
 import { useIsSyncBannerVisible, useQueueSummary } from "../../../hooks/useQueueSummary";
@@ -34,7 +35,7 @@ export default function SyncBanner({ onOpenDetails }: Props): ReactElement | nul
 
   return (
     <View style={[insetStyle, { backgroundColor: tones[tone].background }]}>
-      <View style={styles.row}>
+      <FixedBar style={styles.row}>
         {isSending && failedCount === 0 ? (
           <ActivityIndicator aria-hidden color={tones[tone].foreground} />
         ) : (
@@ -55,7 +56,7 @@ export default function SyncBanner({ onOpenDetails }: Props): ReactElement | nul
             <Icon name="chevron-forward" size={16} color={tone} />
           </Touchable>
         )}
-      </View>
+      </FixedBar>
     </View>
   );
 }

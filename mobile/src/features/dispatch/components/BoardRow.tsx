@@ -36,7 +36,7 @@ function BoardRow({
   const { t } = useTranslation("dispatch");
   const styles = useStyles();
   const columns = useColumnStyles();
-  const { colors } = useTheme();
+  const { tones } = useTheme();
   const { transport, attentionItems } = row;
   const openTransport = (): void => onOpen(transport.id);
   return (
@@ -47,7 +47,7 @@ function BoardRow({
         styles.row,
         layout === "card" && styles.card,
         isSelected && styles.selected,
-        { borderLeftColor: colors[getTransportTone(transport)] },
+        { borderLeftColor: tones[getTransportTone(transport)].fill },
       ]}
     >
       <View style={styles.main}>

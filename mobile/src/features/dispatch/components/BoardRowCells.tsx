@@ -2,7 +2,7 @@ import type { Transport } from "@tallyway/domain/model/transports";
 import type { AttentionItem } from "@tallyway/domain/transports/attention";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 import TransportStatusBadge from "../../../components/TransportStatusBadge";
 import AppText from "../../../components/ui/AppText";
 import Icon from "../../../components/ui/Icon";
@@ -13,6 +13,9 @@ import { ATTENTION_STYLES } from "../attentionStyles";
 import LiveProgress from "./LiveProgress";
 import { useColumnStyles, type RowLayout } from "./useColumnStyles";
 
+/** The first comma that a name follows, as opposed to only a house number. */
+const STREET_END_PATTERN = /,(?=.*\D{3})/;
+
 interface Props {
   transport: Transport;
   attentionItems: readonly AttentionItem[];
@@ -22,38 +25,43 @@ interface Props {
 function CellText({
   children,
   isSecondary = false,
+  numberOfLines = 1,
 }: {
   children: ReactNode;
   isSecondary?: boolean;
+  numberOfLines?: number;
 }): ReactNode {
   return (
-    <AppText variant="small" color={isSecondary ? "secondaryText" : "text"} numberOfLines={1}>
+    <AppText variant="small" color={isSecondary ? "secondaryText" : "text"} numberOfLines={numberOfLines}>
       {children}
     </AppText>
   );
 }
 
-/** Truncates the part before the first comma first, so that the town stays readable. */
+/** Truncates the street first, so that the town stays readable. */
 function AddressLine({
   address,
   isDestination = false,
+  isStreetHidden,
 }: {
   address: string;
   isDestination?: boolean;
+  isStreetHidden: boolean;
 }): ReactNode {
   const { t } = useTranslation("dispatch");
   const styles = useStyles();
   const text = address || t("row.noAddress");
-  const streetLength = text.indexOf(",") + 1;
+  const streetLength = text.search(STREET_END_PATTERN) + 1;
+  const showsStreet = streetLength > 0 && !isStreetHidden;
   return (
     <View style={styles.inline}>
       <Icon name={isDestination ? "location" : "ellipse-outline"} size={12} />
-      {streetLength > 0 && (
+      {showsStreet && (
         <AppText variant="small" color="secondaryText" numberOfLines={1} style={styles.street}>
           {text.slice(0, streetLength)}
         </AppText>
       )}
-      <AppText variant="small" numberOfLines={1} style={styles.town}>
+      <AppText variant="small" numberOfLines={1} style={showsStreet ? styles.town : styles.street}>
         {text.slice(streetLength).trim()}
       </AppText>
     </View>
@@ -93,11 +101,12 @@ export default function BoardRowCells({ transport, attentionItems, layout }: Pro
     count: transport.stop_count,
   });
 
+  const isStreetHidden = layout === "narrow" || PixelRatio.getFontScale() > 1;
   const statusBadge = <TransportStatusBadge status={transport.status} outcome={transport.outcome} />;
   const route = (
     <>
-      <AddressLine address={transport.origin} />
-      <AddressLine address={transport.destination} isDestination />
+      <AddressLine address={transport.origin} isStreetHidden={isStreetHidden} />
+      <AddressLine address={transport.destination} isStreetHidden={isStreetHidden} isDestination />
     </>
   );
   const nextStop = (
@@ -128,7 +137,7 @@ export default function BoardRowCells({ transport, attentionItems, layout }: Pro
           </AppText>
           {statusBadge}
         </View>
-        <CellText isSecondary>
+        <CellText isSecondary numberOfLines={2}>
           {[driverName, transport.vehicle_plate, companyName].filter(Boolean).join(" · ")}
         </CellText>
         <View>{route}</View>

@@ -11,7 +11,6 @@ import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { useLicenceFlags, useProfile } from "../../../store/sessionStore";
 import { createStyleHook } from "../../../theme/createStyleHook";
 import { findEditRestriction } from "../../editor/editRestriction";
-import TransportReportButton from "../../exports/components/TransportReportButton";
 import LinkActions from "../../links/components/LinkActions";
 import AssignSheet from "./AssignSheet";
 import CancelTransportSheet from "./CancelTransportSheet";
@@ -35,13 +34,7 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
   const isDispatcher = useProfile().role === "dispatcher";
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const sharingActions = (
-    <>
-      <TransportReportButton transport={transport} />
-      <LinkActions bundle={bundle} />
-    </>
-  );
-  if (!isDispatcher || !flags) return <View style={styles.container}>{sharingActions}</View>;
+  if (!isDispatcher || !flags) return <LinkActions bundle={bundle} />;
 
   const closeSheet = (): void => setOpenSheet(null);
   // The Assign driver button already stands for `unassigned`.
@@ -117,7 +110,7 @@ export default function DispatchActions({ bundle }: { bundle: TransportBundle })
           )}
         </RowGroup>
       )}
-      {sharingActions}
+      <LinkActions bundle={bundle} />
       {openSheet === "assign" && <AssignSheet transports={[transport]} onClose={closeSheet} />}
       {openSheet === "reopen" && <ReopenStopSheet state={bundle} onClose={closeSheet} />}
       {openSheet === "pin" && <StopPinSheet state={bundle} onClose={closeSheet} />}

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
+import FixedBar from "../../../components/ui/FixedBar";
 import IconButton from "../../../components/ui/IconButton";
 import { createStyleHook } from "../../../theme/createStyleHook";
 import type { CheckedTransports } from "../hooks/useCheckedTransports";
@@ -17,13 +17,13 @@ export default function SelectionBar({
   const { t } = useTranslation("dispatch");
   const styles = useStyles();
   return (
-    <View role="toolbar" aria-label={t("selection.title")} style={styles.bar}>
+    <FixedBar role="toolbar" aria-label={t("selection.title")} style={styles.bar}>
       <IconButton icon="close" label={t("selection.clear")} onPress={() => checked.setAll(false)} />
       <AppText variant="bodyStrong" aria-live="polite" style={styles.count}>
         {t("selection.count", { count: checked.transports.length })}
       </AppText>
       <Button label={t("actions.assign")} onPress={onAssign} />
-    </View>
+    </FixedBar>
   );
 }
 

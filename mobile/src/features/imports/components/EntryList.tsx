@@ -6,6 +6,7 @@ import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import Section from "../../../components/ui/Section";
 import type { Tone } from "../../../theme/theme";
+import { useTheme } from "../../../theme/useTheme";
 
 const PAGE_SIZE = 20;
 
@@ -24,20 +25,23 @@ export default function EntryList<Entry>({
   describeEntry,
 }: Props<Entry>): ReactElement | null {
   const { t } = useTranslation("common");
+  const { spacing } = useTheme();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (entries.length === 0) return null;
   return (
     <Section title={title}>
-      <Card edgeTone={tone}>
+      <Card edgeTone={tone} style={{ gap: spacing.lg }}>
         {entries
           .slice(0, visibleCount)
           .map(describeEntry)
           .map(({ heading, details }, index) => (
-            <View key={index}>
+            <View key={index} style={{ gap: spacing.sm }}>
               <AppText variant="bodyStrong">{heading}</AppText>
-              <AppText variant="small" color="secondaryText">
-                {details.join("\n")}
-              </AppText>
+              {details.map((detail, detailIndex) => (
+                <AppText key={detailIndex} variant="small" color="secondaryText">
+                  {detail}
+                </AppText>
+              ))}
             </View>
           ))}
       </Card>

@@ -6,9 +6,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import AppText from "../../../components/ui/AppText";
 import Badge from "../../../components/ui/Badge";
+import DetailLine from "../../../components/ui/DetailLine";
 import { useFormat } from "../../../i18n/useFormat";
 import type { Tone } from "../../../theme/theme";
-import StatusLine from "./StatusLine";
 
 const GRADE_TONES: Record<EstimateGrade, Tone> = { on_time: "success", at_risk: "warning", late: "danger" };
 
@@ -45,7 +45,7 @@ export default function EstimateLine({
     return <Badge icon="time-outline" tone={tone} label={label} />;
   }
   return (
-    <StatusLine
+    <DetailLine
       icon="speedometer-outline"
       color="text"
       isStrong
@@ -57,6 +57,6 @@ export default function EstimateLine({
           {t("estimate.age", { age: formatAge(position.recorded_at, now) })}
         </AppText>
       )}
-    </StatusLine>
+    </DetailLine>
   );
 }

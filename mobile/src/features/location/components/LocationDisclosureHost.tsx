@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import AppText from "../../../components/ui/AppText";
 import Button from "../../../components/ui/Button";
+import DetailLine from "../../../components/ui/DetailLine";
 import Sheet from "../../../components/ui/Sheet";
 import { getDependencies } from "../../../dependencies";
 import { answerBackgroundDisclosure, logLocationError } from "../../../services/location/locationActions";
@@ -12,7 +13,6 @@ import {
   type LocationState,
 } from "../../../store/locationStore";
 import { useNotificationResponses } from "../hooks/useNotificationResponses";
-import StatusLine from "./StatusLine";
 
 function selectIsDisclosureVisible(state: LocationState): boolean {
   if (state.backgroundPermission === null || state.backgroundPermission === "granted") return false;
@@ -51,9 +51,9 @@ export default function LocationDisclosureHost(): ReactElement {
         }
       >
         <AppText>{t("disclosure.purpose")}</AppText>
-        <StatusLine icon="time-outline" text={t("disclosure.period")} />
-        <StatusLine icon="people-outline" text={t("disclosure.audience")} />
-        <StatusLine icon="toggle-outline" text={t("disclosure.control")} />
+        <DetailLine icon="time-outline" text={t("disclosure.period")} />
+        <DetailLine icon="people-outline" text={t("disclosure.audience")} />
+        <DetailLine icon="toggle-outline" text={t("disclosure.control")} />
         <AppText variant="bodyStrong">{t("disclosure.nextStep")}</AppText>
       </Sheet>
       {LocationSourceControls && <LocationSourceControls />}

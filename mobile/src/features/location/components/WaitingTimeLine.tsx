@@ -4,10 +4,10 @@ import { getExcessWaitingMinutes, getWaitingTime } from "@tallyway/domain/transp
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import Badge from "../../../components/ui/Badge";
+import DetailLine from "../../../components/ui/DetailLine";
 import { useNow } from "../../../components/useNow";
 import { useFormat } from "../../../i18n/useFormat";
 import { AGE_REFRESH_INTERVAL_MS } from "../ageRefreshInterval";
-import StatusLine from "./StatusLine";
 
 type Props = {
   stop: Stop;
@@ -31,7 +31,7 @@ export default function WaitingTimeLine({ stop, freeWaitingMinutes, closedAt }: 
       ? t("waiting.startsAt", { time: formatTime(waitingTime.started_at, stop.time_zone) })
       : t(isRunning ? "waiting.running" : "waiting.ended", { duration: formatDuration(waitingTime.minutes) });
   return (
-    <StatusLine
+    <DetailLine
       icon="hourglass-outline"
       text={text}
       color={isRunning ? "text" : "secondaryText"}
@@ -45,6 +45,6 @@ export default function WaitingTimeLine({ stop, freeWaitingMinutes, closedAt }: 
       )}
       {waitingTime.is_late_arrival && <Badge tone="warning" label={t("waiting.lateArrival")} />}
       {waitingTime.is_entered_by_dispatcher && <Badge tone="info" label={t("waiting.enteredByDispatcher")} />}
-    </StatusLine>
+    </DetailLine>
   );
 }

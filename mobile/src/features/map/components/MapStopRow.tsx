@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import StopStatusBadge from "../../../components/StopStatusBadge";
 import AppText from "../../../components/ui/AppText";
+import DetailLine from "../../../components/ui/DetailLine";
 import Icon from "../../../components/ui/Icon";
 import Touchable from "../../../components/ui/Touchable";
 import { useFormat } from "../../../i18n/useFormat";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import EstimateBadge from "../../location/components/EstimateBadge";
-import StatusLine from "../../location/components/StatusLine";
 import { useStopTitle } from "../hooks/useStopTitle";
 import StopNumber from "./StopNumber";
 import { useListRowStyles } from "./useListRowStyles";
@@ -54,9 +54,9 @@ export default function MapStopRow({ transport, stop, number }: Props): ReactEle
             })}
           </AppText>
           <EstimateBadge isCompact transport={transport} stopId={stop.id} timeZone={stop.time_zone} />
-          {stop.lat === null && <StatusLine icon="help-circle-outline" text={t("stop.notOnMap")} />}
+          {stop.lat === null && <DetailLine icon="help-circle-outline" text={t("stop.notOnMap")} />}
           {stop.coordinates_source === "learned" && (
-            <StatusLine icon="bulb-outline" text={t("stop.learned")} />
+            <DetailLine icon="bulb-outline" text={t("stop.learned")} />
           )}
         </View>
         <Icon name="chevron-forward" size={18} />

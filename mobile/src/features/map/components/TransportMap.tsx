@@ -4,6 +4,7 @@ import { getCoordinates } from "@tallyway/domain/positions/coordinates";
 import { isPositionStale } from "@tallyway/domain/positions/staleness";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import DetailLine from "../../../components/ui/DetailLine";
 import { useNow } from "../../../components/useNow";
 import { useSubscription } from "../../../hooks/useSubscription";
 import { useFormat } from "../../../i18n/useFormat";
@@ -13,7 +14,6 @@ import { useLocationStore } from "../../../store/locationStore";
 import { useLicenceFlags } from "../../../store/sessionStore";
 import { AGE_REFRESH_INTERVAL_MS } from "../../location/ageRefreshInterval";
 import { watchRecentPings } from "../../location/api";
-import StatusLine from "../../location/components/StatusLine";
 import { useLatestPosition } from "../../location/hooks/useLatestPosition";
 import type { MapMarker } from "../canvas/canvasTypes";
 import { useMapCamera } from "../hooks/useMapCamera";
@@ -105,7 +105,7 @@ export default function TransportMap({
   const markers = vehicleMarker ? [...stopMarkers, vehicleMarker] : stopMarkers;
   const controller = useMapCamera(markers.map((marker) => marker.position));
 
-  if (isMini && markers.length === 0) return <StatusLine icon="map-outline" text={t("noCoordinates")} />;
+  if (isMini && markers.length === 0) return <DetailLine icon="map-outline" text={t("noCoordinates")} />;
   return (
     <MapFrame
       {...{ controller, markers, path }}

@@ -10,6 +10,7 @@ import Section from "../../../components/ui/Section";
 import Touchable from "../../../components/ui/Touchable";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { createStyleHook } from "../../../theme/createStyleHook";
+import { useIsCompactLayout } from "../../../theme/useIsCompactLayout";
 import { useCounterparties } from "../../dispatch/hooks/useCounterparties";
 import { useStaffScope } from "../../dispatch/hooks/useStaffScope";
 import { loadTotals } from "../api";
@@ -31,6 +32,7 @@ function CompanyRow({ companyName, filters, loadedAt }: Props & { companyName: s
   const scope = useStaffScope();
   const formatFigure = useFormatFigure();
   const { navigate } = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const totals = useSWR(["companyTotals", scope, filters, loadedAt], () => loadTotals(scope, filters));
   return (
     <View role="group" aria-label={companyName} style={styles.row}>
@@ -45,11 +47,11 @@ function CompanyRow({ companyName, filters, loadedAt }: Props & { companyName: s
           onPress={() => totals.mutate()}
         />
       ) : (
-        <View style={styles.cells}>
+        <View style={[styles.cells, isCompact && styles.stackedCells]}>
           {FIGURE_NAMES.map((name) => (
             <Touchable
               key={name}
-              style={styles.cell}
+              style={[styles.cell, !isCompact && styles.columnCell]}
               onPress={() => navigate("Board", { ...filters, figure: DRILL_DOWN_KEYS[name] })}
             >
               <AppText variant="caption" color="secondaryText">
@@ -107,5 +109,7 @@ const useStyles = createStyleHook(({ sizes, spacing }) => ({
   },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   cells: { flexGrow: 3, flexShrink: 1, flexBasis: 360, flexDirection: "row" },
-  cell: { flex: 1, minHeight: sizes.target, justifyContent: "center" },
+  stackedCells: { flexDirection: "column" },
+  columnCell: { flex: 1 },
+  cell: { minHeight: sizes.target, justifyContent: "center" },
 }));

@@ -13,6 +13,8 @@ import { useFormatFigure } from "../hooks/useFormatFigure";
 
 const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 2;
+/** Seven columns fit a phone up to this font scale. */
+const LABEL_PROPS = { variant: "caption", numberOfLines: 1, maxFontSizeMultiplier: 1.15 } as const;
 
 interface Props {
   name: FigureName;
@@ -24,7 +26,7 @@ interface Props {
 export default function FigureChart({ name, buckets, tone }: Props): ReactNode {
   const { t } = useTranslation("overview");
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const { locale, formatDate } = useFormat();
   const formatFigure = useFormatFigure();
   const monthFormat = useMemo(() => new Intl.DateTimeFormat(locale, { month: "short" }), [locale]);
@@ -44,16 +46,19 @@ export default function FigureChart({ name, buckets, tone }: Props): ReactNode {
         const height = Math.max(MIN_BAR_HEIGHT, (value / maxValue) * MAX_BAR_HEIGHT);
         return (
           <View key={range.from} style={styles.column}>
-            <AppText variant="caption" numberOfLines={1} style={{ marginTop: MAX_BAR_HEIGHT - height }}>
+            <AppText {...LABEL_PROPS} style={{ marginTop: MAX_BAR_HEIGHT - height }}>
               {formatFigure(name, totals, true)}
             </AppText>
             <View
-              style={[styles.bar, { height, backgroundColor: value === 0 ? colors.hairline : colors[tone] }]}
+              style={[
+                styles.bar,
+                { height, backgroundColor: value === 0 ? colors.hairline : tones[tone].fill },
+              ]}
             />
-            <AppText variant="caption" color="secondaryText">
+            <AppText {...LABEL_PROPS} color="secondaryText">
               {firstDay.getDate()}
             </AppText>
-            <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+            <AppText {...LABEL_PROPS} color="secondaryText">
               {monthFormat.format(firstDay)}
             </AppText>
           </View>

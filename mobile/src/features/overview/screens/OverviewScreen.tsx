@@ -98,5 +98,5 @@ export default function OverviewScreen(): ReactNode {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.lg },
-  pair: { flexGrow: 1, flexShrink: 1, flexBasis: 560 },
+  pair: { alignContent: "stretch", flexGrow: 1, flexShrink: 1, flexBasis: 560 },
 }));

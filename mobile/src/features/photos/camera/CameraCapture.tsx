@@ -2,6 +2,7 @@ import pTimeout from "p-timeout";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Linking, Platform, View } from "react-native";
+import FixedBar from "../../../components/ui/FixedBar";
 import Notice from "../../../components/ui/Notice";
 import Touchable from "../../../components/ui/Touchable";
 import { CAPTURE_COLORS } from "../../../theme/captureColors";
@@ -103,7 +104,7 @@ export default function CameraCapture(props: Props): ReactElement {
           </View>
         )}
       </View>
-      <View style={styles.footer}>
+      <FixedBar style={styles.footer}>
         {errorMessage && <Notice tone="danger" message={errorMessage} />}
         {!failure && props.toolbar}
         {!failure && (
@@ -122,7 +123,7 @@ export default function CameraCapture(props: Props): ReactElement {
             <View style={styles.shutterRight}>{props.shutterRight}</View>
           </View>
         )}
-      </View>
+      </FixedBar>
     </OverlayFrame>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppText from "../../../components/ui/AppText";
+import FixedBar from "../../../components/ui/FixedBar";
 import { CAPTURE_COLORS } from "../../../theme/captureColors";
 import { createStyleHook } from "../../../theme/createStyleHook";
 import OverlayButton from "./OverlayButton";
@@ -28,13 +29,13 @@ export default function OverlayFrame({ title, headerRight, onClose, children }: 
       ]}
     >
       <StatusBar style="light" />
-      <View style={styles.header}>
+      <FixedBar style={styles.header}>
         <OverlayButton icon="close" label={t("actions.close")} onPress={onClose} />
         <AppText variant="rowTitle" role="heading" style={styles.title}>
           {title}
         </AppText>
         <View style={styles.headerRight}>{headerRight}</View>
-      </View>
+      </FixedBar>
       {children}
     </View>
   );

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import AppText from "../../../components/ui/AppText";
 import { CAPTURE_COLORS } from "../../../theme/captureColors";
 import { createStyleHook } from "../../../theme/createStyleHook";
+import { MAX_BAR_FONT_SCALE } from "../../../theme/maxFontScale";
 
 const A4_ASPECT_RATIO = 210 / 297;
 const CORNER_LENGTH = 40;
@@ -31,7 +32,13 @@ export default function DocumentFrame({ message }: { message: string }): ReactEl
             <View key={index} style={[styles.corner, cornerStyle]} />
           ))}
       </View>
-      <AppText variant="smallStrong" aria-live="polite" numberOfLines={3} style={styles.message}>
+      <AppText
+        variant="smallStrong"
+        aria-live="polite"
+        numberOfLines={3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>

@@ -11,6 +11,7 @@ import IconButton from "../../../components/ui/IconButton";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { useProfile } from "../../../store/sessionStore";
 import { createStyleHook } from "../../../theme/createStyleHook";
+import { useIsCompactLayout } from "../../../theme/useIsCompactLayout";
 import { useMemberStatus } from "../hooks/useMemberStatus";
 import Avatar from "./Avatar";
 
@@ -24,6 +25,7 @@ export default function MemberRow({ member, isLastDispatcher = false }: Props): 
   const styles = useStyles();
   const { navigate } = useAppNavigation();
   const { changeStatus, isPending } = useMemberStatus(member);
+  const isCompact = useIsCompactLayout();
   const isSelf = useProfile().id === member.id;
   const { display_name: name, phone, status } = member;
 
@@ -36,7 +38,7 @@ export default function MemberRow({ member, isLastDispatcher = false }: Props): 
   return (
     <View style={styles.row} role="group" aria-label={name}>
       <View style={styles.identity}>
-        <Avatar name={name} />
+        {!isCompact && <Avatar name={name} />}
         <View style={styles.text}>
           <View style={styles.nameLine}>
             <AppText variant="bodyStrong">{name}</AppText>

@@ -2,9 +2,9 @@ import type { Transport } from "@tallyway/domain/model/transports";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import AppText from "../../../components/ui/AppText";
+import DetailLine from "../../../components/ui/DetailLine";
 import Section from "../../../components/ui/Section";
 import EstimateBadge from "../../location/components/EstimateBadge";
-import DetailLine from "../../transports/components/DetailLine";
 import TransportCard from "../../transports/components/TransportCard";
 import { MAX_RESULT_COUNT } from "../api";
 

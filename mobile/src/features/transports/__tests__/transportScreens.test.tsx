@@ -40,6 +40,7 @@ jest.mock("../../../services/notifications/localNotifier", () => ({ localNotifie
 jest.mock("../../../services/sync/startSync", () => ({ refreshTransports: jest.fn(async () => undefined) }));
 jest.mock("../../../services/sync/syncActions", () => ({ saveReport: jest.fn() }));
 jest.mock("../../dispatch/components/DispatchActions", () => "DispatchActions");
+jest.mock("../../exports/components/TransportReportButton", () => "TransportReportButton");
 jest.mock("../../map/components/MiniMap", () => "MiniMap");
 jest.mock("../../photos/components/AttachmentGallery", () => "AttachmentGallery");
 jest.mock("../../photos/components/PhotoField", () => "PhotoField");

@@ -6,6 +6,7 @@ import Icon from "../../../components/ui/Icon";
 import Touchable from "../../../components/ui/Touchable";
 import { createStyleHook } from "../../../theme/createStyleHook";
 import type { IconName } from "../../../theme/icons";
+import { useIsCompactLayout } from "../../../theme/useIsCompactLayout";
 import { useTheme } from "../../../theme/useTheme";
 
 const MIN_TILE_WIDTH = 96;
@@ -25,6 +26,7 @@ export default function ActionGrid({ actions }: Props): ReactNode {
   const styles = useStyles();
   const { colors, sizes } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const visibleActions = actions.filter((action) => action !== false);
   if (visibleActions.length === 0) return null;
   return (
@@ -34,7 +36,7 @@ export default function ActionGrid({ actions }: Props): ReactNode {
           key={label}
           onPress={onPress}
           disabled={isLoading}
-          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+          style={[styles.tile, isCompact && styles.rowTile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
         >
           <View style={styles.symbol}>
             {isLoading ? (
@@ -44,7 +46,7 @@ export default function ActionGrid({ actions }: Props): ReactNode {
             )}
             <CountBadge count={badgeCount} />
           </View>
-          <AppText variant="smallStrong" style={styles.label}>
+          <AppText variant="smallStrong" style={isCompact ? styles.rowLabel : styles.label}>
             {label}
           </AppText>
         </Touchable>
@@ -66,6 +68,8 @@ const useStyles = createStyleHook(({ colors, spacing, radius, sizes }) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.card,
   },
+  rowTile: { flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.md },
   symbol: { flexDirection: "row", alignItems: "center", gap: spacing.xs, minHeight: sizes.icon + spacing.xs },
+  rowLabel: { flex: 1 },
   label: { textAlign: "center" },
 }));

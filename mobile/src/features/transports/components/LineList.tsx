@@ -7,6 +7,7 @@ import AppText from "../../../components/ui/AppText";
 import Badge from "../../../components/ui/Badge";
 import { useFormat } from "../../../i18n/useFormat";
 import { createStyleHook } from "../../../theme/createStyleHook";
+import { useIsCompactLayout } from "../../../theme/useIsCompactLayout";
 
 type Props = { lines: readonly Line[]; maxCount?: number };
 
@@ -15,19 +16,22 @@ export default function LineList({ lines, maxCount = lines.length }: Props): Rea
   const { t } = useTranslation(["transports", "common"]);
   const { formatQuantity, formatSignedPercent } = useFormat();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
+  const rowStyle = !isCompact && styles.row;
+  const textStyle = !isCompact && styles.text;
   return (
     <View style={styles.list}>
       {lines.slice(0, maxCount).map((line) => {
         const percent = getDeviationPercent(line.ordered_qty, getFinalQuantity(line));
         return (
           <View key={line.id}>
-            <View style={styles.row}>
-              <AppText style={styles.text}>{line.description}</AppText>
+            <View style={rowStyle}>
+              <AppText style={textStyle}>{line.description}</AppText>
               <AppText variant="bodyStrong">{formatQuantity(getFinalQuantity(line), line.unit)}</AppText>
             </View>
             {line.deviation_reason !== null && (
-              <View style={styles.row}>
-                <AppText variant="small" color="secondaryText" style={styles.text}>
+              <View style={rowStyle}>
+                <AppText variant="small" color="secondaryText" style={textStyle}>
                   {t("lines.deviation", {
                     quantity: formatQuantity(line.ordered_qty, line.unit),
                     reason: t(`common:deviationReason.${line.deviation_reason}`),

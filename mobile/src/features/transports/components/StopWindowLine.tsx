@@ -1,7 +1,7 @@
 import type { Stop } from "@tallyway/domain/model/stops";
 import type { ReactNode } from "react";
+import DetailLine from "../../../components/ui/DetailLine";
 import { useFormat } from "../../../i18n/useFormat";
-import DetailLine from "./DetailLine";
 
 type Props = { stop: Stop };
 

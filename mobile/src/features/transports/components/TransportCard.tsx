@@ -6,13 +6,13 @@ import TransportStatusBadge from "../../../components/TransportStatusBadge";
 import AppText from "../../../components/ui/AppText";
 import Badge from "../../../components/ui/Badge";
 import Card from "../../../components/ui/Card";
+import DetailLine from "../../../components/ui/DetailLine";
 import { useFormat } from "../../../i18n/useFormat";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { useUnreadCount } from "../../../store/chatStore";
 import { createStyleHook } from "../../../theme/createStyleHook";
 import { getTransportTone } from "../../../theme/statusTones";
 import ChangeBadge from "./ChangeBadge";
-import DetailLine from "./DetailLine";
 
 type Props = {
   transport: Transport;
@@ -32,7 +32,6 @@ function TransportCard({ transport, onPress, isSelected, isOverdue, children }: 
   const { origin, destination, closed_at: closedAt } = transport;
   const { next_stop_window_from: from, next_stop_window_to: to, next_stop_time_zone: timeZone } = transport;
   const window = timeZone !== null && (from ?? to) !== null ? formatWindow(from, to, timeZone) : null;
-  const noAddress = t("stop.noAddress");
 
   return (
     <Card
@@ -47,16 +46,8 @@ function TransportCard({ transport, onPress, isSelected, isOverdue, children }: 
         <ChangeBadge transport={transport} />
         <TransportStatusBadge status={transport.status} outcome={transport.outcome} />
       </View>
-      <DetailLine
-        icon="trail-sign-outline"
-        color="text"
-        numberOfLines={3}
-        text={
-          origin || destination
-            ? t("card.route", { origin: origin || noAddress, destination: destination || noAddress })
-            : noAddress
-        }
-      />
+      {origin !== "" && <DetailLine icon="ellipse-outline" color="text" numberOfLines={2} text={origin} />}
+      <DetailLine icon="location" color="text" numberOfLines={2} text={destination || t("stop.noAddress")} />
       {window !== null && (
         <DetailLine
           icon="time-outline"

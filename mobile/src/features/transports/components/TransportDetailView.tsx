@@ -21,9 +21,13 @@ export default function TransportDetailView({ transportId, actions }: Props): Re
   if (status !== "ready") return <BundleFallback status={status} onRetry={retry} />;
   const action = canReportOnTransport(profile, bundle.transport) ? getNextAction(bundle, flags) : null;
   return (
-    <TransportDetailContent key={bundle.transport.id} bundle={bundle} flags={flags}>
+    <TransportDetailContent
+      key={bundle.transport.id}
+      bundle={bundle}
+      flags={flags}
+      nextAction={action && <TransportNextAction bundle={bundle} action={action} />}
+    >
       {actions?.(bundle)}
-      {action && <TransportNextAction bundle={bundle} action={action} />}
     </TransportDetailContent>
   );
 }

@@ -18,10 +18,18 @@ export default function TransportsScreen(): ReactNode {
   const canScan = useSessionStore(({ principals }) =>
     Object.values(principals).some((principal) => principal.licence_flags.scan_intake),
   );
+  const openScanner = (): void => navigation.navigate("ScanDocument");
   const emptyStates = {
     loading: <LoadingState />,
     unavailable: <ErrorState message={t("list.unavailable")} onRetry={() => void refresh()} />,
-    ready: <EmptyState icon="file-tray-outline" message={t("list.empty")} />,
+    ready: (
+      <EmptyState
+        icon="file-tray-outline"
+        message={t("list.empty")}
+        actionLabel={t("list.scan")}
+        onAction={canScan ? openScanner : undefined}
+      />
+    ),
   };
 
   return (
@@ -32,14 +40,7 @@ export default function TransportsScreen(): ReactNode {
       isScrollable={false}
       onRefresh={refresh}
       headerRight={
-        canScan && (
-          <IconButton
-            variant="filled"
-            icon="add"
-            label={t("list.scan")}
-            onPress={() => navigation.navigate("ScanDocument")}
-          />
-        )
+        canScan && <IconButton variant="filled" icon="add" label={t("list.scan")} onPress={openScanner} />
       }
     >
       <TransportList

@@ -7,13 +7,13 @@ import { useTranslation } from "react-i18next";
 import AppText from "../../../../components/ui/AppText";
 import Button from "../../../../components/ui/Button";
 import Card from "../../../../components/ui/Card";
+import DetailLine from "../../../../components/ui/DetailLine";
 import Section from "../../../../components/ui/Section";
 import { useFormat } from "../../../../i18n/useFormat";
 import { useAppNavigation } from "../../../../navigation/useAppNavigation";
 import { useProfile } from "../../../../store/sessionStore";
 import AttachmentGallery from "../../../photos/components/AttachmentGallery";
 import { useStopLabels } from "../../hooks/useStopLabels";
-import DetailLine from "../DetailLine";
 import PagedList from "../PagedList";
 
 const INITIAL_PROOF_COUNT = 4;

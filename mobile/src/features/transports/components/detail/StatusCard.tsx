@@ -6,6 +6,7 @@ import { View } from "react-native";
 import TransportStatusBadge from "../../../../components/TransportStatusBadge";
 import AppText from "../../../../components/ui/AppText";
 import Card from "../../../../components/ui/Card";
+import DetailLine from "../../../../components/ui/DetailLine";
 import ProgressBar from "../../../../components/ui/ProgressBar";
 import { useFormat } from "../../../../i18n/useFormat";
 import { useProfile } from "../../../../store/sessionStore";
@@ -13,7 +14,6 @@ import { createStyleHook } from "../../../../theme/createStyleHook";
 import { getTransportTone } from "../../../../theme/statusTones";
 import EstimateBadge from "../../../location/components/EstimateBadge";
 import LastPositionLine from "../../../location/components/LastPositionLine";
-import DetailLine from "../DetailLine";
 
 type Props = { bundle: TransportBundle; isReferenceHidden?: boolean };
 

@@ -3,9 +3,9 @@ import type { TimelineEntry, TimelineQuantityChange } from "@tallyway/domain/tra
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import AppText from "../../../../components/ui/AppText";
+import DetailLine from "../../../../components/ui/DetailLine";
 import { useFormat } from "../../../../i18n/useFormat";
 import AttachmentGallery from "../../../photos/components/AttachmentGallery";
-import DetailLine from "../DetailLine";
 import LineList from "../LineList";
 
 type Props = { entry: TimelineEntry };

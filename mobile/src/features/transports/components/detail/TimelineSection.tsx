@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Card from "../../../../components/ui/Card";
+import DetailLine from "../../../../components/ui/DetailLine";
 import Section from "../../../../components/ui/Section";
-import DetailLine from "../DetailLine";
 import PagedList from "../PagedList";
 import TimelineRow from "./TimelineRow";
 

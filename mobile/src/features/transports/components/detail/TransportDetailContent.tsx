@@ -2,12 +2,13 @@ import { isAssignedDriver } from "@tallyway/domain/access/visibility";
 import type { LicenceFlags } from "@tallyway/domain/model/companies";
 import type { TransportBundle } from "@tallyway/domain/model/transports";
 import { buildTimeline } from "@tallyway/domain/transports/timeline";
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Section from "../../../../components/ui/Section";
 import { useProfile } from "../../../../store/sessionStore";
 import { createStyleHook } from "../../../../theme/createStyleHook";
+import TransportReportButton from "../../../exports/components/TransportReportButton";
 import LocationNotice from "../../../location/components/LocationNotice";
 import MiniMap from "../../../map/components/MiniMap";
 import AttachmentGallery from "../../../photos/components/AttachmentGallery";
@@ -26,6 +27,8 @@ type Props = {
   isReferenceHidden?: boolean;
   /** Shown below the status card. */
   children?: ReactNode;
+  /** Shown below the stops, where no footer holds it. */
+  nextAction?: ReactNode;
 };
 
 export default function TransportDetailContent({
@@ -33,13 +36,23 @@ export default function TransportDetailContent({
   flags,
   isReferenceHidden,
   children,
+  nextAction,
 }: Props): ReactNode {
   const { transport } = bundle;
   const { t } = useTranslation("transports");
   const styles = useStyles();
-  const isDriver = isAssignedDriver(useProfile(), transport);
+  const profile = useProfile();
+  const isDriver = isAssignedDriver(profile, transport);
+  // Fixed at mount: moving the section when the transport closes would unmount an open file viewer.
+  const [areProofsFirst] = useState(!transport.is_open);
   const timeline = useMemo(() => buildTimeline(bundle), [bundle]);
   const scanPages = bundle.attachments.filter((attachment) => attachment.kind === "scan");
+  const proofs = (
+    <>
+      <ProofSection entries={timeline} transport={transport} flags={flags} />
+      {profile.role !== "driver" && <TransportReportButton transport={transport} />}
+    </>
+  );
 
   return (
     <View style={styles.content}>
@@ -49,9 +62,11 @@ export default function TransportDetailContent({
       {children}
       <TransportActions transport={transport} flags={flags} />
       {isDriver && flags.gps && transport.is_open && <LocationNotice />}
+      {areProofsFirst && proofs}
       <StopSection bundle={bundle} />
+      {nextAction}
       <MiniMap bundle={bundle} />
-      <ProofSection entries={timeline} transport={transport} flags={flags} />
+      {!areProofsFirst && proofs}
       {scanPages.length > 0 && (
         <Section title={t("detail.scanPages")}>
           <AttachmentGallery attachments={scanPages} />

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Button from "../../../../components/ui/Button";
+import DetailLine from "../../../../components/ui/DetailLine";
 import HeroCard from "../../../../components/ui/HeroCard";
 import { useAppNavigation } from "../../../../navigation/useAppNavigation";
 import { useLicenceFlags } from "../../../../store/sessionStore";
@@ -15,7 +16,6 @@ import StopContactActions from "../../../map/components/StopContactActions";
 import { useStopLabels } from "../../hooks/useStopLabels";
 import { EVENT_APPEARANCE } from "../../reportAppearance";
 import DelayOffer from "../DelayOffer";
-import DetailLine from "../DetailLine";
 import NextActionBar from "../NextActionBar";
 import StopWindowLine from "../StopWindowLine";
 

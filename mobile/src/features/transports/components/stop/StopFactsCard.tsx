@@ -3,10 +3,10 @@ import type { Transport } from "@tallyway/domain/model/transports";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Card from "../../../../components/ui/Card";
+import DetailLine from "../../../../components/ui/DetailLine";
 import { useFormat } from "../../../../i18n/useFormat";
 import { STOP_TONES } from "../../../../theme/statusTones";
 import StopContactActions from "../../../map/components/StopContactActions";
-import DetailLine from "../DetailLine";
 import StopSummary from "./StopSummary";
 
 const TIME_FIELDS = [

@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import StopStatusBadge from "../../../../components/StopStatusBadge";
 import AppText from "../../../../components/ui/AppText";
+import DetailLine from "../../../../components/ui/DetailLine";
 import Icon from "../../../../components/ui/Icon";
 import { createStyleHook } from "../../../../theme/createStyleHook";
 import EstimateBadge from "../../../location/components/EstimateBadge";
 import WaitingTimeLine from "../../../location/components/WaitingTimeLine";
 import { useStopLabels } from "../../hooks/useStopLabels";
-import DetailLine from "../DetailLine";
 import StopWindowLine from "../StopWindowLine";
 
 type Props = { transport: Transport; stop: Stop; hasChevron?: boolean };

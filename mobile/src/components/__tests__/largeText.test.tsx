@@ -1,0 +1,26 @@
+import { render, screen } from "@testing-library/react-native";
+import { PixelRatio } from "react-native";
+import "../../i18n/i18n";
+import AppText from "../ui/AppText";
+import FixedBar from "../ui/FixedBar";
+import Sheet from "../ui/Sheet";
+
+jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");
+
+test("at font scale 2, only text in a fixed bar is limited, and the line limit doubles", () => {
+  jest.spyOn(PixelRatio, "getFontScale").mockReturnValue(2);
+
+  render(
+    <FixedBar>
+      <AppText>Bar text</AppText>
+      <Sheet isVisible title="Sheet title" onClose={jest.fn()}>
+        <AppText numberOfLines={2}>Sheet body</AppText>
+      </Sheet>
+    </FixedBar>,
+  );
+
+  for (const text of ["Bar text", "Sheet title"])
+    expect(screen.getByText(text)).toHaveProp("maxFontSizeMultiplier", 1.5);
+  expect(screen.getByText("Sheet body").props.maxFontSizeMultiplier).toBeUndefined();
+  expect(screen.getByText("Sheet body")).toHaveProp("numberOfLines", 4);
+});
