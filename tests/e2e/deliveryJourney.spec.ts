@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { buildStopRequest } from "../support/domainFixtures";
+import { expectAccessiblePage } from "./support/accessibility";
 import { approveUser, assignTransport } from "./support/dispatchActions";
 import { expect, test, waitForServiceWorker } from "./support/fixtures";
 import { addGalleryPhotos, signProof } from "./support/proofActions";
@@ -48,6 +49,7 @@ test("a transport runs from the TMS request to a signed delivery; acceptance 8: 
     await driver.getByRole("textbox", { name: "Password", exact: true }).fill(TEST_PASSWORD);
     await driver.getByRole("radio", { name: /^Driver/ }).click();
     await driver.getByRole("textbox", { name: "Invite code" }).fill(company.carrier.invite_code);
+    await expectAccessiblePage(driver);
     await getButton(driver, "Register").click();
     await expect(driver.getByRole("heading", { name: "Waiting for approval" })).toBeVisible();
 
@@ -64,6 +66,7 @@ test("a transport runs from the TMS request to a signed delivery; acceptance 8: 
     for (const name of ["Accept", "Arrived", "Pickup done"]) await getButton(driver, name).click();
     await signProof(driver);
     await expect(getTransportRow(driver, reference)).toContainText("In progress");
+    await expectAccessiblePage(driver);
     await expect.poll(readBundle, { timeout: UPLOAD_TIMEOUT_MS }).toMatchObject({
       transport: { status: "in_progress", revision: 1, seen_revision: 1 },
       stops: [{ status: "done" }, { status: "open" }],
@@ -135,6 +138,7 @@ test("a transport runs from the TMS request to a signed delivery; acceptance 8: 
     await searchReference(stakeholder, reference);
     await expect(getVisibleText(stakeholder, "Completed")).toBeVisible();
     await expect(getTimelineEntry(stakeholder, "Proof of delivery")).toContainText("Signed by Test Receiver");
+    await expectAccessiblePage(stakeholder);
     for (const name of ["Signature", "Document 1", "Document 2", "Proof summary"]) {
       await getButton(stakeholder.getByRole("group", { name: "Proof of delivery" }), name).click();
       const viewer = stakeholder.getByRole("dialog");
@@ -152,6 +156,7 @@ test("a transport runs from the TMS request to a signed delivery; acceptance 8: 
     await getButton(driver, "Packaging torn").click();
     await driver.getByRole("checkbox", { name: /Floor tiles/ }).click();
     await addGalleryPhotos(driver, 1);
+    await expectAccessiblePage(driver);
     await getButton(driver, "Save").click();
     await expect(getTimelineEntry(driver, "Damage")).toContainText("New Driver");
     const { incidents, stops } = await readBundle();

@@ -1,12 +1,26 @@
 import { cancelTransport } from "@tallyway/functions/transports/cancelTransport";
 import { changeTransport } from "@tallyway/functions/transports/changeTransport";
 import { buildEventInput } from "../support/domainFixtures";
+import { expectAccessiblePage } from "./support/accessibility";
 import { expect, test, waitForServiceWorker } from "./support/fixtures";
 import { signProof } from "./support/proofActions";
 import { signIn } from "./support/signIn";
 
 function getButton(page, name) {
   return page.getByRole("button", { name, exact: true });
+}
+
+/** Makes each render that formats a date throw. Returns the function that restores date formatting. */
+async function breakDateFormatting(page) {
+  const originalDescriptor = await page.evaluateHandle(() => {
+    const descriptor = Object.getOwnPropertyDescriptor(Intl.DateTimeFormat.prototype, "format");
+    Object.defineProperty(Intl.DateTimeFormat.prototype, "format", { value: undefined });
+    return descriptor;
+  });
+  return () =>
+    originalDescriptor.evaluate((descriptor) => {
+      Object.defineProperty(Intl.DateTimeFormat.prototype, "format", descriptor);
+    });
 }
 
 async function openAcceptedTransport({ server, createCompany, openApp }) {
@@ -20,7 +34,7 @@ async function openAcceptedTransport({ server, createCompany, openApp }) {
   return { company, driver, transport, page };
 }
 
-test("a proof signed offline on a cancelled transport reaches dispatch", async ({
+test("a proof signed offline on a cancelled transport survives a crashing screen and reaches dispatch", async ({
   server,
   createCompany,
   openApp,
@@ -34,7 +48,17 @@ test("a proof signed offline on a cancelled transport reaches dispatch", async (
   await getButton(page, "Pickup done").click();
   await signProof(page, { photoCount: 1 });
   await expect(page.getByText("Offline · 2 reports queued")).toBeVisible();
+
+  const restoreDateFormatting = await breakDateFormatting(page);
   await getButton(page, "Details of the queue").click();
+  await expect(page).toHaveURL(/\/diagnostics$/);
+  await expect(page.getByRole("heading", { name: "Something went wrong" })).toBeVisible();
+  await expect(page.getByText("Offline · 2 reports queued")).toBeVisible();
+  await restoreDateFormatting();
+  await getButton(page, "Try again").click();
+  await expect(proofCard).toContainText("Queued");
+  await expectAccessiblePage(page);
+
   await page.reload();
   await expect(proofCard).toContainText("Queued");
 

@@ -1,4 +1,5 @@
 import { buildEventInput, buildHandoverInput } from "../support/domainFixtures";
+import { expectAccessiblePage } from "./support/accessibility";
 import { getBoardRow } from "./support/dispatchActions";
 import { DESKTOP_VIEWPORT, expect, test } from "./support/fixtures";
 import { buildTimedStops, createLinkedCompanies, getTimeFromNow } from "./support/staffScenarios";
@@ -63,13 +64,18 @@ test("the overview sums only the viewer's transports and opens those behind a fi
     }),
   ]);
 
-  const page = await openApp(await own.createUser("dispatcher"), { viewport: DESKTOP_VIEWPORT });
+  const page = await openApp(await own.createUser("dispatcher"), {
+    viewport: DESKTOP_VIEWPORT,
+    colorScheme: "dark",
+  });
   await page.getByRole("tab", { name: "Overview" }).click();
   await expectFigures(page, ["50%", "50%", "1", "30 min"]);
   await expect(page.getByRole("group", { name: "Other Principal" })).toContainText("50 min");
+  await expectAccessiblePage(page);
   await page.getByRole("button", { name: "Show late transports" }).click();
   await expect(getBoardRow(page, "BAD-1")).toBeVisible();
   await expect(getBoardRow(page, "GOOD-1")).toBeHidden();
+  await expectAccessiblePage(page);
 
   await page.getByRole("tab", { name: "Overview" }).click();
   await page.getByRole("button", { name: "Definition: In full" }).click();

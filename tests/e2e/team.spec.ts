@@ -1,3 +1,4 @@
+import { expectAccessiblePage } from "./support/accessibility";
 import { approveUser } from "./support/dispatchActions";
 import { DESKTOP_VIEWPORT, expect, PHONE_VIEWPORT, test } from "./support/fixtures";
 
@@ -47,6 +48,7 @@ test("a dispatcher approves, blocks and restores users and replaces the invite c
   await expect(inviteCode).not.toContainText(company.carrier.invite_code);
   await expect(page.getByText(`/register?code=${await readInviteCode()}`)).toBeVisible();
   await expect(page.getByRole("img", { name: "QR code" })).toBeVisible();
+  await expectAccessiblePage(page);
   await page.getByRole("button", { name: "Close" }).click();
 
   await page.getByRole("button", { name: "Message Phone Driver" }).click();
