@@ -82,6 +82,8 @@ test("a transport runs from the TMS request to a signed delivery; acceptance 8: 
     await expect(getTimelineEntry(driver, "Arrived").filter({ hasText: "New Driver" })).toHaveCount(2);
     await getButton(driver, "Back").click();
     await expect(driver).toHaveURL(/\/transports$/);
+    // The processed event can reach the cache before the updated stop does.
+    await expect(getButton(driver, "Delivery done")).toBeVisible();
     await waitForServiceWorker(driver);
     await driver.context().setOffline(true);
     await driver.reload();
