@@ -6,7 +6,7 @@ import { TEST_PORT_OFFSET } from "./dev/stack/environment";
 export default defineConfig({
   testDir: "tests/e2e",
   outputDir: ".local/browser/results",
-  globalSetup: "./dev/stack/startTestStack.ts",
+  globalSetup: "./tests/e2e/support/startStack.ts",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

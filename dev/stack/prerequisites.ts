@@ -5,7 +5,8 @@ import { LOOPBACK_HOST } from "../ports";
 /** A fault of the machine's set-up, which a launcher prints as one line. */
 export class PrerequisiteError extends Error {}
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell comes first because it needs much less CPU.
+const CHROMIUM_COMMANDS = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 export function checkEmulatorPrerequisites(): void {
   if (!which.sync("firebase", { nothrow: true })) {

@@ -12,6 +12,15 @@ export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
 /** The Firestore SDK tries this image after losing its connection. The attempt is tolerated only if it is blocked. */
 const FIRESTORE_PROBE_URL = "https://www.google.com/images/cleardot.gif";
 
+/** Runs in the page. Precaching costs more CPU than most tests, so it waits for `waitForServiceWorker`. */
+function deferServiceWorker() {
+  const { serviceWorker } = navigator;
+  if (!serviceWorker) return;
+  const registerWorker = serviceWorker.register.bind(serviceWorker);
+  const request = new Promise((resolve) => addEventListener("serviceworkerneeded", resolve));
+  serviceWorker.register = (scriptUrl) => request.then(() => registerWorker(scriptUrl));
+}
+
 export { expect };
 
 export const test = baseTest.extend({
@@ -50,6 +59,7 @@ export const test = baseTest.extend({
         if (protocol.startsWith("http") && hostname !== LOOPBACK_HOST)
           faults.push(`Request to ${request.url()}`);
       });
+      await context.addInitScript(deferServiceWorker);
       const page = await context.newPage();
       await page.goto(path);
       if (user) await signIn(page, user);
@@ -60,7 +70,8 @@ export const test = baseTest.extend({
   },
 });
 
-/** Resolves once the service worker controls `page`, so that a reload works offline. */
-export function waitForServiceWorker(page) {
-  return page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+/** Lets the service worker install, and resolves once it controls `page`, so that a reload works offline. */
+export async function waitForServiceWorker(page) {
+  await page.evaluate(() => dispatchEvent(new Event("serviceworkerneeded")));
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 }

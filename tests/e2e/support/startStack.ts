@@ -1,0 +1,8 @@
+import startTestStack from "../../../dev/stack/startTestStack";
+import { setTestJavaOptions } from "../../support/javaOptions";
+
+/** Playwright global setup: returns the teardown. */
+export default function startStack() {
+  setTestJavaOptions();
+  return startTestStack();
+}
