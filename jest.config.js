@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGES = [
 
 export default {
   testTimeout: 120_000,
+  maxWorkers: 2,
   projects: ["ios", "android"].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -4,6 +4,8 @@ import { OFFLINE_ENVIRONMENT } from "./dev/stack/environment";
 export default defineConfig({
   test: {
     env: OFFLINE_ENVIRONMENT,
+    // The default leaves one core unused, which halves the speed on two.
+    maxWorkers: "100%",
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [

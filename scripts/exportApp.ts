@@ -14,6 +14,7 @@ export interface ExportOptions {
   platform: "android" | "ios" | "web";
   environment?: Record<string, string>;
   hasSourceMaps?: boolean;
+  isMinified?: boolean;
 }
 
 /** Files are precached one at a time. The chunk that follows sign-in goes first, while the user types. */
@@ -57,6 +58,7 @@ export async function exportApp({
   platform,
   environment,
   hasSourceMaps,
+  isMinified = true,
 }: ExportOptions): Promise<void> {
   // The Hermes compiler has no Linux build for Arm.
   const bytecodeOptions = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
@@ -69,6 +71,7 @@ export async function exportApp({
       "--output-dir",
       outputDirectory,
       ...bytecodeOptions,
+      ...(isMinified ? [] : ["--no-minify"]),
       ...(hasSourceMaps ? ["--source-maps", "external"] : []),
     ],
     {

@@ -52,13 +52,18 @@ export async function startMetro(portOffset: number, lanHost: string | undefined
 }
 
 /** Exports the dev entry like a release, service worker included, and serves it. */
-export async function serveExportedApp(portOffset: number, runName: string): Promise<StopService> {
+export async function serveExportedApp(
+  portOffset: number,
+  runName: string,
+  isMinified: boolean,
+): Promise<StopService> {
   const outputDirectory = resolveFromRoot(".local", runName, "web");
   await copyPublicDirectory();
   await exportApp({
     projectDirectory: resolveFromRoot("dev"),
     outputDirectory,
     platform: "web",
+    isMinified,
     environment: OFFLINE_ENVIRONMENT,
   });
   return listenOnLoopback(getPorts(portOffset).web, sirv(outputDirectory, { single: true, etag: true }));

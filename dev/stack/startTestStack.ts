@@ -17,12 +17,12 @@ async function warmUpFunctions(ports: Ports): Promise<void> {
 }
 
 /** Starts empty emulators, the mock TMS and the exported dev app, for browser tests and benchmarks. */
-export default async function startTestStack(): Promise<StopService> {
+export default async function startTestStack({ isMinified = true } = {}): Promise<StopService> {
   const ports = getPorts(TEST_PORT_OFFSET);
   const stopServices = await startServices([
     startEmulators({ runName: "browser", ports, hasFunctions: true }),
     startMockTms(ports.tms),
-    serveExportedApp(TEST_PORT_OFFSET, "browser"),
+    serveExportedApp(TEST_PORT_OFFSET, "browser", isMinified),
   ]);
   await warmUpFunctions(ports);
   return stopServices;

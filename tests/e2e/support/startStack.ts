@@ -4,5 +4,6 @@ import { setTestJavaOptions } from "../../support/javaOptions";
 /** Playwright global setup: returns the teardown. */
 export default function startStack() {
   setTestJavaOptions();
-  return startTestStack();
+  // Minifying is a large part of a cold export.
+  return startTestStack({ isMinified: false });
 }

@@ -72,6 +72,12 @@ let stopSharing;
 
 const advanceTime = (seconds = 0) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 
+/** A save in the foreground resolves from a timer. */
+async function runSave(saveAction, ...parameters) {
+  const [result] = await Promise.all([saveAction(...parameters), advanceTime(0.01)]);
+  return result;
+}
+
 function buildLocation(metersLeft) {
   const { lat, lng } = buildFix(delivery, metersLeft, 0);
   return { coords: { latitude: lat, longitude: lng, accuracy: 10 }, timestamp: Date.now() };
@@ -158,8 +164,8 @@ it("keeps sampling and detecting across restarts of the task's process, and repo
   ]);
   expect(queue.listItems()).toEqual([]);
 
-  await confirmStopPrompt(transport.id, delivery.id);
-  await confirmStopPrompt(transport.id, delivery.id);
+  await runSave(confirmStopPrompt, transport.id, delivery.id);
+  await runSave(confirmStopPrompt, transport.id, delivery.id);
   expect(queue.listItems()).toMatchObject([
     { report: { events: [{ type: "arrived", is_detected: true, occurred_at: arrivedAt }] } },
   ]);
@@ -184,7 +190,7 @@ describe("before the first stop", () => {
     expect(localNotifier.showPrompt).toHaveBeenCalledTimes(1);
     expect(await listStoredPings()).toEqual([]);
 
-    await act(() => confirmStopPrompt(transport.id, newBundle.stops[0].id));
+    await runSave(confirmStopPrompt, transport.id, newBundle.stops[0].id);
     await runTask(25);
     expect(await listStoredPings()).toHaveLength(1);
   });
@@ -206,7 +212,11 @@ it("field case Platform timer: a watch that fires once still gives a ping every 
 });
 
 it.each([
-  ["completing offline", () => saveReport(transport.id, buildHandoverInput(delivery)), /Not sharing now/],
+  [
+    "completing offline",
+    () => runSave(saveReport, transport.id, buildHandoverInput(delivery)),
+    /Not sharing now/,
+  ],
   [
     "a cancellation",
     () => receiveTransportFields({ status: "cancelled", is_open: false }),
@@ -283,7 +293,7 @@ it("asks for the background permission only after the disclosure, then starts th
 it("stamps a report with the newest fix without requesting one", async () => {
   await openApp();
   await act(async () => watchCallback(buildLocation(40)));
-  const result = await act(() => saveReport(transport.id, buildEventInput("arrived", delivery)));
+  const result = await runSave(saveReport, transport.id, buildEventInput("arrived", delivery));
   expect(result.report.events[0].lat).toBe(buildFix(delivery, 40, 0).lat);
   expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
 });
@@ -292,7 +302,7 @@ it("explains a denied permission and still saves reports", async () => {
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "denied", canAskAgain: false });
   await openApp();
   expect(screen.getByRole("button", { name: "Open phone settings" })).toBeTruthy();
-  const result = await act(() => saveReport(transport.id, buildEventInput("arrived", delivery)));
+  const result = await runSave(saveReport, transport.id, buildEventInput("arrived", delivery));
   expect(result.report.events[0].lat).toBeNull();
   expect([isTaskStarted, watchCallback]).toEqual([false, null]);
 });
