@@ -3,6 +3,8 @@ import { getPorts, LOOPBACK_HOST } from "./dev/ports";
 import { getChromiumOptions } from "./dev/stack/chromium";
 import { TEST_PORT_OFFSET } from "./dev/stack/environment";
 
+const ACCEPTANCE_TITLE = /acceptance \d|field case|by link/;
+
 export default defineConfig({
   testDir: "tests/e2e",
   outputDir: ".local/browser/results",
@@ -13,6 +15,11 @@ export default defineConfig({
   timeout: 240_000,
   expect: { timeout: 40_000 },
   reporter: "list",
+  // `npm test` runs the first project; both together would exceed its ten minutes on two cores.
+  projects: [
+    { name: "acceptance", grep: ACCEPTANCE_TITLE },
+    { name: "journeys", grepInvert: ACCEPTANCE_TITLE },
+  ],
   use: {
     baseURL: `http://${LOOPBACK_HOST}:${getPorts(TEST_PORT_OFFSET).web}`,
     launchOptions: getChromiumOptions(),
