@@ -1,7 +1,7 @@
 import { collectUserData } from "@tallyway/domain/callables/collectUserData";
 import { deleteAccountCallable, exportUserDataCallable } from "@tallyway/domain/callables/users";
 import { Mutex } from "async-mutex";
-import { reauthenticate } from "../../services/auth/authActions";
+import { reauthenticateUser } from "../../services/auth/authActions";
 import { callServer } from "../../services/firebase/callServer";
 import { shareFile } from "../../services/files/shareFile";
 import { endSession, useSessionEndStore } from "../auth/sessionEnd";
@@ -18,7 +18,7 @@ export async function exportOwnData(): Promise<void> {
 }
 
 export async function deleteOwnAccount(password: string): Promise<void> {
-  await reauthenticate(password);
+  await reauthenticateUser(password);
   useSessionEndStore.setState({ isDeletingAccount: true });
   try {
     await callServer(deleteAccountCallable, {}, CALL_OPTIONS);

@@ -27,7 +27,7 @@ export function sendPasswordReset(email: string): Promise<void> {
 }
 
 /** Renews `auth_time` of the ID token, which the server checks before it deletes an account. */
-export async function reauthenticate(password: string): Promise<void> {
+export async function reauthenticateUser(password: string): Promise<void> {
   const user = await requireCurrentUser(getAuth());
   await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email ?? "", password));
 }

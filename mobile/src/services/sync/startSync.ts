@@ -48,7 +48,7 @@ function createCacheUpdater(engine: SyncEngine, firestore: Firestore, profile: U
 function connectEngine(engine: SyncEngine, firestore: Firestore, profile: UserProfile): () => void {
   const updater = createCacheUpdater(engine, firestore, profile);
 
-  const reconnect = async (): Promise<void> => {
+  const reconnectFirestore = async (): Promise<void> => {
     const { listStatus, bundleStatuses } = useSyncStore.getState();
     updater.startListeners();
     if (![listStatus, ...Object.values(bundleStatuses)].includes("unavailable")) return;
@@ -58,7 +58,7 @@ function connectEngine(engine: SyncEngine, firestore: Firestore, profile: UserPr
   };
   const resumeSync = (restartsRequest: boolean): void => {
     void engine.sender.retryNow({ restartsRequest });
-    reconnect().catch(logFailure);
+    reconnectFirestore().catch(logFailure);
   };
 
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
@@ -77,7 +77,7 @@ function connectEngine(engine: SyncEngine, firestore: Firestore, profile: UserPr
     watchStorage((key) => void engine.reloadKey(key).catch(logFailure)),
   ];
 
-  reconnectListeners = reconnect;
+  reconnectListeners = reconnectFirestore;
   updater.setDisplayedIds(useDisplayedTransportsStore.getState().ids);
   updater.startListeners();
   void engine.retryFailedItems();
@@ -93,7 +93,7 @@ function connectEngine(engine: SyncEngine, firestore: Firestore, profile: UserPr
 export function startSync(profile: UserProfile): () => void {
   let isStopped = false;
   let disconnectEngine: (() => void) | undefined;
-  const start = async (): Promise<void> => {
+  const startEngineSync = async (): Promise<void> => {
     if (isStopped) return;
     try {
       const [engine, firestore] = await Promise.all([
@@ -103,10 +103,10 @@ export function startSync(profile: UserProfile): () => void {
       if (engine && !isStopped) disconnectEngine = connectEngine(engine, firestore, profile);
     } catch (error) {
       logFailure(error);
-      setTimeout(() => void start(), START_RETRY_MS);
+      setTimeout(() => void startEngineSync(), START_RETRY_MS);
     }
   };
-  void start();
+  void startEngineSync();
   return () => {
     isStopped = true;
     disconnectEngine?.();

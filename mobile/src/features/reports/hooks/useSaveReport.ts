@@ -54,7 +54,7 @@ export function useSaveReport(transportId: string): ReportSaver {
     return isConfirmed ? saveReport(transportId, input, { ...options, isOutOfOrderConfirmed: true }) : null;
   }
 
-  async function save(input: ReportInput, options?: SaveOptions): Promise<Report | null> {
+  async function submitReport(input: ReportInput, options?: SaveOptions): Promise<Report | null> {
     if (isLocked.current) return null;
     isLocked.current = true;
     setIsSaving(true);
@@ -77,5 +77,5 @@ export function useSaveReport(transportId: string): ReportSaver {
     }
   }
 
-  return { save, isSaving, errorMessage };
+  return { save: submitReport, isSaving, errorMessage };
 }
