@@ -1,7 +1,6 @@
 import { findUnlicensedFeature, removeUnlicensedParts } from "@tallyway/domain/access/licence";
 import type { Report } from "@tallyway/domain/model/reports";
 import { isEmptyReport, listReportDocuments } from "@tallyway/domain/reports/reportDocuments";
-import { dequal } from "dequal";
 import { getStoredFields, type QueueItem } from "./queueItem";
 import { estimateByteCount, runRequest } from "./runRequest";
 import { isPermitted, type TaskContext, type TaskSelector } from "./sendTask";
@@ -72,12 +71,15 @@ async function readBackItems(context: TaskContext, items: readonly QueueItem[]):
   return storedItems.length;
 }
 
-/** Sends a denied report again without its position or photos, if their flags went off since it was saved. */
+/**
+ * Sends a denied report once more, because one denial can be transient, and without its position or photos
+ * if their flags went off since it was saved.
+ */
 async function resendLicensedParts(context: TaskContext, item: QueueItem): Promise<void> {
   const flags = await runRequest(context, () => context.backend.readLicenceFlags(item.principal_id));
   const isLicensed = flags !== null && findUnlicensedFeature(item.report, flags) === null;
   const report = isLicensed ? removeUnlicensedParts(item.report, flags) : item.report;
-  if (!dequal(report, item.report) && (await commitReports(context, [report]))) {
+  if (isLicensed && (await commitReports(context, [report]))) {
     await updateUnsentItems(context, [item], () => ({ ...getStoredFields(report, null), report }));
   } else {
     await refuseItems(context, [item]);
