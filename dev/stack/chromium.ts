@@ -8,6 +8,7 @@ export function getChromiumOptions(): { executablePath: string; args: string[] }
     args: [
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}, EXCLUDE localhost`,
       "--use-fake-device-for-media-stream",
+      "--use-fake-ui-for-media-stream",
       "--disable-gpu",
       "--disable-quic",
     ],

@@ -132,6 +132,10 @@ test("offline and with the camera denied, a typed reference becomes a transport 
     carriers: [{ ...company.carrier, principal_ids: [company.principal.id, principal.id] }],
   });
   const page = await openApp(await company.createUser("driver"), { permissions: [] });
+  // The test browser answers every camera prompt with a grant.
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException("Denied", "NotAllowedError"));
+  });
 
   await getButton(page, "Scan document").first().click();
   await expect(page.getByText("Camera access is off")).toBeVisible();
