@@ -40,16 +40,20 @@ export default function EstimateLine({
   const time = (isToday ? formatTime : formatDateTime)(estimate.arrival_at, zone);
   const grade = estimate.grade && t(`common:estimateGrade.${estimate.grade}`);
   const tone = estimate.grade ? GRADE_TONES[estimate.grade] : "neutral";
+  // While the truck is at a stop, the screen shows that stop and the first estimate is for the one after it.
+  const isFollowingStop = stopId === undefined && estimate.stop_id !== transport.next_stop_id;
+  const addStopLabel = (text: string): string =>
+    isFollowingStop ? t("estimate.followingStop", { estimate: text }) : text;
   if (isCompact) {
     const label = grade ? t("estimate.compactWithGrade", { time, grade }) : t("estimate.compact", { time });
-    return <Badge icon="time-outline" tone={tone} label={label} />;
+    return <Badge icon="time-outline" tone={tone} label={addStopLabel(label)} />;
   }
   return (
     <DetailLine
       icon="speedometer-outline"
       color="text"
       isStrong
-      text={t(`estimate.${estimate.source}`, { time })}
+      text={addStopLabel(t(`estimate.${estimate.source}`, { time }))}
     >
       {grade && <Badge tone={tone} label={grade} />}
       {estimate.source === "position" && position && (
