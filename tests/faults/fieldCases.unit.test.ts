@@ -2,7 +2,7 @@ import { sweepReports } from "@tallyway/functions/reports/sweepReports";
 import { expect, test } from "vitest";
 import { buildEventInput, buildStopRequest } from "../support/domainFixtures";
 import { withDriver } from "./support/driverFixture";
-import { sleep } from "./support/virtualTime";
+import { waitForTimeout } from "./support/virtualTime";
 
 const HOUR_MS = 3_600_000;
 const FIFTY_STOPS = ["pickup", ...Array(49).fill("delivery")].map((kind) => buildStopRequest(kind));
@@ -45,10 +45,10 @@ test(
   "field case Wrong time: a report from 17:00 that syncs at 19:00 keeps both times",
   withDriver(async ({ server, device, stops, saveReport, goOnline }) => {
     device.network = "offline";
-    await sleep(Date.parse("2027-01-07T17:00:00.000Z") - Date.now());
+    await waitForTimeout(Date.parse("2027-01-07T17:00:00.000Z") - Date.now());
     const { events } = await saveReport(buildEventInput("arrived", stops[0]));
 
-    await sleep(2 * HOUR_MS);
+    await waitForTimeout(2 * HOUR_MS);
     await goOnline();
     await sweepReports(server.context);
 
@@ -114,11 +114,11 @@ for (const network of ["unavailable", "no_response"]) {
       device.network = network;
       for (const stop of stops) await saveProof(stop, { photoCount: 1 });
 
-      await sleep(2 * HOUR_MS);
+      await waitForTimeout(2 * HOUR_MS);
       expect(app.engine.queue.listItems().map(({ stage }) => stage)).toEqual(["unsent", "unsent"]);
 
       device.network = "success";
-      await sleep(0.6 * HOUR_MS);
+      await waitForTimeout(0.6 * HOUR_MS);
       expect(await server.listDocuments("proofs")).toHaveLength(2);
       expect(await server.listDocuments("attachments", { upload_state: "uploaded" })).toHaveLength(4);
     }),
@@ -130,13 +130,13 @@ test(
   withDriver(async ({ world, server, device, stops, saveReport }) => {
     device.network = "late_write";
     await saveReport(buildEventInput("arrived", stops[0]));
-    await sleep(1000);
+    await waitForTimeout(1000);
     device.network = "success";
 
-    await sleep(55_000);
+    await waitForTimeout(55_000);
     expect(await server.listDocuments("events", { type: "arrived" })).toHaveLength(1);
     await sweepReports(server.context);
-    await sleep(HOUR_MS);
+    await waitForTimeout(HOUR_MS);
     await sweepReports(server.context);
 
     expect(world.requestLog.filter(({ name }) => name === "commitReports")).toHaveLength(2);

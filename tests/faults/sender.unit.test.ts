@@ -6,7 +6,7 @@ import { getItemState } from "@tallyway/mobile/src/services/queue/queueItem";
 import { expect, test, vi } from "vitest";
 import { buildEventInput, buildHandoverInput, buildStopRequest } from "../support/domainFixtures";
 import { withDriver } from "./support/driverFixture";
-import { sleep } from "./support/virtualTime";
+import { waitForTimeout } from "./support/virtualTime";
 
 const HOUR_MS = 3_600_000;
 const THREE_STOP_ORDER = {
@@ -25,10 +25,10 @@ test(
   withDriver(async ({ world, device, app, stops, saveReport }) => {
     device.network = "unavailable";
     await saveReport(buildEventInput("arrived", stops[0]));
-    await sleep(1000);
+    await waitForTimeout(1000);
     device.clockOffsetMs = -24 * HOUR_MS;
 
-    await sleep(1.6 * HOUR_MS);
+    await waitForTimeout(1.6 * HOUR_MS);
 
     const times = listRequests(world, "commitReports").map(({ time }) => time);
     const delaysInSeconds = times.slice(1).map((time, index) => Math.floor((time - times[index]) / 1000));
@@ -43,7 +43,7 @@ for (const network of ["unavailable", "no_response"]) {
     withDriver(async ({ server, device, app, stops, saveProof }) => {
       device.network = network;
       await saveProof(stops[0]);
-      await sleep(1000);
+      await waitForTimeout(1000);
       Object.assign(device, { network: "success", clockOffsetMs: HOUR_MS });
       const startTime = Date.now();
 
@@ -61,7 +61,7 @@ test(
     device.network = "aborted";
     await saveReport(buildEventInput("arrived", stops[0]));
 
-    await sleep(10_000);
+    await waitForTimeout(10_000);
 
     expect(listRequests(world, "commitReports")).toHaveLength(4);
   }),
@@ -72,10 +72,10 @@ test(
   withDriver(async ({ world, device, app, stops, saveReport, saveProof }) => {
     device.chooseOutcome = ({ name }) => (name === "put" ? "no_response" : "success");
     const { id } = await saveProof(stops[0]);
-    await sleep(2000);
+    await waitForTimeout(2000);
 
     await saveReport(buildEventInput("arrived", stops[1]));
-    await sleep(0);
+    await waitForTimeout(0);
 
     const [, , uploadSignal] = listRequests(world, "put")[0].parameters;
     expect(uploadSignal.aborted).toBe(true);
@@ -89,12 +89,12 @@ test(
   withDriver(async ({ server, device, app, stops, saveProof }) => {
     device.isSessionExpired = true;
     await saveProof(stops[0]);
-    await sleep(HOUR_MS);
+    await waitForTimeout(HOUR_MS);
     expect(app.engine.sender.getStatus().isPaused).toBe(true);
     expect(app.engine.queue.listItems()).toMatchObject([{ stage: "unsent", attempt_count: 0 }]);
 
     device.isSessionExpired = false;
-    await sleep(40_000);
+    await waitForTimeout(40_000);
 
     expect(await server.listDocuments("proofs")).toHaveLength(1);
     expect(app.engine.sender.getStatus().isPaused).toBe(false);
@@ -130,10 +130,10 @@ test(
   withDriver(async ({ server, app, transportId, stops, saveProof }) => {
     await server.sendReports(transportId, [buildHandoverInput(stops[0])]);
     await saveProof(stops[0]);
-    await sleep(5000);
+    await waitForTimeout(5000);
     await sweepReports(server.context);
 
-    await sleep(60_000);
+    await waitForTimeout(60_000);
 
     expect(app.engine.queue.listItems()).toMatchObject([{ stage: "filed", failure_reason: "stop_finished" }]);
   }),
@@ -221,7 +221,7 @@ test(
     for (let index = 0; index < 5; index++) {
       if (index === 3)
         await changeTransport(server.context, transportId, (change) => cancelTransport(change, null));
-      await sleep(1000);
+      await waitForTimeout(1000);
       await app.engine.enqueuePing(transportId, device.createFix());
     }
 
@@ -239,7 +239,7 @@ test(
     await app.engine.enqueuePing(transportId, device.createFix());
     const secondTab = await device.openApp(1);
     await app.engine.enqueuePing(transportId, device.createFix());
-    await sleep(1000);
+    await waitForTimeout(1000);
     device.network = "success";
     await secondTab.engine.sender.retryNow();
 
@@ -260,7 +260,7 @@ test(
     const scan = buildScan(world);
     await app.engine.saveScan(scan, []);
 
-    await sleep(HOUR_MS);
+    await waitForTimeout(HOUR_MS);
     expect(app.engine.getBundles().has(scan.id)).toBe(true);
     await app.receiveSnapshots();
 
@@ -275,7 +275,7 @@ test(
     const scan = buildScan(world);
     await server.setLicenceFlags("principal-1", { scan_intake: false });
     await app.engine.saveScan(scan, []);
-    await sleep(5000);
+    await waitForTimeout(5000);
     await server.setLicenceFlags("principal-1", { scan_intake: true });
     const [{ id }] = await server.listDocuments("failedReports");
 
@@ -293,7 +293,7 @@ test(
   withDriver(async ({ server, device, transportId, saveReport }) => {
     const secondTab = await device.openApp(1);
     await saveReport({ kind: "incident", type: "damage", description: "A pallet is broken" });
-    await sleep(5000);
+    await waitForTimeout(5000);
     await sweepReports(server.context);
     await secondTab.receiveSnapshots();
     expect(secondTab.engine.getBundles().get(transportId).incidents).toHaveLength(1);

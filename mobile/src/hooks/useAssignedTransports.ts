@@ -8,7 +8,7 @@ interface AssignedTransports {
   /** `unavailable`: nothing is cached and the server has not answered. */
   status: "loading" | "ready" | "unavailable";
   bundles: TransportBundle[];
-  refresh: () => Promise<void>;
+  refreshList: () => Promise<void>;
   isRefreshing: boolean;
 }
 
@@ -21,9 +21,9 @@ export function useAssignedTransports(): AssignedTransports {
     return !isLoaded || (listStatus === "loading" && isOnline) ? "loading" : "unavailable";
   });
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const refresh = useCallback(() => {
+  const refreshList = useCallback(() => {
     setIsRefreshing(true);
     return refreshTransports().finally(() => setIsRefreshing(false));
   }, []);
-  return { status, bundles, refresh, isRefreshing };
+  return { status, bundles, refreshList, isRefreshing };
 }

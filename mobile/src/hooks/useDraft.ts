@@ -7,7 +7,7 @@ interface Draft<Value> {
   value: Value;
   setValue: (action: SetStateAction<Value>) => void;
   /** Removes the stored draft. `value` stays, so that a closing screen does not flash empty. */
-  clear: () => Promise<void>;
+  clearDraft: () => Promise<void>;
   isLoaded: boolean;
 }
 
@@ -56,11 +56,11 @@ export function useDraft<Value>(key: string, initialValue: Value): Draft<Value> 
     },
     [userId, key],
   );
-  const clear = useCallback(
+  const clearDraft = useCallback(
     () => removeDraft(getPriorityStorage(), userId, key).catch(logFailure),
     [userId, key],
   );
 
   const isLoaded = state?.key === key;
-  return { value: isLoaded ? state.value : initialValue, setValue, clear, isLoaded };
+  return { value: isLoaded ? state.value : initialValue, setValue, clearDraft, isLoaded };
 }

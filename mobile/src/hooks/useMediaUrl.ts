@@ -9,7 +9,7 @@ interface MediaUrl {
 }
 
 /** Returns a URL of the file: this device's copy if there is one, otherwise the server's. */
-export function useMediaUrl({ local_uri, remote_key }: MediaSource): MediaUrl & { retry: () => void } {
+export function useMediaUrl({ local_uri, remote_key }: MediaSource): MediaUrl & { retryLoading: () => void } {
   const isOnline = useIsOnline();
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState<MediaUrl & { fileId: string }>();
@@ -31,7 +31,7 @@ export function useMediaUrl({ local_uri, remote_key }: MediaSource): MediaUrl & 
     };
   }, [fileId, local_uri, remote_key, isOnline]);
 
-  const retry = useCallback(() => setAttemptCount((count) => count + 1), []);
+  const retryLoading = useCallback(() => setAttemptCount((count) => count + 1), []);
   const { status, url } = result?.fileId === fileId ? result : ({ status: "loading", url: null } as const);
-  return { status, url, retry };
+  return { status, url, retryLoading };
 }

@@ -8,7 +8,7 @@ import { useIsOnline } from "../store/networkStore";
 import { useLicenceFlags } from "../store/sessionStore";
 import { useSyncStore } from "../store/syncStore";
 
-type TransportBundleResult = { retry: () => Promise<void> } & (
+type TransportBundleResult = { retryLoading: () => Promise<void> } & (
   | { status: "ready"; bundle: TransportBundle; flags: LicenceFlags }
   | { status: "loading" | "not_found" | "unavailable"; bundle: null; flags: null }
 );
@@ -28,8 +28,8 @@ export function useTransportBundle(transportId: string): TransportBundleResult {
     [transportId, isValidId],
   );
 
-  if (bundle && flags) return { status: "ready", bundle, flags, retry: refreshTransports };
-  const result = { bundle: null, flags: null, retry: refreshTransports };
+  if (bundle && flags) return { status: "ready", bundle, flags, retryLoading: refreshTransports };
+  const result = { bundle: null, flags: null, retryLoading: refreshTransports };
   if (!isValidId || listenerStatus === "denied") return { ...result, status: "not_found" };
   const isUnavailable =
     listenerStatus === "unavailable" || listenerStatus === "error" || (isLoaded && !isOnline);

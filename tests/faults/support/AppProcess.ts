@@ -3,7 +3,7 @@ import { canReportOnTransport } from "@tallyway/domain/access/visibility";
 import { CacheUpdater } from "@tallyway/mobile/src/services/cache/CacheUpdater";
 import { SYSTEM_CLOCK } from "@tallyway/mobile/src/services/sync/clock";
 import { SyncEngine } from "@tallyway/mobile/src/services/sync/SyncEngine";
-import { sleep } from "./virtualTime";
+import { waitForTimeout } from "./virtualTime";
 
 /** Every server change of a transport writes the transport document, so an unchanged one brackets a snapshot. */
 async function readConsistentBundle(server, transportId) {
@@ -122,7 +122,7 @@ export class AppProcess {
     let lastOperation = Promise.resolve();
     const createMethod = (name, isWrite) => (key, value) => {
       const result = lastOperation.then(async () => {
-        if (world.random.getFraction() < 0.1) await sleep(world.random.getInteger(20));
+        if (world.random.getFraction() < 0.1) await waitForTimeout(world.random.getInteger(20));
         if (!this.isRunning) return undefined;
         const methodResult = await storage[name](key, value);
         for (const app of isWrite ? processes : []) if (app !== this) app?.changedKeys.add(key);

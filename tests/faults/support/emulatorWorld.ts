@@ -12,7 +12,7 @@ import { onTestFinished } from "vitest";
 import { LOOPBACK_HOST } from "../../../dev/ports";
 import { createTestServer, TEST_PORTS } from "../../support/testServer";
 import { startFaultyProxy } from "./faultyProxy";
-import { sleep } from "./virtualTime";
+import { waitForTimeout } from "./virtualTime";
 
 /** A scenario's pause shrinks to at most this much real time. */
 const MAX_PAUSE_MS = 30;
@@ -85,7 +85,7 @@ export function createEmulatorWorld(random) {
     connectDevice,
     readMedia: async (remoteKey) => (await readMedia(server.context, remoteKey))?.bytes,
     passTime: async (delayMs) => {
-      await sleep(Math.min(delayMs, MAX_PAUSE_MS));
+      await waitForTimeout(Math.min(delayMs, MAX_PAUSE_MS));
       if (delayMs > 1000) await Promise.all(proxies.map((proxy) => proxy.waitUntilIdle()));
     },
   };

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { buffer } from "node:stream/consumers";
 import { LOOPBACK_HOST } from "../../../dev/ports";
-import { sleep } from "./virtualTime";
+import { waitForTimeout } from "./virtualTime";
 
 const LATE_WRITE_DELAY_MS = 300;
 
@@ -26,7 +26,7 @@ export async function startFaultyProxy(chooseOutcome, forwardRequest) {
     if (outcome === "offline" || outcome === "no_response") return outgoing.destroy();
     if (outcome === "late_write") {
       outgoing.destroy();
-      await sleep(LATE_WRITE_DELAY_MS);
+      await waitForTimeout(LATE_WRITE_DELAY_MS);
     }
     const response = await forwardRequest(request);
     const body = Buffer.from(await response.arrayBuffer());

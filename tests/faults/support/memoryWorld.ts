@@ -5,7 +5,7 @@ import { createServerActions } from "../../support/serverActions";
 import { createMemoryBackend } from "./memoryBackend";
 import { createStatusError, MemoryDatabase } from "./MemoryDatabase";
 import { createMemoryFirestore } from "./memoryFirestore";
-import { sleep } from "./virtualTime";
+import { waitForTimeout } from "./virtualTime";
 
 function waitForever() {
   return new Promise(() => undefined);
@@ -13,14 +13,16 @@ function waitForever() {
 
 async function transmitRequest(random, device, name, request) {
   const outcome = device.chooseOutcome({ name });
-  await sleep(outcome === "late_write" ? 60_000 + random.getInteger(240_000) : 20 + random.getInteger(300));
+  await waitForTimeout(
+    outcome === "late_write" ? 60_000 + random.getInteger(240_000) : 20 + random.getInteger(300),
+  );
   if (outcome === "no_response") return waitForever();
   if (outcome === "aborted") throw new ServerError("aborted", "Injected contention");
   if (outcome === "offline" || outcome === "unavailable")
     throw new ServerError("unavailable", "Injected outage");
   const response = request();
   await response.catch(() => undefined);
-  await sleep(20 + random.getInteger(300));
+  await waitForTimeout(20 + random.getInteger(300));
   return outcome === "success" ? response : waitForever();
 }
 
@@ -31,13 +33,13 @@ async function transmitRequest(random, device, name, request) {
 export function createMemoryWorld(random) {
   const database = new MemoryDatabase();
   const mediaFiles = new Map();
-  const world = { random, tasks: [], requestLog: [], serverFailureRate: 0, passTime: sleep };
+  const world = { random, tasks: [], requestLog: [], serverFailureRate: 0, passTime: waitForTimeout };
 
   const injectFailure = () => {
     if (random.getFraction() < world.serverFailureRate) throw createStatusError("UNAVAILABLE", "injected");
   };
   const runUnreliably = async (operation) => {
-    if (random.getFraction() < 0.4) await sleep(random.getInteger(80));
+    if (random.getFraction() < 0.4) await waitForTimeout(random.getInteger(80));
     injectFailure();
     const result = operation();
     injectFailure();
@@ -66,7 +68,7 @@ export function createMemoryWorld(random) {
           },
         ]),
       );
-    const put = async (localUri) => {
+    const uploadFile = async (localUri) => {
       const bytes = device.files.get(localUri);
       if (!bytes) throw new ServerError(MISSING_FILE_CODE, `File ${localUri} is missing`);
       const remoteKey = `${userId}/${createHash("sha256").update(bytes).digest("hex")}`;
@@ -75,7 +77,7 @@ export function createMemoryWorld(random) {
     };
     return {
       backend: routeMethods(createMemoryBackend(database, world.handlerServer, userId)),
-      mediaStore: routeMethods({ put }),
+      mediaStore: routeMethods({ put: uploadFile }),
     };
   };
   return world;

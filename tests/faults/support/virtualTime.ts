@@ -3,7 +3,7 @@ import { setImmediate as flushMicrotasks } from "node:timers/promises";
 const START_TIME = Date.parse("2027-01-07T06:00:00.000Z");
 const MAX_TIMER_COUNT = 500_000;
 
-export function sleep(delayMs) {
+export function waitForTimeout(delayMs) {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 

@@ -44,7 +44,7 @@ test("a cleared draft does not return", async () => {
   const hook = await renderDraft("stop-1");
   await appendEntries(hook, ["photo"]);
 
-  await hook.result.current.clear();
+  await hook.result.current.clearDraft();
 
   expect((await renderDraft("stop-1")).result.current.value).toEqual([]);
 });

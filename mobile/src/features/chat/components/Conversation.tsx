@@ -36,14 +36,14 @@ export default function Conversation({
   const styles = useStyles();
   const userId = useProfile().id;
   const isOnline = useIsOnline();
-  const { status, messages, isServerUnreachable, loadOlderMessages, retry } = useMessages(channelId);
+  const { status, messages, isServerUnreachable, loadOlderMessages, retryLoading } = useMessages(channelId);
   useReadReceipts(channelId, messages);
   const isDisconnected = !isOnline || isServerUnreachable;
 
   if (status === "denied" || status === "error") {
     return (
       <Screen title={title}>
-        <ErrorState message={status === "denied" ? t("notFound") : undefined} onRetry={retry} />
+        <ErrorState message={status === "denied" ? t("notFound") : undefined} onRetry={retryLoading} />
       </Screen>
     );
   }

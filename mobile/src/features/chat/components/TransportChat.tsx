@@ -12,13 +12,13 @@ import Conversation from "./Conversation";
 export default function TransportChat({ transportId }: { transportId: string }): ReactElement {
   const { t } = useTranslation("chat");
   const { popTo } = useAppNavigation();
-  const { status, bundle, flags, retry } = useTransportBundle(transportId);
+  const { status, bundle, flags, retryLoading } = useTransportBundle(transportId);
 
   if (status !== "ready" || !flags.chat) {
     return (
       <Screen title={t("title")}>
         {status === "loading" && <LoadingState />}
-        {status === "unavailable" && <ErrorState message={t("unavailable")} onRetry={retry} />}
+        {status === "unavailable" && <ErrorState message={t("unavailable")} onRetry={retryLoading} />}
         {status === "not_found" && <EmptyState icon="search-outline" message={t("notFound")} />}
         {status === "ready" && <EmptyState icon="lock-closed-outline" message={t("notLicensed")} />}
       </Screen>

@@ -11,7 +11,7 @@ interface Messages {
   messages: StoredMessage[];
   isServerUnreachable: boolean;
   loadOlderMessages: () => void;
-  retry: () => void;
+  retryLoading: () => void;
 }
 
 export function useMessages(channelId: string): Messages {
@@ -20,7 +20,7 @@ export function useMessages(channelId: string): Messages {
     (listener: WatchListener<StoredMessage[]>) => watchMessages(channelId, messageLimit, listener),
     [channelId, messageLimit],
   );
-  const { status, data, isFromCache, retry } = useSubscription(subscribe);
+  const { status, data, isFromCache, retryLoading } = useSubscription(subscribe);
   // The previous result stays on screen while a larger one loads.
   const [messages, setMessages] = useState<StoredMessage[]>([]);
   if (data && data !== messages) setMessages(data);
@@ -29,7 +29,7 @@ export function useMessages(channelId: string): Messages {
     status,
     messages,
     isServerUnreachable: isFromCache,
-    retry,
+    retryLoading,
     loadOlderMessages: () => {
       // Doubling keeps the total number of document reads linear in the messages shown.
       if (data?.length === messageLimit && !isFromCache) setMessageLimit(messageLimit * 2);

@@ -33,7 +33,7 @@ export default function AssignSheet({ transports, onClose, onAssigned }: Props):
   const { t } = useTranslation(["dispatch", "common", "team"]);
   const styles = useStyles();
   const profile = useProfile();
-  const { members, hasFailed, retry } = useTeam();
+  const { members, hasFailed, retryLoading } = useTeam();
   const { runAction, isPending, errorMessage } = useServerAction("inline");
   const onlyTransport = transports.length === 1 ? transports[0] : undefined;
   const currentChoice = { driverId: onlyTransport?.driver_id, plate: onlyTransport?.vehicle_plate };
@@ -127,7 +127,7 @@ export default function AssignSheet({ transports, onClose, onAssigned }: Props):
           onChangeText={setSearchText}
         />
       )}
-      {!members && (hasFailed ? <ErrorState onRetry={retry} /> : <LoadingState />)}
+      {!members && (hasFailed ? <ErrorState onRetry={retryLoading} /> : <LoadingState />)}
       {members && matches.length === 0 && <EmptyState icon="search-outline" message={t("team:noMatches")} />}
       <View role="radiogroup" aria-label={t("filters.driver")} style={styles.options}>
         {matches.slice(0, rowLimit).map((driver) => (

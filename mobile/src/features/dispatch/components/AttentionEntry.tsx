@@ -15,7 +15,7 @@ interface Props {
   topic: AttentionTopic;
   title: string;
   description: string;
-  fix: { label: string; run: () => void } | null;
+  fix: { label: string; onPress: () => void } | null;
   markHandled?: () => Promise<unknown>;
 }
 
@@ -40,7 +40,7 @@ export default function AttentionEntry({ topic, title, description, fix, markHan
         </View>
       </View>
       <View style={styles.actions}>
-        {fix && <Button variant="text" label={fix.label} style={styles.fix} onPress={fix.run} />}
+        {fix && <Button variant="text" label={fix.label} style={styles.fix} onPress={fix.onPress} />}
         {markHandled && isWide && (
           <Button
             variant="text"

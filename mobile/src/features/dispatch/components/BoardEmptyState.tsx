@@ -23,7 +23,7 @@ export default function BoardEmptyState({
     return (
       <ErrorState
         message={t(isOnline ? "common:errors.unreachable" : "common:errors.offline")}
-        onRetry={page.retry}
+        onRetry={page.retryLoading}
       />
     );
   if (isAttentionView(filters.view))

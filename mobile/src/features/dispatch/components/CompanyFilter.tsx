@@ -14,7 +14,7 @@ export default function CompanyFilter({
   const { t } = useTranslation("dispatch");
   const { setParams } = useAppNavigation();
   const [hasOpened, setHasOpened] = useState(false);
-  const { paramName, companies, hasFailed, retry } = useCounterparties(
+  const { paramName, companies, hasFailed, retryLoading } = useCounterparties(
     hasOpened || filters.carrier !== undefined,
   );
   return (
@@ -25,7 +25,7 @@ export default function CompanyFilter({
       options={companies?.map(({ id, name }) => ({ value: id, label: name }))}
       onChange={(companyId) => setParams({ [paramName]: companyId })}
       onOpen={() => setHasOpened(true)}
-      onRetry={hasFailed ? retry : undefined}
+      onRetry={hasFailed ? retryLoading : undefined}
     />
   );
 }

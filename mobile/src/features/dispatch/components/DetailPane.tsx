@@ -39,7 +39,7 @@ export default function DetailPane({ transportId }: { transportId: string }): Re
         <ScrollView key={transportId} contentContainerStyle={styles.content}>
           <TransportDetailView
             transportId={transportId}
-            actions={(bundle) => <DispatchActions bundle={bundle} />}
+            renderActions={(bundle) => <DispatchActions bundle={bundle} />}
           />
         </ScrollView>
       ) : (

@@ -106,7 +106,7 @@ export default function FailedReportsSheet({ transportId, reference, onClose }: 
       watchTransportFailedReports(carrierId, transportId, listener),
     [carrierId, transportId],
   );
-  const { data, status, retry } = useSubscription(subscribe);
+  const { data, status, retryLoading } = useSubscription(subscribe);
   const failedReports =
     data && [...data].sort((left, right) => getReportTime(left).localeCompare(getReportTime(right)));
   return (
@@ -114,7 +114,7 @@ export default function FailedReportsSheet({ transportId, reference, onClose }: 
       <AppText variant="small" color="secondaryText">
         {t("failedReports.explanation")}
       </AppText>
-      {!failedReports && (status === "loading" ? <LoadingState /> : <ErrorState onRetry={retry} />)}
+      {!failedReports && (status === "loading" ? <LoadingState /> : <ErrorState onRetry={retryLoading} />)}
       {failedReports?.length === 0 && (
         <EmptyState icon="checkmark-circle-outline" message={t("failedReports.empty")} />
       )}

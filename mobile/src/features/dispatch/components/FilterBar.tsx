@@ -18,7 +18,7 @@ function DriverFilter({ driverId }: { driverId: string | undefined }): ReactNode
   const { t } = useTranslation("dispatch");
   const { setParams } = useAppNavigation();
   const [hasOpened, setHasOpened] = useState(false);
-  const { members, hasFailed, retry } = useTeam(hasOpened || driverId !== undefined);
+  const { members, hasFailed, retryLoading } = useTeam(hasOpened || driverId !== undefined);
   return (
     <FilterMenu
       label={t("filters.driver")}
@@ -29,7 +29,7 @@ function DriverFilter({ driverId }: { driverId: string | undefined }): ReactNode
         .map(({ id, display_name }) => ({ value: id, label: display_name }))}
       onChange={(driver) => setParams({ driver })}
       onOpen={() => setHasOpened(true)}
-      onRetry={hasFailed ? retry : undefined}
+      onRetry={hasFailed ? retryLoading : undefined}
     />
   );
 }

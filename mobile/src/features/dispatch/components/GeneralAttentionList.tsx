@@ -28,7 +28,7 @@ export default function GeneralAttentionList({
             topic="failed_reports"
             title={t("attention.failedScan", { reference: failedScan.reference })}
             description={t(`common:failureReason.${failedScan.failure_reason}`)}
-            fix={{ label: t("attention.fixes.reviewReports"), run: () => setOpenScan(failedScan) }}
+            fix={{ label: t("attention.fixes.reviewReports"), onPress: () => setOpenScan(failedScan) }}
           />
         ))}
         {unreadChats.map(({ channel_id, title, last_author_name: name, last_message_text: text }) => (
@@ -41,7 +41,7 @@ export default function GeneralAttentionList({
             }
             fix={{
               label: t("attention.fixes.reply"),
-              run: () => navigate("Chat", { channelId: channel_id }),
+              onPress: () => navigate("Chat", { channelId: channel_id }),
             }}
             markHandled={() => callServer(markMessagesReadCallable, { channel_id })}
           />

@@ -84,7 +84,7 @@ export default function TransportAttentionEntry({ transport, item, onOpenTranspo
         topic={kind}
         title={t(`attention.topics.${kind}`)}
         description={describeItem()}
-        fix={runFix ? { label: t(`attention.fixes.${fixName}`), run: runFix } : null}
+        fix={runFix ? { label: t(`attention.fixes.${fixName}`), onPress: runFix } : null}
         markHandled={() =>
           callServer(markAttentionHandledCallable, { transport_id: transportId, kind, fingerprint })
         }

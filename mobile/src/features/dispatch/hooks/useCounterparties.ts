@@ -9,7 +9,7 @@ export interface Counterparties {
   /** Sorted by name; undefined until loaded. */
   companies: { id: string; name: string }[] | undefined;
   hasFailed: boolean;
-  retry: () => void;
+  retryLoading: () => void;
 }
 
 /** A dispatcher's principals, or a stakeholder's carriers, which load once `isEnabled`. */
@@ -25,6 +25,6 @@ export function useCounterparties(isEnabled = true): Counterparties {
     paramName: isStakeholder ? "carrier" : "principal",
     companies: companies && [...companies].sort((left, right) => left.name.localeCompare(right.name)),
     hasFailed: carrierList.error !== undefined,
-    retry: () => void carrierList.mutate(),
+    retryLoading: () => void carrierList.mutate(),
   };
 }

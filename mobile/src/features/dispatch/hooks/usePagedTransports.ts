@@ -22,7 +22,7 @@ export interface PagedTransports {
   hasMore: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
-  retry: () => void;
+  retryLoading: () => void;
 }
 
 interface ListState {
@@ -51,7 +51,7 @@ export function usePagedTransports(listKey: string, transportQueries: TransportQ
       ),
     [queries, limit],
   );
-  const { data, status, isFromCache, retry } = useSubscription(subscribe);
+  const { data, status, isFromCache, retryLoading } = useSubscription(subscribe);
   const currentPage = useMemo(
     () => (data || queries.length === 0 ? joinResults(data ?? [], limit) : undefined),
     [data, limit, queries],
@@ -75,6 +75,6 @@ export function usePagedTransports(listKey: string, transportQueries: TransportQ
     loadMore: () => {
       if (hasMore) setList({ ...list, limit: limit * 2, previousPage: page });
     },
-    retry,
+    retryLoading,
   };
 }

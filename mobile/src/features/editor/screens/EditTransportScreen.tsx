@@ -61,21 +61,21 @@ function DraftLoader({ title, bundle }: { title: string; bundle: TransportBundle
         .sort((left, right) => left.created_at.localeCompare(right.created_at) || left.seq - right.seq)}
       draft={draft.value}
       saveDraft={draft.setValue}
-      clearDraft={draft.clear}
+      clearDraft={draft.clearDraft}
     />
   );
 }
 
 function TransportLoader({ transportId }: { transportId: string }): ReactNode {
   const { t } = useTranslation("editor");
-  const { status, bundle, flags, retry } = useTransportBundle(transportId);
+  const { status, bundle, flags, retryLoading } = useTransportBundle(transportId);
   const restriction = status === "ready" ? findEditRestriction(bundle.transport, flags) : null;
   if (status === "ready" && restriction === null)
     return <DraftLoader title={t("editTitle")} bundle={bundle} />;
   return (
     <Screen title={t("editTitle")}>
       {status === "loading" && <LoadingState />}
-      {status === "unavailable" && <ErrorState onRetry={retry} />}
+      {status === "unavailable" && <ErrorState onRetry={retryLoading} />}
       {status === "not_found" && <EmptyState icon="search-outline" message={t("notFound")} />}
       {restriction && <EmptyState icon="lock-closed-outline" message={t(`restrictions.${restriction}`)} />}
     </Screen>

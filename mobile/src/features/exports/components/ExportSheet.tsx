@@ -15,8 +15,8 @@ type Props = { transportQuery: TransportQuery; onClose: () => void };
 export default function ExportSheet({ transportQuery, onClose }: Props): ReactElement {
   const { t } = useTranslation(["exports", "common"]);
   const { run, startExport, cancelExport } = useExportRun(transportQuery);
-  const save = useServerAction("inline");
-  const errorMessage = run.status === "idle" ? run.errorMessage : save.errorMessage;
+  const saveAction = useServerAction("inline");
+  const errorMessage = run.status === "idle" ? run.errorMessage : saveAction.errorMessage;
   const footer =
     run.status === "finished" ? (
       <>
@@ -24,8 +24,8 @@ export default function ExportSheet({ transportQuery, onClose }: Props): ReactEl
         <Button
           variant="text"
           label={t("saveAgain")}
-          isLoading={save.isPending}
-          onPress={() => save.runAction(run.saveFile)}
+          isLoading={saveAction.isPending}
+          onPress={() => saveAction.runAction(run.saveFile)}
         />
       </>
     ) : (

@@ -14,7 +14,7 @@ export interface FleetVehicle {
 interface Fleet {
   status: "loading" | "ready" | "unlicensed" | "failed";
   vehicles: FleetVehicle[];
-  retry: () => void;
+  retryLoading: () => void;
 }
 
 /** The running transports of the user's company whose principal has `map` and `gps`, by reference. */
@@ -64,11 +64,11 @@ export function useFleet(isEnabled: boolean): Fleet {
       }));
   }, [transports.data, positions.data, licensedPrincipalIds]);
 
-  const retry = (): void => {
-    transports.retry();
-    positions.retry();
+  const retryLoading = (): void => {
+    transports.retryLoading();
+    positions.retryLoading();
   };
-  if (isUnlicensed) return { status: "unlicensed", vehicles: [], retry };
+  if (isUnlicensed) return { status: "unlicensed", vehicles: [], retryLoading };
   const status = [transports.status, positions.status].find((candidate) => candidate !== "ready") ?? "ready";
-  return { status: status === "ready" || status === "loading" ? status : "failed", vehicles, retry };
+  return { status: status === "ready" || status === "loading" ? status : "failed", vehicles, retryLoading };
 }

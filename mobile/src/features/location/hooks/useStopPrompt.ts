@@ -8,7 +8,7 @@ interface PendingStopPrompt {
   type: StopPrompt["type"];
   stopId: string;
   detectedAt: string;
-  dismiss: () => void;
+  dismissPrompt: () => void;
 }
 
 /** Returns the newest detected arrival or departure that the driver has not answered. */
@@ -22,6 +22,6 @@ export function useStopPrompt(bundle: TransportBundle): PendingStopPrompt | null
     type: prompt.type,
     stopId: prompt.stop_id,
     detectedAt: prompt.occurred_at,
-    dismiss: () => void dismissStopPrompt(transportId, prompt.stop_id).catch(logLocationError),
+    dismissPrompt: () => void dismissStopPrompt(transportId, prompt.stop_id).catch(logLocationError),
   };
 }

@@ -33,7 +33,7 @@ export default function MapFrame({
 }: Props): ReactElement {
   const { t } = useTranslation(["map", "common"]);
   const styles = useStyles();
-  const { Canvas, hasFailed, reportFailure, retry } = useMapCanvas();
+  const { Canvas, hasFailed, reportFailure, retryLoading } = useMapCanvas();
   const { camera, changeZoom, moveCamera, handleLayout, handleCameraChange } = controller;
   const sizeStyle: StyleProp<ViewStyle> = cardHeight ? [styles.card, { height: cardHeight }] : styles.fill;
   return (
@@ -44,7 +44,7 @@ export default function MapFrame({
             icon="map-outline"
             message={t("unavailable")}
             actionLabel={t("common:actions.retry")}
-            onAction={retry}
+            onAction={retryLoading}
           />
         </ScrollView>
       )}

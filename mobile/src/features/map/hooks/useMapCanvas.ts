@@ -7,7 +7,7 @@ interface MapCanvasLoader {
   Canvas: ComponentType<MapCanvasProps> | null;
   hasFailed: boolean;
   reportFailure: () => void;
-  retry: () => void;
+  retryLoading: () => void;
 }
 
 export function useMapCanvas(): MapCanvasLoader {
@@ -20,5 +20,10 @@ export function useMapCanvas(): MapCanvasLoader {
       .geo.loadMapCanvas()
       .then((module) => setCanvas(() => module.default), reportFailure);
   }, [hasFailed, reportFailure]);
-  return { Canvas: hasFailed ? null : Canvas, hasFailed, reportFailure, retry: () => setHasFailed(false) };
+  return {
+    Canvas: hasFailed ? null : Canvas,
+    hasFailed,
+    reportFailure,
+    retryLoading: () => setHasFailed(false),
+  };
 }

@@ -10,7 +10,7 @@ import FleetView from "../components/FleetView";
 export default function FleetMapScreen(): ReactElement {
   const { t } = useTranslation(["map", "common"]);
   // Tabs stay mounted, and a hidden map would still read every ping of the fleet.
-  const { status, vehicles, retry } = useFleet(useIsFocused());
+  const { status, vehicles, retryLoading } = useFleet(useIsFocused());
   return (
     <Screen
       variant="tab"
@@ -20,7 +20,7 @@ export default function FleetMapScreen(): ReactElement {
       isFullWidth
     >
       {status === "unlicensed" && <EmptyState icon="lock-closed-outline" message={t("unlicensed")} />}
-      {status === "failed" && <ErrorState message={t("common:errors.unreachable")} onRetry={retry} />}
+      {status === "failed" && <ErrorState message={t("common:errors.unreachable")} onRetry={retryLoading} />}
       {(status === "loading" || status === "ready") && (
         <FleetView vehicles={vehicles} isLoading={status === "loading"} />
       )}

@@ -14,11 +14,13 @@ import TransportMap from "../components/TransportMap";
 export default function TransportMapScreen(): ReactElement {
   const { t } = useTranslation(["map", "common"]);
   const { transportId } = useRouteParams("TransportMap");
-  const { status, bundle, flags, retry } = useTransportBundle(transportId);
+  const { status, bundle, flags, retryLoading } = useTransportBundle(transportId);
   return (
     <Screen title={t("title")} subtitle={bundle?.transport.reference} isScrollable={false} isFullWidth>
       {status === "loading" && <LoadingState />}
-      {status === "unavailable" && <ErrorState message={t("common:errors.unreachable")} onRetry={retry} />}
+      {status === "unavailable" && (
+        <ErrorState message={t("common:errors.unreachable")} onRetry={retryLoading} />
+      )}
       {status === "not_found" && <EmptyState icon="search-outline" message={t("notFound")} />}
       {flags?.map === false && <EmptyState icon="lock-closed-outline" message={t("unlicensed")} />}
       {bundle && flags.map && (

@@ -71,10 +71,10 @@ function CompanyRow({ companyName, filters, loadedAt }: Props & { companyName: s
 /** The figures for each principal, or for each carrier of a stakeholder. */
 export default function CompanyBreakdown({ filters, loadedAt }: Props): ReactNode {
   const { t } = useTranslation(["overview", "common"]);
-  const { paramName, companies, hasFailed, retry } = useCounterparties();
+  const { paramName, companies, hasFailed, retryLoading } = useCounterparties();
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   if (filters[paramName] !== undefined) return null;
-  if (!companies?.length) return hasFailed ? <ErrorState onRetry={retry} /> : null;
+  if (!companies?.length) return hasFailed ? <ErrorState onRetry={retryLoading} /> : null;
   return (
     <Section title={t(`breakdown.${paramName}`)}>
       <RowGroup>

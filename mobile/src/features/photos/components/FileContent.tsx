@@ -19,7 +19,7 @@ interface Props {
 /** The viewer's body: an image, the way to open a PDF, or the reason why the file is not available. */
 export default function FileContent({ file, label, isZoomed }: Props): ReactElement {
   const { t } = useTranslation(["photos", "common"]);
-  const { status, url, retry } = useMediaUrl(file);
+  const { status, url, retryLoading } = useMediaUrl(file);
   const [hasFailed, setHasFailed] = useState(false);
   const [isImageLoaded, setIsImageLoaded] = useState(false);
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
@@ -27,7 +27,7 @@ export default function FileContent({ file, label, isZoomed }: Props): ReactElem
 
   function reloadFile(): void {
     setHasFailed(false);
-    retry();
+    retryLoading();
   }
 
   if (status === "pending") {

@@ -15,7 +15,7 @@ type Props = { bundle: TransportBundle; proof: Proof };
 export default function MissingSummaryNotice({ bundle, proof }: Props): ReactElement | null {
   const { t } = useTranslation(["proof", "common"]);
   const format = useFormat();
-  const { save, errorMessage } = useSaveReport(proof.transport_id);
+  const { submitReport, errorMessage } = useSaveReport(proof.transport_id);
   const [status, setStatus] = useState<"idle" | "creating" | "failed">("idle");
   const files = bundle.attachments.filter((file) => file.owner_id === proof.id);
   const signatureFile = files.find((file) => file.id === proof.signature_file_id);
@@ -29,7 +29,7 @@ export default function MissingSummaryNotice({ bundle, proof }: Props): ReactEle
         t,
         format,
       });
-      await save({ kind: "proof_documents", proof_id: proof.id, documents: [], summary });
+      await submitReport({ kind: "proof_documents", proof_id: proof.id, documents: [], summary });
       setStatus("idle");
     } catch {
       setStatus("failed");

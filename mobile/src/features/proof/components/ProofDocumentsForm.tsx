@@ -26,17 +26,20 @@ export default function ProofDocumentsForm({ bundle, proof }: Props): ReactEleme
   const { t } = useTranslation(["proof", "common"]);
   const { goBack } = useAppNavigation();
   const draft = useDraft(`proof-documents:${proof.id}`, NO_DOCUMENTS);
-  const { save, isSaving, errorMessage } = useSaveReport(proof.transport_id);
+  const { submitReport, isSaving, errorMessage } = useSaveReport(proof.transport_id);
   const [isImporting, setIsImporting] = useState(false);
   const [wasSubmittedEmpty, setWasSubmittedEmpty] = useState(false);
   const isEmpty = draft.value.length === 0;
 
   async function saveDocuments(): Promise<void> {
     setWasSubmittedEmpty(isEmpty);
-    if (isEmpty || !(await save({ kind: "proof_documents", proof_id: proof.id, documents: draft.value })))
+    if (
+      isEmpty ||
+      !(await submitReport({ kind: "proof_documents", proof_id: proof.id, documents: draft.value }))
+    )
       return;
     goBack();
-    await draft.clear();
+    await draft.clearDraft();
   }
 
   return (

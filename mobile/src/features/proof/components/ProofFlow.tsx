@@ -39,12 +39,7 @@ export default function ProofFlow({ state, flags, stop }: Props): ReactElement {
   const { transport } = state;
   // The attempt count is in the key, so that a reopened stop does not inherit an earlier signature.
   const draftKey = `proof:${transport.id}:${stop.id}:${stop.previous_attempts.length}`;
-  const {
-    value: draft,
-    setValue: setDraft,
-    clear: clearDraft,
-    isLoaded,
-  } = useDraft(draftKey, EMPTY_PROOF_DRAFT);
+  const { value: draft, setValue: setDraft, clearDraft, isLoaded } = useDraft(draftKey, EMPTY_PROOF_DRAFT);
   const quantities = useProofQuantities(state, flags, stop.id, draft.quantity_entries);
   const { finishHandover, isFinishing, errorMessage } = useFinishHandover(state, flags, stop.id);
   const refusal = useMemo(

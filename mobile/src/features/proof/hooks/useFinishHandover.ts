@@ -28,7 +28,7 @@ export function useFinishHandover(
   const { t } = useTranslation(["proof", "common"]);
   const format = useFormat();
   const { id: userId } = useProfile();
-  const { save, errorMessage } = useSaveReport(state.transport.id);
+  const { submitReport, errorMessage } = useSaveReport(state.transport.id);
   const [status, setStatus] = useState<"idle" | "finishing" | "storage_failed">("idle");
   const isLockedRef = useRef(false);
 
@@ -39,7 +39,7 @@ export function useFinishHandover(
     const input = flags.proof
       ? await signHandover(handover, draft, { state, flags, userId, ...stamp }, { t, format })
       : handover;
-    const isSaved = (await save(input, stamp)) !== null;
+    const isSaved = (await submitReport(input, stamp)) !== null;
     if (isSaved && input.signature?.summary === null) {
       showToast({
         tone: "warning",

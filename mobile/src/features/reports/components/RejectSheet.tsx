@@ -17,14 +17,14 @@ type Props = { transport: Transport; isVisible: boolean; onClose: () => void };
 
 export default function RejectSheet({ transport, isVisible, onClose }: Props): ReactNode {
   const { t } = useTranslation("reports");
-  const { save, isSaving, errorMessage } = useSaveReport(transport.id);
-  const { value: reason, setValue: setReason, clear: clearDraft } = useDraft(`reject:${transport.id}`, "");
+  const { submitReport, isSaving, errorMessage } = useSaveReport(transport.id);
+  const { value: reason, setValue: setReason, clearDraft } = useDraft(`reject:${transport.id}`, "");
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isReasonMissing = reason.trim() === "";
 
   async function rejectTransport(): Promise<void> {
     setIsSubmitted(true);
-    if (isReasonMissing || !(await save({ kind: "event", type: "rejected", note: reason }))) return;
+    if (isReasonMissing || !(await submitReport({ kind: "event", type: "rejected", note: reason }))) return;
     onClose();
     await clearDraft();
   }

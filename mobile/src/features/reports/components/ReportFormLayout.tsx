@@ -46,7 +46,7 @@ export default function ReportFormLayout({ title, transport, flags, actions, chi
           label={t("common:actions.save")}
           isSaving={actions.isSaving || isProcessingPhoto}
           errorMessage={actions.errorMessage}
-          onPress={actions.submit}
+          onPress={actions.submitForm}
         />
       }
     >

@@ -22,7 +22,7 @@ interface ReportFormOptions<Values extends ReportFormValues> {
 }
 
 export interface ReportFormActions {
-  submit: () => void;
+  submitForm: () => void;
   isSaving: boolean;
   errorMessage: string | null;
   isDraftRestored: boolean;
@@ -36,7 +36,7 @@ export function useReportForm<Values extends ReportFormValues>(
   const { transportId, schema, initialValues, draft, buildInput } = options;
   const { t } = useTranslation("reports");
   const navigation = useAppNavigation();
-  const { save, isSaving, errorMessage } = useSaveReport(transportId);
+  const { submitReport, isSaving, errorMessage } = useSaveReport(transportId);
   const [isDraftRestored, setIsDraftRestored] = useState(draft.value !== null);
   const form = useSchemaForm(schema, {
     defaultValues: { ...initialValues, ...draft.value } as DefaultValues<Values>,
@@ -51,22 +51,22 @@ export function useReportForm<Values extends ReportFormValues>(
 
   async function saveValues(values: Values): Promise<void> {
     const input = buildInput(values);
-    if (!input || !(await save(input, { occurredAt: values.occurredAt ?? undefined }))) return;
-    void draft.clear();
+    if (!input || !(await submitReport(input, { occurredAt: values.occurredAt ?? undefined }))) return;
+    void draft.clearDraft();
     navigation.goBack();
   }
 
   function discardDraft(): void {
     form.reset(initialValues);
     setIsDraftRestored(false);
-    void draft.clear();
+    void draft.clearDraft();
   }
 
   const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
   return {
     form,
     actions: {
-      submit: () => void form.handleSubmit(saveValues)(),
+      submitForm: () => void form.handleSubmit(saveValues)(),
       isSaving,
       errorMessage: hasFieldErrors ? t("errors.checkFields") : errorMessage,
       isDraftRestored,

@@ -15,9 +15,9 @@ type SaveOptions = Parameters<typeof saveReport>[2];
 
 export interface ReportSaver {
   /** Resolves with the report once it is stored on the device, or with null when it was not saved. */
-  save: (input: ReportInput, options?: SaveOptions) => Promise<Report | null>;
+  submitReport: (input: ReportInput, options?: SaveOptions) => Promise<Report | null>;
   isSaving: boolean;
-  /** Why the last `save` failed, in the user's language. */
+  /** Why the last `submitReport` failed, in the user's language. */
   errorMessage: string | null;
 }
 
@@ -77,5 +77,5 @@ export function useSaveReport(transportId: string): ReportSaver {
     }
   }
 
-  return { save: submitReport, isSaving, errorMessage };
+  return { submitReport, isSaving, errorMessage };
 }

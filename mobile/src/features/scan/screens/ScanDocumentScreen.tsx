@@ -25,7 +25,7 @@ export default function ScanDocumentScreen(): ReactElement {
         principals={principals}
         draft={draft.value}
         setDraft={draft.setValue}
-        clearDraft={draft.clear}
+        clearDraft={draft.clearDraft}
       />
     );
   }

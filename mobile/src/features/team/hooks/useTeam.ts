@@ -9,7 +9,7 @@ interface Team {
   /** Sorted by name; undefined until loaded. */
   members: UserProfile[] | undefined;
   hasFailed: boolean;
-  retry: () => void;
+  retryLoading: () => void;
 }
 
 /** Watches the users of the dispatcher's carrier while `isEnabled`. */
@@ -19,10 +19,10 @@ export function useTeam(isEnabled = true): Team {
     (listener: WatchListener<UserProfile[]>) => watchTeam(carrierId, listener),
     [carrierId],
   );
-  const { data, status, retry } = useSubscription(isEnabled ? subscribe : null);
+  const { data, status, retryLoading } = useSubscription(isEnabled ? subscribe : null);
   const members = useMemo(
     () => data && [...data].sort((left, right) => left.display_name.localeCompare(right.display_name)),
     [data],
   );
-  return { members, hasFailed: status !== "loading" && status !== "ready", retry };
+  return { members, hasFailed: status !== "loading" && status !== "ready", retryLoading };
 }

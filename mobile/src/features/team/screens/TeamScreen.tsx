@@ -20,7 +20,7 @@ export default function TeamScreen(): ReactNode {
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const profile = useProfile();
-  const { members, hasFailed, retry } = useTeam();
+  const { members, hasFailed, retryLoading } = useTeam();
   const [isInviteVisible, setIsInviteVisible] = useState(false);
 
   return (
@@ -45,7 +45,7 @@ export default function TeamScreen(): ReactNode {
           {members ? (
             <MemberList members={members} />
           ) : hasFailed ? (
-            <ErrorState onRetry={retry} />
+            <ErrorState onRetry={retryLoading} />
           ) : (
             <LoadingState />
           )}

@@ -12,17 +12,17 @@ type Props = { principalId: string; reference: string };
 
 export default function ReferenceResult({ principalId, reference }: Props): ReactNode {
   const { t } = useTranslation("tracking");
-  const { result, retry } = useReferenceSearch(principalId, reference);
+  const { result, retryLoading } = useReferenceSearch(principalId, reference);
   switch (result.status) {
     case "loading":
       return <LoadingState />;
     case "unavailable":
-      return <ErrorState message={t("unavailable")} onRetry={retry} />;
+      return <ErrorState message={t("unavailable")} onRetry={retryLoading} />;
     case "single":
       return (
         <TransportDetailView
           transportId={result.transport.id}
-          actions={(bundle) => <DispatchActions bundle={bundle} />}
+          renderActions={(bundle) => <DispatchActions bundle={bundle} />}
         />
       );
     case "listed":

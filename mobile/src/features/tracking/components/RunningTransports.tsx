@@ -16,12 +16,12 @@ export default function RunningTransports({ principalId }: Props): ReactNode {
   const {
     status,
     data: transports,
-    retry,
+    retryLoading,
   } = useSubscription<Transport[]>(
     useCallback((listener) => watchRunningTransports(principalId, listener), [principalId]),
   );
   if (status === "loading") return <LoadingState />;
-  if (status !== "ready") return <ErrorState message={t("unavailable")} onRetry={retry} />;
+  if (status !== "ready") return <ErrorState message={t("unavailable")} onRetry={retryLoading} />;
   if (transports.length === 0) return <EmptyState icon="search-outline" message={t("start")} />;
   return <TransportResults title={t("running")} transports={transports} />;
 }

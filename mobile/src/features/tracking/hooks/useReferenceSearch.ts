@@ -8,7 +8,7 @@ import { getSearchResult, type SearchResult } from "../searchResult";
 export function useReferenceSearch(
   principalId: string,
   reference: string,
-): { result: SearchResult; retry: () => void } {
+): { result: SearchResult; retryLoading: () => void } {
   const key = normalizeReference(reference);
   const exact = useSubscription<Transport[]>(
     useCallback((listener) => watchTransportsByReference(principalId, key, listener), [principalId, key]),
@@ -18,9 +18,9 @@ export function useReferenceSearch(
   );
   return {
     result: getSearchResult(key, exact, prefixed),
-    retry: () => {
-      exact.retry();
-      prefixed.retry();
+    retryLoading: () => {
+      exact.retryLoading();
+      prefixed.retryLoading();
     },
   };
 }

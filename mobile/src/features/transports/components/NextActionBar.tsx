@@ -80,7 +80,7 @@ export default function NextActionBar({ bundle, action, canReject }: Props): Rea
           message={getStopName(promptStop)}
           actionLabel={t("prompt.confirm")}
           onAction={confirmPrompt}
-          onDismiss={prompt.dismiss}
+          onDismiss={prompt.dismissPrompt}
         />
       )}
       <View style={styles.buttons}>
@@ -99,7 +99,9 @@ export default function NextActionBar({ bundle, action, canReject }: Props): Rea
           {...getMainButton()}
         />
       </View>
-      {isPromptMainAction && <Button variant="text" label={t("prompt.dismiss")} onPress={prompt.dismiss} />}
+      {isPromptMainAction && (
+        <Button variant="text" label={t("prompt.dismiss")} onPress={prompt.dismissPrompt} />
+      )}
       {hasReject && (
         <RejectSheet transport={transport} isVisible={isRejecting} onClose={() => setIsRejecting(false)} />
       )}

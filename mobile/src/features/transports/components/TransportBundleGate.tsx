@@ -27,10 +27,10 @@ export default function TransportBundleGate({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation("common");
-  const { status, bundle, flags, retry } = useTransportBundle(transportId);
+  const { status, bundle, flags, retryLoading } = useTransportBundle(transportId);
   const renderScreen = (content: ReactNode): ReactNode => <Screen title={title}>{content}</Screen>;
 
-  if (status !== "ready") return renderScreen(<BundleFallback status={status} onRetry={retry} />);
+  if (status !== "ready") return renderScreen(<BundleFallback status={status} onRetry={retryLoading} />);
   if (feature && !flags[feature])
     return renderScreen(
       <EmptyState icon="lock-closed-outline" message={t("failureReason.feature_not_licensed")} />,

@@ -11,14 +11,14 @@ import TransportNextAction from "./detail/TransportNextAction";
 type Props = {
   transportId: string;
   /** Renders further actions below the status card. */
-  actions?: (bundle: TransportBundle) => ReactNode;
+  renderActions?: (bundle: TransportBundle) => ReactNode;
 };
 
 /** The whole detail for any role, without a screen frame or a scroll view. */
-export default function TransportDetailView({ transportId, actions }: Props): ReactNode {
+export default function TransportDetailView({ transportId, renderActions }: Props): ReactNode {
   const profile = useProfile();
-  const { status, bundle, flags, retry } = useTransportBundle(transportId);
-  if (status !== "ready") return <BundleFallback status={status} onRetry={retry} />;
+  const { status, bundle, flags, retryLoading } = useTransportBundle(transportId);
+  if (status !== "ready") return <BundleFallback status={status} onRetry={retryLoading} />;
   const action = canReportOnTransport(profile, bundle.transport) ? getNextAction(bundle, flags) : null;
   return (
     <TransportDetailContent
@@ -27,7 +27,7 @@ export default function TransportDetailView({ transportId, actions }: Props): Re
       flags={flags}
       nextAction={action && <TransportNextAction bundle={bundle} action={action} />}
     >
-      {actions?.(bundle)}
+      {renderActions?.(bundle)}
     </TransportDetailContent>
   );
 }

@@ -15,11 +15,11 @@ interface QuickReporter {
 /** Saves the events that take one tap and no form. */
 export function useQuickReport(transport: Transport): QuickReporter {
   const profile = useProfile();
-  const { save, isSaving, errorMessage } = useSaveReport(transport.id);
+  const { submitReport, isSaving, errorMessage } = useSaveReport(transport.id);
   const isGuarded = useIsDoubleTapGuardActive();
 
   async function saveEvent(event: Omit<EventInput, "kind">, occurredAt?: string): Promise<void> {
-    if (!(await save({ kind: "event", ...event }, { occurredAt }))) return;
+    if (!(await submitReport({ kind: "event", ...event }, { occurredAt }))) return;
     if (transport.driver_id === profile.id && getUnseenChange(transport) === "assigned")
       markRevisionSeen(profile.id, transport);
   }

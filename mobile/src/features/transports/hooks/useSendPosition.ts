@@ -13,13 +13,13 @@ interface PositionSender {
 /** The only report that waits for a fix, since it has no other content. */
 export function useSendPosition(transportId: string): PositionSender {
   const { t } = useTranslation("transports");
-  const { save, errorMessage } = useSaveReport(transportId);
+  const { submitReport, errorMessage } = useSaveReport(transportId);
   const [status, setStatus] = useState<"idle" | "locating" | "no_fix">("idle");
 
   async function sendPosition(): Promise<void> {
     setStatus("locating");
     const fix = selectPositionStamp(await requestCurrentFix(), new Date().toISOString());
-    if (fix) await save({ kind: "event", type: "position" }, { fix });
+    if (fix) await submitReport({ kind: "event", type: "position" }, { fix });
     setStatus(fix ? "idle" : "no_fix");
   }
 

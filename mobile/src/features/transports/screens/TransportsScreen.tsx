@@ -14,14 +14,14 @@ export default function TransportsScreen(): ReactNode {
   const { t } = useTranslation("transports");
   const navigation = useAppNavigation();
   const profile = useProfile();
-  const { status, bundles, refresh, isRefreshing } = useAssignedTransports();
+  const { status, bundles, refreshList, isRefreshing } = useAssignedTransports();
   const canScan = useSessionStore(({ principals }) =>
     Object.values(principals).some((principal) => principal.licence_flags.scan_intake),
   );
   const openScanner = (): void => navigation.navigate("ScanDocument");
   const emptyStates = {
     loading: <LoadingState />,
-    unavailable: <ErrorState message={t("list.unavailable")} onRetry={() => void refresh()} />,
+    unavailable: <ErrorState message={t("list.unavailable")} onRetry={() => void refreshList()} />,
     ready: (
       <EmptyState
         icon="file-tray-outline"
@@ -38,7 +38,7 @@ export default function TransportsScreen(): ReactNode {
       title={t("list.title")}
       subtitle={t("list.subtitle", { name: profile.display_name, company: profile.company_name })}
       isScrollable={false}
-      onRefresh={refresh}
+      onRefresh={refreshList}
       headerRight={
         canScan && <IconButton variant="filled" icon="add" label={t("list.scan")} onPress={openScanner} />
       }
@@ -46,7 +46,7 @@ export default function TransportsScreen(): ReactNode {
       <TransportList
         bundles={bundles}
         isRefreshing={isRefreshing}
-        onRefresh={() => void refresh()}
+        onRefresh={() => void refreshList()}
         emptyState={emptyStates[status]}
       />
     </Screen>
