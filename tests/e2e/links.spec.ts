@@ -128,7 +128,7 @@ test("a three-stop transport runs to completed by link, and the TMS gets the app
     author_role: "dispatcher",
     text: `Dock 4 ${MARKUP}`,
   });
-  await selectChoices(page, "I have arrived", "Report a problem", "Damage");
+  await selectChoices(page, "I have arrived", "Report an incident", "Damage");
   await expect(page.getByText(`Dock 4 ${MARKUP}`)).toBeAttached();
   await sendText(page, MARKUP);
   await pickPhoto(page, "Add a photo");
@@ -157,7 +157,7 @@ test("a three-stop transport runs to completed by link, and the TMS gets the app
   await expect(page.getByText(/Not sent yet|Sending…/)).toHaveCount(0);
   await signStop(page, MARKUP);
   await expect(page.getByRole("heading", { name: "The transport is completed" })).toBeVisible();
-  await expect(page.getByRole("button", { name: "Report a problem" })).toBeEnabled();
+  await expect(page.getByRole("button", { name: "Report an incident" })).toBeEnabled();
   await trackingPage.clock.fastForward(20_000);
   await expect(trackingPage.getByText(`Signed by ${MARKUP}`)).toBeVisible();
   await expect(trackingPage.getByRole("img", { name: "Signature" })).not.toHaveJSProperty("naturalWidth", 0);

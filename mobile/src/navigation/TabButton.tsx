@@ -55,6 +55,8 @@ export default function TabButton({
 const useStyles = createStyleHook(({ colors, spacing, radius, sizes }) => ({
   bottomButton: {
     flex: 1,
+    // The web ignores `adjustsFontSizeToFit`, so there a long label widens its button.
+    minWidth: "auto",
     minHeight: sizes.mainAction,
     alignItems: "center",
     gap: 2,

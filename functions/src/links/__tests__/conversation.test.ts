@@ -179,7 +179,7 @@ test("confirms a stop out of order, and can fail it", () => {
   expect(
     chat.selectChoices("Accept", "Something else", "I am at another stop", "Delivery").report,
   ).toBeUndefined();
-  chat.selectChoices("Yes", "Report a problem", "This stop cannot be done", "Site closed");
+  chat.selectChoices("Yes", "Report an incident", "This stop cannot be done", "Site closed");
   chat.sendTexts("shut", "Gate locked", "yes");
   expect(chat.bundle.events.at(-1)).toMatchObject({ type: "arrived", is_out_of_order: true });
   expect(chat.bundle.incidents).toMatchObject([{ description: "Gate locked" }]);
@@ -191,7 +191,7 @@ test("yields a discarded draft's photo for filing while chat is off", () => {
   chat.selectChoices(
     "Accept",
     "I have arrived",
-    "Report a problem",
+    "Report an incident",
     "This stop cannot be done",
     "Site closed",
   );
