@@ -5,10 +5,7 @@ import { expectAccessiblePage } from "./support/accessibility";
 import { expect, test, waitForServiceWorker } from "./support/fixtures";
 import { signProof } from "./support/proofActions";
 import { signIn } from "./support/signIn";
-
-function getButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
-}
+import { getButton } from "./support/transportActions";
 
 /** Makes each render that formats a date throw. Returns the function that restores date formatting. */
 async function breakDateFormatting(page) {

@@ -1,3 +1,4 @@
+import { foldCaseAndDiacritics } from "../text/foldCaseAndDiacritics";
 import { delayMinutesSchema } from "./messages";
 
 const INTENTS = [
@@ -22,8 +23,7 @@ const MAX_DELAY_WORD_COUNT = 12;
 
 /** Splits into numbers and words, without case, accents or punctuation. */
 function splitWords(text: string): string[] {
-  const plainText = text.toLowerCase().normalize("NFD").replace(/\p{M}/gu, "").replaceAll("ł", "l");
-  return plainText.match(/\d+(?:[.,:]\d+)?|\p{L}+/gu) ?? [];
+  return foldCaseAndDiacritics(text).match(/\d+(?:[.,:]\d+)?|\p{L}+/gu) ?? [];
 }
 
 function listPhrases(vocabulary: readonly Keywords[], name: keyof Keywords): string[] {

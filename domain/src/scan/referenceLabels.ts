@@ -1,3 +1,5 @@
+import { foldCaseAndDiacritics } from "../text/foldCaseAndDiacritics";
+
 // The patterns match lowercase text without diacritics, which text recognition often drops.
 
 /** Labels that name the transport itself. */
@@ -43,17 +45,13 @@ const MAX_LABEL_LENGTH = 48;
 
 export type LabelKind = (typeof LABEL_PATTERNS)[number][0];
 
-function removeDiacritics(text: string): string {
-  return text.normalize("NFD").replace(/[\u0300-\u036f]/g, "");
-}
-
 /** Classifies the label at the end of `precedingText`. */
 export function findLabelKind(precedingText: string): LabelKind | null {
-  const text = removeDiacritics(precedingText.slice(-MAX_LABEL_LENGTH)).toLowerCase();
+  const text = foldCaseAndDiacritics(precedingText.slice(-MAX_LABEL_LENGTH));
   return LABEL_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
 
 /** True for a table header with a reference column, whose value is somewhere in the next line. */
 export function isReferenceHeader(line: string): boolean {
-  return !/\d/.test(line) && COLUMN_HEADER_PATTERN.test(removeDiacritics(line).toLowerCase());
+  return !/\d/.test(line) && COLUMN_HEADER_PATTERN.test(foldCaseAndDiacritics(line));
 }

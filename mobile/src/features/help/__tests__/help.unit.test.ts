@@ -2,17 +2,6 @@ import { LIMITS } from "@tallyway/domain/limits";
 import { expect, test } from "vitest";
 import helpTexts from "../../../i18n/locales/en/help.json";
 import { HELP_SECTIONS } from "../helpTopics";
-import { matchesSearch } from "../matchesSearch";
-
-test.each([
-  ["Verspätung melden", "MELDEN verspatung", true],
-  ["Załadunek opóźniony", "zaladunek opozn", true],
-  ["Abschließen", "schliessen", true],
-  ["Quantity (kg)", " (kg ", true],
-  ["Report a delay", "delay damage", false],
-])("matchesSearch(%j, %j) is %s", (text, searchText, expected) => {
-  expect(matchesSearch(text, searchText)).toBe(expected);
-});
 
 test("each topic is listed in exactly one section", () => {
   expect(HELP_SECTIONS.flatMap(({ topicIds }) => topicIds).sort()).toEqual(

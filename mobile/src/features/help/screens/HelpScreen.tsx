@@ -1,5 +1,6 @@
 import { LIMITS } from "@tallyway/domain/limits";
 import type { Role } from "@tallyway/domain/model/users";
+import { matchesSearch } from "@tallyway/domain/text/matchesSearch";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -16,7 +17,6 @@ import { createStyleHook } from "../../../theme/createStyleHook";
 import ContactDispatchButton from "../components/ContactDispatchButton";
 import TopicRow from "../components/TopicRow";
 import { HELP_SECTIONS, type HelpTopic } from "../helpTopics";
-import { matchesSearch } from "../matchesSearch";
 
 const ROLES: Role[] = ["driver", "dispatcher", "stakeholder"];
 
