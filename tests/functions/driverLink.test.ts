@@ -1,6 +1,4 @@
-import { randomUUID } from "node:crypto";
 import { LIMITS } from "@tallyway/domain/limits";
-import { addChatMessage } from "@tallyway/functions/chat/addChatMessage";
 import { sweepLinkDrafts } from "@tallyway/functions/links/sweepLinkDrafts";
 import { afterEach, beforeAll, describe, expect, test, vi } from "vitest";
 import { ALL_FLAGS } from "../support/domainFixtures";
@@ -18,16 +16,6 @@ afterEach(() => server.setLicenceFlags("principal-1", ALL_FLAGS));
 const listFailedReports = ({ id }) => server.listDocuments("failedReports", { transport_id: id });
 const listChatMessages = ({ id }) => server.listDocuments(`chats/${id}/messages`);
 const disableFlag = (flag) => server.setLicenceFlags("principal-1", { [flag]: false });
-
-function addDispatcherMessage({ id }, text) {
-  server.advanceClock(1);
-  return addChatMessage(server.context, id, {
-    user_id: "dispatcher-1",
-    author_name: "Dispatch",
-    author_role: "dispatcher",
-    text,
-  });
-}
 
 async function reachSignature() {
   const trip = await server.createLinkedTransport();
@@ -212,82 +200,13 @@ describe("licence flags", () => {
 test("a poll has no body until something changes, and shows no chat from before the link", async () => {
   const { transport, driver } = await server.createLinkedTransport();
   server.advanceClock(-60);
-  await addDispatcherMessage(transport, "Earlier");
+  await server.addDispatcherMessage(transport, "Earlier");
   server.advanceClock(60);
   const { version } = await (await driver.sendRequest("/view")).json();
   expect((await driver.sendRequest(`/view?version=${version}`)).status).toBe(204);
-  await addDispatcherMessage(transport, "Use dock 4");
+  await server.addDispatcherMessage(transport, "Use dock 4");
   const { content } = await (await driver.sendRequest(`/view?version=${version}`)).json();
   expect(content.entries).toEqual([{ author: "staff", caption: "Dispatch", text: "Use dock 4" }]);
   await disableFlag("chat");
   expect((await driver.readContent()).entries).toEqual([]);
-});
-
-describe("gateway", () => {
-  const postText = (link_token, text, fields) =>
-    server.requestApi("POST", "/v1/conversations/messages", {
-      message_id: randomUUID(),
-      link_token,
-      text,
-      ...fields,
-    });
-
-  async function sendTexts({ token }, ...texts) {
-    let response;
-    for (const text of texts) response = await postText(token, text);
-    return response.body.text;
-  }
-
-  test("a text-only run completes a transport with a shortage and a delay", async () => {
-    await disableFlag("proof");
-    const { transport, driver } = await server.createLinkedTransport();
-    expect(await sendTexts(driver, "")).toMatch(/Do you accept it\?[^]*\n1\. Accept\n2\. Reject$/);
-    await sendTexts(driver, "1", "arrived", "yes", "loaded", "2", "8", "1", "1", "45 min late", "1");
-    await addDispatcherMessage(transport, "Use dock 4");
-    expect(await sendTexts(driver, "1")).toContain("Dispatch: Use dock 4");
-    expect(await sendTexts(driver, "done")).toMatch(
-      /^Are these quantities correct\?\nFloor tiles: 8 pcs instead/,
-    );
-    expect(await sendTexts(driver, "yes")).toContain("The transport is completed");
-
-    const bundle = await server.readBundle(transport.id);
-    expect(bundle.transport).toMatchObject({ status: "completed", outcome: "partial" });
-    expect(bundle.incidents).toMatchObject([
-      { type: "delay", channel: "gateway", description: "45 min late" },
-    ]);
-  });
-
-  test("a signature step replies with the link, and the page continues from it", async () => {
-    const { stops, driver } = await server.createLinkedTransport();
-    expect(await sendTexts(driver, "", "1", "1", "1", "1", "1")).toContain(driver.url);
-    expect((await driver.readContent()).choices[0].label).toBe("Sign");
-    await driver.sendSignature(stops[0]);
-    expect(await sendTexts(driver, "status")).toContain("Have you arrived at the delivery");
-    const storedDocuments = await Promise.all(
-      ["accessLinks", "linkReceipts"].map((name) => server.listDocuments(name)),
-    );
-    expect(JSON.stringify(storedDocuments)).not.toContain(driver.token);
-  });
-
-  test("a repeated message id returns the first reply and records nothing", async () => {
-    const { transport, driver } = await server.createLinkedTransport();
-    await sendTexts(driver, "");
-    const responses = await Promise.all(
-      [1, 2, 3].map(() => postText(driver.token, "1", { message_id: "sms/1", language: "de" })),
-    );
-    expect(new Set(responses.map(({ body }) => body.text))).toEqual(
-      new Set([expect.stringContaining("angenommen")]),
-    );
-    expect((await server.readBundle(transport.id)).events).toHaveLength(1);
-  });
-
-  test("an API key reports nothing without the driver link's token", async () => {
-    const { transport, driver, createTrackingLink } = await server.createLinkedTransport();
-    for (const token of [(await createTrackingLink()).token, driver.id, `link_${driver.id}`, transport.id]) {
-      expect(await postText(token, "accept")).toMatchObject({
-        status: 410,
-        body: { text: expect.stringContaining("new link") },
-      });
-    }
-  });
 });

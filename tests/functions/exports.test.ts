@@ -8,104 +8,21 @@ import sharp from "sharp";
 import { beforeAll, describe, expect, test } from "vitest";
 import { drawPalletPhoto, drawSignature } from "../../dev/seed/drawSampleImages";
 import {
-  addMinutes,
   buildEventInput,
   buildFile,
   buildHandoverInput,
   buildReport,
   buildSignature,
   buildStopRequest,
-  NOW,
 } from "../support/domainFixtures";
 import { readPdf } from "../support/exportFiles";
 import { createExportClient } from "../support/exportRequests";
+import { buildDamageInput, createExportServer } from "../support/exportServer";
 import { buildJpegBytes } from "../support/mediaRequests";
-import { createTestServer } from "../support/testServer";
 
-const server = createTestServer();
-const storeFile = (bytes) => storeMedia(server.context, "driver-1", bytes);
+let server;
 let client;
-let signatureFile;
-let photoFile;
 let completedId;
-
-function sendReportsAt(transportId, minutes, inputs, contextOverrides) {
-  server.context.getNow = () => addMinutes(NOW, minutes);
-  return server.sendReports(transportId, inputs, contextOverrides);
-}
-
-async function createAcceptedTransport(overrides) {
-  const { transport } = await server.createTransport({ reference: randomUUID().slice(0, 8), ...overrides });
-  return { id: transport.id, ...(await sendReportsAt(transport.id, -120, [buildEventInput("accepted")])) };
-}
-
-function buildDamageInput(overrides) {
-  return { kind: "incident", type: "damage", description: "Crushed corner", ...overrides };
-}
-
-/** An early arrival in Poland, then a late one in Ukraine that a dispatcher enters, with two pallets damaged. */
-async function createCompletedTransport() {
-  const lines = [
-    { description: "Płytki gresowe", ordered_qty: 12, unit: "pallets" },
-    { description: "Клей для плитки", ordered_qty: 1250.5, unit: "kg" },
-  ];
-  const buildWindow = (minutes) => ({
-    window_from: addMinutes(NOW, minutes),
-    window_to: addMinutes(NOW, minutes + 120),
-  });
-  const {
-    id,
-    stops: [pickup, delivery],
-  } = await createAcceptedTransport({
-    reference: "ŁÓDŹ-7",
-    stops: [
-      buildStopRequest("pickup", {
-        company_name: "Zażółć Gęślą Jaźń",
-        address: "ul. Świętokrzyska 5, Łódź",
-        time_zone: "Europe/Warsaw",
-        ...buildWindow(0),
-        lines,
-      }),
-      buildStopRequest("delivery", {
-        company_name: "Ґудзик і Їжак",
-        address: "вул. Європейська 1, Київ",
-        customer_reference: "PO-4711",
-        time_zone: "Europe/Kyiv",
-        ...buildWindow(1200),
-        lines,
-      }),
-    ],
-  });
-  const buildStoredSignature = (overrides) => buildSignature({ file: signatureFile, ...overrides });
-  const [line_id] = delivery.line_ids;
-  await sendReportsAt(id, -30, [buildEventInput("arrived", pickup)]);
-  await sendReportsAt(id, 45, [
-    buildHandoverInput(pickup, {
-      signature: buildStoredSignature({ signer_name: "Ștefan Țăran", signer_role: "driver" }),
-    }),
-  ]);
-  await sendReportsAt(id, 55, [
-    buildEventInput("departed", pickup, { note: "Seal {{number}} $t(report.title)" }),
-  ]);
-  await sendReportsAt(id, 1350, [buildEventInput("arrived", delivery)], {
-    userId: "dispatcher-1",
-    channel: "dispatcher",
-  });
-  await sendReportsAt(id, 1400, [
-    buildDamageInput({ stop_id: delivery.id, line_ids: [line_id], photos: [photoFile] }),
-  ]);
-  await sendReportsAt(id, 1515, [
-    buildHandoverInput(delivery, {
-      qty_changes: [{ line_id, ordered_qty: 12, actual_qty: 10, reason: "damaged" }],
-      signature: buildStoredSignature({
-        signer_name: "Євген Їжакевич",
-        remarks: "$t(report.title) <b>2</b> wet",
-        summary: photoFile,
-      }),
-    }),
-  ]);
-  return id;
-}
 
 async function loadReport(transportId, language) {
   const response = await client.requestReport(transportId, language);
@@ -114,11 +31,9 @@ async function loadReport(transportId, language) {
 }
 
 beforeAll(async () => {
-  await server.seedCompanies();
-  await server.context.auth.importUsers([{ uid: "dispatcher-1" }]);
+  server = await createExportServer();
   client = createExportClient(server, "dispatcher-1");
-  [signatureFile, photoFile] = await Promise.all([drawSignature(), drawPalletPhoto()].map(storeFile));
-  completedId = await createCompletedTransport();
+  completedId = await server.createCompletedTransport();
 });
 
 describe("the transport report", () => {
@@ -157,11 +72,11 @@ describe("the transport report", () => {
   });
 
   test("leaves out refused and unprocessed reports with their files", async () => {
-    const bundle = await createAcceptedTransport();
-    const { events } = await sendReportsAt(bundle.id, 0, [
-      buildEventInput("delivery", bundle.stops[0], { note: "Refused note", photos: [photoFile] }),
+    const bundle = await server.createAcceptedTransport();
+    const { events } = await server.sendReportsAt(bundle.id, 0, [
+      buildEventInput("delivery", bundle.stops[0], { note: "Refused note", photos: [server.photoFile] }),
     ]);
-    const unprocessedReport = buildReport(bundle, buildDamageInput({ photos: [photoFile] }));
+    const unprocessedReport = buildReport(bundle, buildDamageInput({ photos: [server.photoFile] }));
     unprocessedReport.attachments[0].owner_id = events[0].id;
     await server.storeReport(unprocessedReport);
     const { text, imageCount } = await loadReport(bundle.id);
@@ -173,9 +88,9 @@ describe("the transport report", () => {
   });
 
   test("keeps the times of a failed attempt after the stop is reopened", async () => {
-    const { id, stops } = await createAcceptedTransport();
-    await sendReportsAt(id, 0, [buildEventInput("arrived", stops[0])]);
-    await sendReportsAt(id, 20, [
+    const { id, stops } = await server.createAcceptedTransport();
+    await server.sendReportsAt(id, 0, [buildEventInput("arrived", stops[0])]);
+    await server.sendReportsAt(id, 20, [
       buildDamageInput({ type: "refused", stop_id: stops[0].id, stop_failure_reason: "closed" }),
     ]);
     expect((await loadReport(id)).text).toContain("Floor tiles 10 pcs 0 pcs −10 Site closed");
@@ -191,12 +106,17 @@ describe("the transport report", () => {
   });
 
   test("names each file that it cannot show", async () => {
-    const { id, stops } = await createAcceptedTransport();
+    const { id, stops } = await server.createAcceptedTransport();
     const storedFiles = await Promise.all(
-      [buildJpegBytes(), drawSignature().subarray(0, 200), Buffer.from("%PDF-1.7\n%%EOF")].map(storeFile),
+      [buildJpegBytes(), drawSignature().subarray(0, 200), Buffer.from("%PDF-1.7\n%%EOF")].map(
+        server.storeFile,
+      ),
     );
-    const signature = buildSignature({ file: signatureFile, documents: [buildFile(), ...storedFiles] });
-    await sendReportsAt(id, 0, [buildHandoverInput(stops[0], { signature })]);
+    const signature = buildSignature({
+      file: server.signatureFile,
+      documents: [buildFile(), ...storedFiles],
+    });
+    await server.sendReportsAt(id, 0, [buildHandoverInput(stops[0], { signature })]);
     const { text, imageCount } = await loadReport(id);
 
     expect(text).toContain("File not received Document 1 · Proof of pickup · Stop 1");
@@ -207,16 +127,16 @@ describe("the transport report", () => {
   });
 
   test("follows no signature_file_id or owner_id into another transport", async () => {
-    const other = await createAcceptedTransport({ carrier_id: "carrier-2", driverId: "driver-2" });
-    const { attachments } = await sendReportsAt(other.id, 0, [
+    const other = await server.createAcceptedTransport({ carrier_id: "carrier-2", driverId: "driver-2" });
+    const { attachments } = await server.sendReportsAt(other.id, 0, [
       buildHandoverInput(other.stops[0], {
         signature: buildSignature({ file: await storeMedia(server.context, "driver-2", drawSignature()) }),
       }),
     ]);
-    const own = await createAcceptedTransport();
+    const own = await server.createAcceptedTransport();
     const {
       proofs: [proof],
-    } = await sendReportsAt(own.id, 0, [buildHandoverInput(own.stops[0])]);
+    } = await server.sendReportsAt(own.id, 0, [buildHandoverInput(own.stops[0])]);
     const foreignSignature = { ...attachments[0], owner_id: proof.id };
     await server.writeDocuments({
       proofs: [{ ...proof, signature_file_id: foreignSignature.id }],
@@ -229,8 +149,8 @@ describe("the transport report", () => {
   });
 
   test("keeps the end of a text that is one long word or mostly line breaks", async () => {
-    const { id, stops } = await createAcceptedTransport();
-    await sendReportsAt(id, 0, [
+    const { id, stops } = await server.createAcceptedTransport();
+    await server.sendReportsAt(id, 0, [
       buildDamageInput({ description: `🚚 货 \uFFFF${"\n".repeat(900)}DESCRIPTION_END` }),
       buildEventInput("arrived", stops[0], { note: `${"W".repeat(990)} NOTE_END` }),
     ]);
@@ -242,11 +162,11 @@ describe("the transport report", () => {
     const stops = Array.from({ length: LIMITS.maxStopsPerTransport }, (_, index) =>
       buildStopRequest(index === 0 ? "pickup" : "delivery", { company_name: `Site ${index + 1}` }),
     );
-    const { id } = await createAcceptedTransport({ stops });
-    const thumbnail = await storeFile(await sharp(drawPalletPhoto()).resize(16).toBuffer());
+    const { id } = await server.createAcceptedTransport({ stops });
+    const thumbnail = await server.storeFile(await sharp(drawPalletPhoto()).resize(16).toBuffer());
     const {
       attachments: [photo],
-    } = await sendReportsAt(id, 0, [buildDamageInput({ photos: [thumbnail] })]);
+    } = await server.sendReportsAt(id, 0, [buildDamageInput({ photos: [thumbnail] })]);
     // Only the last copies have a file, which spares the emulator 1,200 reads.
     const copies = Array.from({ length: LIMITS.maxImagesPerPdf + 1 }, (_, index) => ({
       ...photo,
@@ -264,7 +184,7 @@ describe("the transport report", () => {
 
   test("scales large images down and stops at the byte limit", async () => {
     const raw = { width: 2000, height: 400, channels: 3 };
-    const file = await storeFile(
+    const file = await server.storeFile(
       await sharp(randomBytes(2000 * 400 * 3), { raw })
         .jpeg()
         .toBuffer(),

@@ -75,5 +75,7 @@ export async function createSeededIntegrationServer(options) {
   const server = createIntegrationServer(options);
   await server.seedCompanies();
   const { key } = await issueApiKey(server.context, "principal-1");
-  return { ...server, key, requestApi: (...request) => server.requestWithKey(key, ...request) };
+  const requestApi = (...request) => server.requestWithKey(key, ...request);
+  const getApiBody = async (path) => (await requestApi("GET", path)).body;
+  return { ...server, key, requestApi, getApiBody };
 }

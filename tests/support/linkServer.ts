@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { addChatMessage } from "@tallyway/functions/chat/addChatMessage";
 import { createLinkApp } from "@tallyway/functions/links/createLinkApp";
 import { drawPalletPhoto, drawSignature } from "../../dev/seed/drawSampleImages";
 import { bundlePages } from "../../scripts/bundlePages";
@@ -74,5 +75,16 @@ export async function createLinkServer(rateLimits) {
         createLink("createTrackingLink", { transport_id, stop_id: stop?.id ?? null }),
     };
   }
-  return { ...server, app, createLinkedTransport };
+
+  function addDispatcherMessage({ id }, text) {
+    server.advanceClock(1);
+    return addChatMessage(server.context, id, {
+      user_id: "dispatcher-1",
+      author_name: "Dispatch",
+      author_role: "dispatcher",
+      text,
+    });
+  }
+
+  return { ...server, app, createLinkedTransport, addDispatcherMessage };
 }

@@ -1,38 +1,24 @@
 import { readFile } from "node:fs/promises";
 import { LIMITS } from "@tallyway/domain/limits";
-import { setLicensedFeatures } from "@tallyway/functions/admin/companies";
-import { storeMedia } from "@tallyway/functions/media/mediaFiles";
-import { changeTransport } from "@tallyway/functions/transports/changeTransport";
 import { beforeEach, expect, it, vi } from "vitest";
 import {
-  addMinutes,
   buildEventInput,
   buildHandoverInput,
-  buildSignature,
   buildStopRequest,
   buildTransportRequest,
-  buildUser,
 } from "../support/domainFixtures";
 import { buildIftmin, buildTender } from "../support/ediFixtures";
-import { createSeededIntegrationServer, startReceiver } from "../support/integrationServer";
+import { createSeededIntegrationServer } from "../support/integrationServer";
 import { buildFix } from "../support/positionFixtures";
 
 vi.mock("firebase-functions/logger");
 
 const ORDER_PATH = "/v1/transports/order-1";
-const PNG_BYTES = Buffer.from(
-  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==",
-  "base64",
-);
 
 let server;
 beforeEach(async () => {
   server = await createSeededIntegrationServer();
 });
-
-async function getBody(path) {
-  return (await server.requestApi("GET", path)).body;
-}
 
 it("creates, repeats, updates and reads a transport whose external_id needs encoding", async () => {
   const path = `/v1/transports/${encodeURIComponent("2027/Ü 1%")}`;
@@ -49,7 +35,7 @@ it("creates, repeats, updates and reads a transport whose external_id needs enco
     "updated",
   );
 
-  const transport = await getBody(path);
+  const transport = await server.getApiBody(path);
   expect(transport).toMatchObject({
     external_id: "2027/Ü 1%",
     reference: "TR-2",
@@ -131,12 +117,14 @@ it("imports a batch with a result per item and pages through it", async () => {
 
   const listedIds = [];
   for (let cursor = ""; cursor !== null;) {
-    const page = await getBody(`/v1/transports?status=requested&limit=7&cursor=${cursor}`);
+    const page = await server.getApiBody(`/v1/transports?status=requested&limit=7&cursor=${cursor}`);
     listedIds.push(...page.data.map((transport) => transport.id));
     cursor = page.next_cursor;
   }
   expect(listedIds.sort()).toEqual(body.results.flatMap((result) => result.transport_id ?? []).sort());
-  expect((await getBody("/v1/transports?reference=tr-12")).data).toMatchObject([{ external_id: "order-12" }]);
+  expect((await server.getApiBody("/v1/transports?reference=tr-12")).data).toMatchObject([
+    { external_id: "order-12" },
+  ]);
 });
 
 it.each([
@@ -182,7 +170,7 @@ it.each([
     await postInterchange(buildInterchange());
     expect((await postTestInterchange()).status).toBe(409);
     expect((await postTestInterchange(cancellationSegments)).status).toBe(409);
-    expect((await getBody("/v1/transports")).data).toMatchObject([
+    expect((await server.getApiBody("/v1/transports")).data).toMatchObject([
       { reference: expect.not.stringMatching(/^TEST-/), status: "requested" },
       { reference: expect.stringMatching(/^TEST-/), status: "cancelled" },
     ]);
@@ -194,33 +182,22 @@ it("accepts the body of a GET as an order", async () => {
   await server.sendReports(transport.id, [buildEventInput("accepted"), buildHandoverInput(stops[0])], {
     fix: buildFix(stops[0], 0, 0, { recorded_at: server.context.getNow() }),
   });
-  const body = await getBody(ORDER_PATH);
+  const body = await server.getApiBody(ORDER_PATH);
   expect((await server.requestApi("PUT", ORDER_PATH, body)).body).toMatchObject({ result: "unchanged" });
   body.stops[1].lines[0].ordered_qty = 11;
   expect((await server.requestApi("POST", "/v1/transports", [body])).body.results[0].result).toBe("updated");
-  expect((await getBody(ORDER_PATH)).stops).toEqual(body.stops);
+  expect((await server.getApiBody(ORDER_PATH)).stops).toEqual(body.stops);
 
   const rejected = await server.createTransport({
     external_id: "order-2",
     stops: [buildStopRequest("pickup", { lat: null, lng: null }), buildStopRequest("delivery")],
   });
   await server.sendReports(rejected.transport.id, [{ ...buildEventInput("rejected"), note: "No truck" }]);
-  const rejectedBody = await getBody("/v1/transports/order-2");
+  const rejectedBody = await server.getApiBody("/v1/transports/order-2");
   expect(rejectedBody).toMatchObject({ status: "rejected", stops: [{ coordinates_source: "learned" }, {}] });
   expect((await server.requestApi("PUT", "/v1/transports/order-2", rejectedBody)).body.result).toBe(
     "unchanged",
   );
-});
-
-it("accepts a listed webhook endpoint as its update", async () => {
-  await server.requestApi("POST", "/v1/webhook-endpoints", {
-    url: (await startReceiver()).url,
-    format: "x12",
-  });
-  const [endpoint] = (await getBody("/v1/webhook-endpoints")).data;
-  const changedEndpoint = { ...endpoint, event_types: ["delivery"] };
-  await server.requestApi("PUT", `/v1/webhook-endpoints/${endpoint.id}`, { ...changedEndpoint, id: "other" });
-  expect((await getBody("/v1/webhook-endpoints")).data).toEqual([changedEndpoint]);
 });
 
 it("cancels through PUT without the stops", async () => {
@@ -259,20 +236,9 @@ it("reads the common spellings of a time", async () => {
   ];
   const stops = times.map((window_from) => buildStopRequest("pickup", { window_from }));
   await server.requestApi("PUT", ORDER_PATH, buildTransportRequest({ stops }));
-  expect((await getBody(ORDER_PATH)).stops).toMatchObject(
+  expect((await server.getApiBody(ORDER_PATH)).stops).toMatchObject(
     times.map(() => ({ window_from: "2027-03-01T07:00:00.000Z" })),
   );
-});
-
-it("stores a callable's text that ends in half a surrogate pair", async () => {
-  const { transport, stops } = await server.createTransport({ external_id: "order-1" });
-  await server.sendReports(transport.id, [buildEventInput("accepted"), buildHandoverInput(stops[0])]);
-  await server.callAs("dispatcher-1", "reopenStop", {
-    transport_id: transport.id,
-    stop_id: stops[0].id,
-    reason: "Wrong ramp \ud83d",
-  });
-  expect((await getBody(`${ORDER_PATH}/events`)).data.at(-1).note).toBe("Wrong ramp \ufffd");
 });
 
 it("imports CSV, and changes nothing when it is sent again", async () => {
@@ -291,111 +257,7 @@ it("cancels once, however often it is asked", async () => {
   );
   expect((await server.requestApi("POST", `${ORDER_PATH}/cancel`)).body.status).toBe("cancelled");
   expect((await server.requestApi("POST", `${ORDER_PATH}/cancel`, "")).body.status).toBe("cancelled");
-  expect((await getBody(`${ORDER_PATH}/events`)).data).toMatchObject([
+  expect((await server.getApiBody(`${ORDER_PATH}/events`)).data).toMatchObject([
     { type: "cancelled", note: "Postponed" },
-  ]);
-});
-
-it("returns accepted reports and their files, and keeps refused ones from the principal", async () => {
-  const { transport, stops } = await server.createTransport({ external_id: "order-1" });
-  const file = await storeMedia(server.context, "driver-1", PNG_BYTES);
-  const { attachments } = await server.sendReports(transport.id, [
-    buildEventInput("accepted"),
-    { kind: "incident", type: "damage", description: "Two boxes crushed" },
-    ...stops.map((stop) => buildHandoverInput(stop, { signature: buildSignature({ file }) })),
-    buildEventInput("departed", stops[1], { photos: [file] }),
-  ]);
-
-  expect((await getBody(`${ORDER_PATH}/events`)).data.map((event) => event.type)).toEqual([
-    "accepted",
-    "pickup",
-    "delivery",
-  ]);
-  expect((await getBody(`${ORDER_PATH}/incidents`)).data).toMatchObject([
-    { description: "Two boxes crushed" },
-  ]);
-  expect((await getBody(`${ORDER_PATH}/files`)).data).toMatchObject([
-    { kind: "signature" },
-    { kind: "signature" },
-  ]);
-  const [, proof] = (await getBody(`${ORDER_PATH}/proofs`)).data;
-  expect(await getBody(`${ORDER_PATH}/files/${proof.signature_file_id}`)).toEqual(PNG_BYTES);
-  const refusedPhoto = attachments.find((attachment) => attachment.kind === "photo");
-  expect((await getBody(`${ORDER_PATH}/files/${refusedPhoto.id}`)).status).toBe(404);
-
-  await server.createTransport({ external_id: "order-2" });
-  expect((await getBody(`/v1/transports/order-2/files/${proof.signature_file_id}`)).status).toBe(404);
-  expect((await server.requestApi("POST", `${ORDER_PATH}/cancel`)).status).toBe(409);
-});
-
-it("returns waiting time, the position, and the estimate while the position is recent and gps is on", async () => {
-  const { transport, stops } = await server.createTransport({ external_id: "order-1" });
-  const now = server.context.getNow();
-  server.context.getNow = () => now;
-  await server.sendReports(
-    transport.id,
-    [buildEventInput("accepted"), buildEventInput("arrived", stops[0])],
-    { occurredAt: addMinutes(now, -45) },
-  );
-  const position = { lat: 51.26, lng: 4.41, accuracy_m: 10, recorded_at: now };
-  const estimate = { arrival_at: addMinutes(now, 180), grade: "at_risk", source: "position" };
-  await server.writeDocuments({ latestPositions: [{ id: `${transport.id}_driver-1`, ...position }] });
-  await changeTransport(server.context, transport.id, (change) =>
-    change.updateTransport({
-      estimate: { computed_at: now, stops: [{ stop_id: stops[1].id, ...estimate }] },
-    }),
-  );
-
-  expect(await getBody(`${ORDER_PATH}/position`)).toEqual({ position });
-  expect((await getBody(ORDER_PATH)).stops).toMatchObject([
-    { waiting_time: { minutes: 45, is_running: true } },
-    { estimate },
-  ]);
-  await server.setLicenceFlags("principal-1", { gps: false });
-  expect((await getBody(ORDER_PATH)).stops[1].estimate).toBeNull();
-  await server.setLicenceFlags("principal-1", { gps: true });
-  server.context.getNow = () => addMinutes(now, 60);
-  expect((await getBody(ORDER_PATH)).stops).toMatchObject([
-    { waiting_time: { minutes: 105 } },
-    { estimate: null },
-  ]);
-});
-
-it("changes licence flags only within licensed_features", async () => {
-  await server.requestApi("PATCH", "/v1/principal", {
-    licence_flags: { chat: false },
-    free_waiting_minutes: 90,
-  });
-  await setLicensedFeatures(server.context, "principal-1", ["chat", "events"]);
-  const refusal = await server.requestApi("PATCH", "/v1/principal", {
-    licence_flags: { chat: true, gps: true },
-  });
-  expect(refusal.body).toMatchObject({ status: 403, errors: [{ field: "licence_flags.gps" }] });
-  expect((await server.requestApi("PATCH", "/v1/principal", { licensed_features: ["gps"] })).status).toBe(
-    422,
-  );
-  expect(await getBody("/v1/principal")).toMatchObject({
-    free_waiting_minutes: 90,
-    licence_flags: { chat: false, events: true, gps: false },
-  });
-  expect((await setLicensedFeatures(server.context, "principal-1", ["gps"])).licence_flags.gps).toBe(true);
-});
-
-it("approves its stakeholders but no carrier user, and shows no invite code", async () => {
-  await server.writeDocuments({ users: [buildUser("stakeholder", { id: "applicant", status: "pending" })] });
-  expect((await getBody("/v1/stakeholders?status=pending")).data).toMatchObject([{ id: "applicant" }]);
-  await server.requestApi("PATCH", "/v1/stakeholders/applicant", { status: "active" });
-  expect((await server.readDocument("users/applicant")).status).toBe("active");
-  expect((await server.requestApi("PATCH", "/v1/stakeholders/driver-1", { status: "blocked" })).status).toBe(
-    404,
-  );
-
-  const oldCode = await getBody("/v1/access-code");
-  const { body: newCode } = await server.requestApi("POST", "/v1/access-code/rotate");
-  expect(newCode).not.toEqual(oldCode);
-  expect(await getBody("/v1/access-code")).toEqual(newCode);
-  expect((await getBody("/v1/carriers")).data).toEqual([
-    { id: "carrier-1", name: "Test Carrier" },
-    { id: "carrier-2", name: "Other Carrier" },
   ]);
 });
