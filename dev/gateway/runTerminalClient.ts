@@ -4,7 +4,7 @@ import { parseArgs } from "node:util";
 import { getFunctionsBaseUrl, getPorts, LOOPBACK_HOST } from "../ports";
 import accounts from "../seed/accounts.json" with { type: "json" };
 
-// Plays an SMS gateway against `npm run dev`. Usage: npm run gateway -- [driver link] [--language de]
+// Simulates an SMS gateway against `npm run dev`. Usage: npm run gateway -- [driver link] [--language de]
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,

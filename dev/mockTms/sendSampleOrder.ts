@@ -18,6 +18,6 @@ export async function sendSampleOrder(apiBaseUrl: string): Promise<string> {
     headers: { authorization: `Bearer ${accounts.api_key}`, "content-type": "application/json" },
     body: JSON.stringify(order),
   });
-  if (!response.ok) throw new Error(`The API answered ${response.status}: ${await response.text()}`);
+  if (!response.ok) throw new Error(`The API returned status ${response.status}: ${await response.text()}`);
   return reference;
 }

@@ -29,7 +29,7 @@ export interface SampleTransport extends SampleOrder {
   problem?: "shortage" | "damage" | "closed";
 }
 
-function addMinutes(timestamp: string | null, minutes: number): string {
+function addMinutesUpToNow(timestamp: string | null, minutes: number): string {
   return new Date(Math.min(Date.now(), Date.parse(timestamp ?? "") + minutes * MINUTE_MS)).toISOString();
 }
 
@@ -57,8 +57,8 @@ async function reportStop(
   stop: Stop,
   files: Record<"signature" | "photo", ReportFile>,
 ): Promise<void> {
-  const arrivedAt = addMinutes(stop.window_from, sample.arrivalMinutes ?? 10);
-  const finishedAt = addMinutes(arrivedAt, sample.serviceMinutes ?? 35);
+  const arrivedAt = addMinutesUpToNow(stop.window_from, sample.arrivalMinutes ?? 10);
+  const finishedAt = addMinutesUpToNow(arrivedAt, sample.serviceMinutes ?? 35);
   const submitAtStop = (input: ReportInput, occurredAt = finishedAt): Promise<void> =>
     submitDriverReport(change, input, occurredAt, stop);
   const stop_id = stop.id;
@@ -80,7 +80,7 @@ async function reportStop(
     const description = "Two cartons crushed on the top layer.";
     await submitAtStop(
       { kind: "incident", type: "damage", description, stop_id, line_ids, photos: [files.photo] },
-      addMinutes(arrivedAt, 15),
+      addMinutesUpToNow(arrivedAt, 15),
     );
   }
   const qty_changes =
@@ -107,7 +107,7 @@ export async function seedTransport(context: ServerContext, sample: SampleTransp
   const startAt = request.stops[0]?.window_from ?? null;
   const withClock = (time: string): ServerContext => ({ ...context, getNow: () => time });
   const result = await upsertTransport(
-    withClock(addMinutes(startAt, -600)),
+    withClock(addMinutesUpToNow(startAt, -600)),
     { principal: sample.principal, carrierId: null },
     request,
   );
@@ -120,7 +120,7 @@ export async function seedTransport(context: ServerContext, sample: SampleTransp
     signature: await storeMedia(context, driver.id, SIGNATURE_IMAGE),
     photo: await storeMedia(context, driver.id, PALLET_PHOTO),
   };
-  await changeTransport(withClock(addMinutes(startAt, 720)), result.transport_id, async (change) => {
+  await changeTransport(withClock(addMinutesUpToNow(startAt, 720)), result.transport_id, async (change) => {
     await change.loadLines();
     setDriver(change, driver, `1-TWY-10${driver.display_name.at(-1)}`, driver.id);
     if (sample.answer === "cancelled") await cancelTransport(change, "The customer postponed the order.");
@@ -129,7 +129,7 @@ export async function seedTransport(context: ServerContext, sample: SampleTransp
       await submitDriverReport(
         change,
         { kind: "event", type: sample.answer, note },
-        addMinutes(startAt, -120),
+        addMinutesUpToNow(startAt, -120),
       );
     }
     for (const stop of change.state.stops.slice(0, sample.finishedStopCount ?? 0))

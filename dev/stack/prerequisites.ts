@@ -2,7 +2,7 @@ import { createServer } from "node:net";
 import which from "which";
 import { LOOPBACK_HOST } from "../ports";
 
-/** A fault of the machine's set-up, which a launcher prints as one line. */
+/** An unmet prerequisite, which a launcher prints as one line. */
 export class PrerequisiteError extends Error {}
 
 // The headless shell comes first because it needs much less CPU.

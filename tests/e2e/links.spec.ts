@@ -76,7 +76,7 @@ async function readTmsMessages(server, company, { id, reference }) {
   return JSON.parse(JSON.stringify(messages, (key, value) => (variableKey.test(key) ? undefined : value)));
 }
 
-async function expectAccessiblePage(page) {
+async function expectValidLinkPage(page) {
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   await expect(page.locator("img[src=x]")).toHaveCount(0);
 }
@@ -111,7 +111,7 @@ test("a three-stop transport runs to completed by link, and the TMS gets the app
   await selectChoices(page, "Quantities are correct");
   await pickPhoto(page, "Photograph the paper");
   await selectChoices(page, "No more pages", "Sign");
-  await expectAccessiblePage(page);
+  await expectValidLinkPage(page);
 
   await page.route("**/messages?*", (route) => route.abort());
   await signStop(page, MARKUP);
@@ -161,8 +161,8 @@ test("a three-stop transport runs to completed by link, and the TMS gets the app
   await trackingPage.clock.fastForward(20_000);
   await expect(trackingPage.getByText(`Signed by ${MARKUP}`)).toBeVisible();
   await expect(trackingPage.getByRole("img", { name: "Signature" })).not.toHaveJSProperty("naturalWidth", 0);
-  await expectAccessiblePage(page);
-  await expectAccessiblePage(trackingPage);
+  await expectValidLinkPage(page);
+  await expectValidLinkPage(trackingPage);
 
   expect(await server.readDocument(`transports/${transport.id}`)).toMatchObject({
     status: "completed",

@@ -100,7 +100,7 @@ test("the simulated truck gets an estimate, a delay offer and an arrival prompt"
   const readDelivery = async () => (await server.readBundle(transport.id)).stops[1];
   const page = await openApp(driver, { path: "/?truck" });
   const panel = page.getByRole("region", { name: "Simulated truck" });
-  // The truck moves by the page's clock, which stands still between these steps.
+  // The truck moves by the page's clock, which is paused between these steps.
   const startTime = Date.now();
   const setElapsedSeconds = (seconds) => page.clock.setFixedTime(startTime + seconds * 1000);
 

@@ -8,7 +8,7 @@ import { signIn } from "./support/signIn";
 import { getButton } from "./support/transportActions";
 
 /** Makes each render that formats a date throw. Returns the function that restores date formatting. */
-async function breakDateFormatting(page) {
+async function injectDateFormatError(page) {
   const originalDescriptor = await page.evaluateHandle(() => {
     const descriptor = Object.getOwnPropertyDescriptor(Intl.DateTimeFormat.prototype, "format");
     Object.defineProperty(Intl.DateTimeFormat.prototype, "format", { value: undefined });
@@ -46,7 +46,7 @@ test("a proof signed offline on a cancelled transport survives a crashing screen
   await signProof(page, { photoCount: 1 });
   await expect(page.getByText("Offline · 2 reports queued")).toBeVisible();
 
-  const restoreDateFormatting = await breakDateFormatting(page);
+  const restoreDateFormatting = await injectDateFormatError(page);
   await getButton(page, "Details of the queue").click();
   await expect(page).toHaveURL(/\/diagnostics$/);
   await expect(page.getByRole("heading", { name: "Something went wrong" })).toBeVisible();

@@ -32,7 +32,7 @@ function showBarcodeToCamera(page) {
 }
 
 /** Prevents the summary's iframe from being attached, until the page is reloaded. */
-function breakSummaryRendering(page) {
+function injectSummaryError(page) {
   return page.evaluate(() => {
     document.body.append = () => {
       throw new Error("Rendering failed");
@@ -160,7 +160,7 @@ test("offline and with the camera denied, a typed reference becomes a transport 
   await getButton(page, "Accept").click();
   await getButton(page, "Arrived").click();
   await getButton(page, "Pickup done").click();
-  await breakSummaryRendering(page);
+  await injectSummaryError(page);
   await signProof(page);
   await expect(getVisibleText(page, "Proof saved without a summary")).toBeVisible();
   await page.reload();

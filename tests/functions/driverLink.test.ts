@@ -18,11 +18,11 @@ const listChatMessages = ({ id }) => server.listDocuments(`chats/${id}/messages`
 const disableFlag = (flag) => server.setLicenceFlags("principal-1", { [flag]: false });
 
 async function reachSignature() {
-  const trip = await server.createLinkedTransport();
-  await trip.driver.selectChoices("Accept", "I have arrived", "Pickup done", "Quantities are correct");
-  await trip.driver.sendPhoto();
-  await trip.driver.selectChoices("No more pages");
-  return trip;
+  const fixture = await server.createLinkedTransport();
+  await fixture.driver.selectChoices("Accept", "I have arrived", "Pickup done", "Quantities are correct");
+  await fixture.driver.sendPhoto();
+  await fixture.driver.selectChoices("No more pages");
+  return fixture;
 }
 
 test("a repeated or doubled answer records once, at the time when it was given", async () => {
@@ -186,14 +186,14 @@ describe("licence flags", () => {
     ["chat", ({ driver }) => driver.sendMessage({ kind: "text", text: "Which dock?" }), countChatMessages],
     ["photos", ({ driver }) => driver.sendPhoto(), countChatMessages],
   ])("a link holder's request needs %s", async (flag, sendRequest, countRecords) => {
-    const trip = await server.createLinkedTransport();
-    await trip.driver.selectChoices("Accept");
+    const fixture = await server.createLinkedTransport();
+    await fixture.driver.selectChoices("Accept");
     await disableFlag(flag);
-    await sendRequest(trip);
-    expect(await countRecords(trip.transport)).toBe(0);
+    await sendRequest(fixture);
+    expect(await countRecords(fixture.transport)).toBe(0);
     await server.setLicenceFlags("principal-1", ALL_FLAGS);
-    await sendRequest(trip);
-    expect(await countRecords(trip.transport)).toBe(1);
+    await sendRequest(fixture);
+    expect(await countRecords(fixture.transport)).toBe(1);
   });
 });
 

@@ -167,7 +167,7 @@ describe("the transport report", () => {
     const {
       attachments: [photo],
     } = await server.sendReportsAt(id, 0, [buildDamageInput({ photos: [thumbnail] })]);
-    // Only the last copies have a file, which spares the emulator 1,200 reads.
+    // Only the last copies have a file, which saves 1,200 emulator reads.
     const copies = Array.from({ length: LIMITS.maxImagesPerPdf + 1 }, (_, index) => ({
       ...photo,
       id: randomUUID(),

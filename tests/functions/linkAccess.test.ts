@@ -7,7 +7,7 @@ vi.mock("firebase-functions/logger");
 const MAX_PAGE_BYTES = 30_000;
 const DAY_SECONDS = 86_400;
 
-let server, trip, proofIds, chatPhotoId;
+let server, fixture, proofIds, chatPhotoId;
 
 function buildDelivery(name) {
   const lines = [{ description: `${name} goods`, ordered_qty: 5, unit: "pcs" }];
@@ -22,10 +22,10 @@ function buildDelivery(name) {
 
 beforeAll(async () => {
   server = await createLinkServer();
-  trip = await server.createLinkedTransport({
+  fixture = await server.createLinkedTransport({
     stops: [buildStopRequest("pickup"), ...["Alpha", "Beta", "Gamma"].map(buildDelivery)],
   });
-  const { driver, stops, transport } = trip;
+  const { driver, stops, transport } = fixture;
   await driver.selectChoices("Accept");
   await driver.sendSignature(stops[0], {
     signer_name: "L. Driver",
@@ -45,10 +45,10 @@ afterEach(() => server.setLicenceFlags("principal-1", ALL_FLAGS));
 test.each(["driver", "tracking"])(
   "the %s page is small, self-contained and changes nothing",
   async (kind) => {
-    const link = kind === "driver" ? trip.driver : await trip.createTrackingLink();
+    const link = kind === "driver" ? fixture.driver : await fixture.createTrackingLink();
     const readState = () =>
       Promise.all([
-        server.readBundle(trip.transport.id),
+        server.readBundle(fixture.transport.id),
         ...["accessLinks", "rateLimits"].map((name) => server.listDocuments(name)),
       ]);
     const expectedState = await readState();
@@ -78,7 +78,7 @@ test.each([
   ["?lang=ro", "de", "ro"],
   ["?lang=xx", "ja", "en"],
 ])("query '%s' and Accept-Language %s select %s", async (query, header, expectedLanguage) => {
-  const response = await trip.driver.sendRequest(query, { headers: { "accept-language": header } });
+  const response = await fixture.driver.sendRequest(query, { headers: { "accept-language": header } });
   expect(await response.text()).toContain(`<html lang="${expectedLanguage}">`);
 });
 
@@ -86,7 +86,7 @@ describe("tracking links", () => {
   const readPage = async (link) => (await link.sendRequest()).text();
 
   test("show no driver, chat or position", async () => {
-    const link = await trip.createTrackingLink();
+    const link = await fixture.createTrackingLink();
     const content = await link.readContent();
     expect(content).toMatchObject({ headline: "On the way", progress: { value: 2, max: 4 } });
     expect(content.stops[0].proof).toMatchObject({ signaturePath: null });
@@ -95,11 +95,15 @@ describe("tracking links", () => {
   });
 
   test("for one stop show its estimate or proof and nothing of the others", async () => {
-    const { body } = await server.requestApi("POST", `/v1/transports/${trip.transport.id}/tracking-links`, {
-      stop_id: "Beta",
-    });
+    const { body } = await server.requestApi(
+      "POST",
+      `/v1/transports/${fixture.transport.id}/tracking-links`,
+      {
+        stop_id: "Beta",
+      },
+    );
     const [alphaLink, betaLink] = [
-      await trip.createTrackingLink(trip.stops[1]),
+      await fixture.createTrackingLink(fixture.stops[1]),
       createLinkClient(server.app, body.url),
     ];
     expect(await betaLink.readContent()).toMatchObject({
@@ -155,7 +159,8 @@ describe("tracking links", () => {
     "are not widened by the request %j",
     async (body) => {
       expect(
-        (await server.requestApi("POST", `/v1/transports/${trip.transport.id}/tracking-links`, body)).status,
+        (await server.requestApi("POST", `/v1/transports/${fixture.transport.id}/tracking-links`, body))
+          .status,
       ).toBe(422);
     },
   );
@@ -163,11 +168,11 @@ describe("tracking links", () => {
 
 test("a chat photo needs the transport's own driver link and the chat flag", async () => {
   const getPhotoStatus = async ({ driver }) => (await driver.sendRequest(`/photos/${chatPhotoId}`)).status;
-  expect(await Promise.all([trip, await server.createLinkedTransport()].map(getPhotoStatus))).toEqual([
+  expect(await Promise.all([fixture, await server.createLinkedTransport()].map(getPhotoStatus))).toEqual([
     200, 404,
   ]);
   await server.setLicenceFlags("principal-1", { chat: false });
-  expect(await getPhotoStatus(trip)).toBe(404);
+  expect(await getPhotoStatus(fixture)).toBe(404);
 });
 
 describe("a token that is not valid gets 410 and no data on every route", () => {
@@ -211,14 +216,14 @@ describe("a token that is not valid gets 410 and no data on every route", () => 
     ["driver", "expired", () => server.advanceClock(8 * DAY_SECONDS)],
     ["tracking", "expired", () => server.advanceClock(31 * DAY_SECONDS)],
   ])("%s link, %s", async (kind, _state, invalidateLink) => {
-    const ownTrip = await server.createLinkedTransport();
-    const link = kind === "driver" ? ownTrip.driver : await ownTrip.createTrackingLink();
+    const ownFixture = await server.createLinkedTransport();
+    const link = kind === "driver" ? ownFixture.driver : await ownFixture.createTrackingLink();
     const listLinkIds = async () =>
-      (await server.callAs("dispatcher-1", "listLinks", { transport_id: ownTrip.transport.id })).links.map(
+      (await server.callAs("dispatcher-1", "listLinks", { transport_id: ownFixture.transport.id })).links.map(
         ({ id }) => id,
       );
     expect(await listLinkIds()).toContain(link.id);
-    await invalidateLink(ownTrip, link);
+    await invalidateLink(ownFixture, link);
     expect(new Set(await getStatuses(kind, link.token))).toEqual(new Set([410]));
     expect(await listLinkIds()).not.toContain(link.id);
   });

@@ -37,17 +37,17 @@ it.each([
   expect(new Set(endpoint.requests.map(({ body }) => body)).size).toBe(3);
 });
 
-it("retries a dead endpoint for 72 hours without delaying another, then replays", async () => {
+it("retries a failing endpoint for 72 hours without delaying another, then replays", async () => {
   let status = 503;
-  const deadEndpoint = await server.addEndpoint({}, () => status);
-  const liveEndpoint = await server.addEndpoint();
+  const failingEndpoint = await server.addEndpoint({}, () => status);
+  const healthyEndpoint = await server.addEndpoint();
   const startedAt = Date.now();
   const setElapsedSeconds = (seconds) =>
     (server.context.getNow = () => new Date(startedAt + seconds * 1000).toISOString());
   setElapsedSeconds(0);
   await dispatchMessages(server.context, await server.reportEvents("arrived"));
   await Promise.all([runNextTask(), runNextTask()]);
-  expect(liveEndpoint.listTypes()).toEqual(["accepted", "arrived"]);
+  expect(healthyEndpoint.listTypes()).toEqual(["accepted", "arrived"]);
   await expect(deliverMessages(server.context, server.client, server.tasks[0].data)).rejects.toThrow(
     "not_before",
   );
@@ -55,24 +55,24 @@ it("retries a dead endpoint for 72 hours without delaying another, then replays"
   setElapsedSeconds(72 * 3600 - 10);
   await runNextTask();
   expect(server.tasks).toMatchObject([{ delaySeconds: 2 }]);
-  expect(await deadEndpoint.readLog()).toMatchObject([
+  expect(await failingEndpoint.readLog()).toMatchObject([
     { status: "pending", attempt_count: 2, last_response_status: 503 },
     { status: "pending", attempt_count: 0 },
   ]);
   setElapsedSeconds(72 * 3600);
   await runNextTask();
-  const log = await deadEndpoint.readLog();
+  const log = await failingEndpoint.readLog();
   expect(log).toMatchObject([{ status: "failed" }, { status: "failed" }]);
   expect(server.tasks).toEqual([]);
 
   status = 204;
   for (const { id } of log.reverse())
-    await server.requestApi("POST", `${deadEndpoint.path}/deliveries/${id}/replay`);
+    await server.requestApi("POST", `${failingEndpoint.path}/deliveries/${id}/replay`);
   await server.runTasks();
-  expect(deadEndpoint.listMessages()).toEqual(liveEndpoint.listMessages());
+  expect(failingEndpoint.listMessages()).toEqual(healthyEndpoint.listMessages());
 });
 
-it("sweeps up a lost trigger, a lost task and a task that died with its lease", async () => {
+it("recovers a lost trigger, a lost task and a task that crashed while holding its lease", async () => {
   const endpoint = await server.addEndpoint();
   const transportIds = await Promise.all([
     server.reportEvents(),

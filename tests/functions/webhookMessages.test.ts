@@ -75,7 +75,7 @@ it("sends a whole transport once, in order, signed, and as the schema describes"
   expect((await server.requestApi("GET", "/v1/webhook-messages")).body.data).toEqual(messages);
 });
 
-it("field case Missing notification: the TMS hears of a rejection, a cancellation and a failed stop", async () => {
+it("field case Missing notification: the TMS receives a rejection, a cancellation and a failed stop", async () => {
   const endpoint = await server.addEndpoint();
   const bundles = await Promise.all(
     ["rejected", "cancelled", "failed"].map((external_id) => server.createTransport({ external_id })),

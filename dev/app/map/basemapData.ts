@@ -17,7 +17,7 @@ export interface City {
   radius: number;
 }
 
-const PEOPLE_PER_SQUARE_KM = 3000;
+const POPULATION_PER_SQUARE_KM = 3000;
 const EQUATOR_KM = 40_075;
 const LABEL_WIDTH = 110;
 const LABEL_HEIGHT = 36;
@@ -52,7 +52,7 @@ export const CITIES: City[] = cityMapping
     population: pop,
     point: projectPoint(lat, lng),
     radius:
-      (256 * Math.sqrt(Math.max(0, pop) / PEOPLE_PER_SQUARE_KM / Math.PI)) /
+      (256 * Math.sqrt(Math.max(0, pop) / POPULATION_PER_SQUARE_KM / Math.PI)) /
       (EQUATOR_KM * Math.cos((lat * Math.PI) / 180)),
   }))
   .sort((left, right) => right.population - left.population);

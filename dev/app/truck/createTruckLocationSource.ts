@@ -8,7 +8,7 @@ export function createTruckLocationSource(device: LocationSource): LocationSourc
     getPermission: async () => (isRunning() ? "granted" : device.getPermission()),
     requestPermission: async () => {
       const permission = isRunning() ? "granted" : await device.requestPermission();
-      // The truck can be started while the browser's question is still open.
+      // The truck can be started while the browser's permission prompt is open.
       return isRunning() ? "granted" : permission;
     },
     getCurrentFix: async () => useTruckStore.getState().fix ?? device.getCurrentFix(),

@@ -26,13 +26,14 @@ interface Leg {
 
 let timer: ReturnType<typeof setInterval> | undefined;
 
-/** A winding line, since there are no roads to follow. */
+/** A synthetic curve, since there is no road data. */
 function interpolateLeg({ from, to }: Leg, share: number): Coordinates {
-  const bend = Math.sin(share * Math.PI) * (0.07 * Math.sin(share * 5) + 0.015 * Math.sin(share * 19));
+  const lateralOffset =
+    Math.sin(share * Math.PI) * (0.07 * Math.sin(share * 5) + 0.015 * Math.sin(share * 19));
   const [latSpan, lngSpan] = [to.lat - from.lat, to.lng - from.lng];
   return {
-    lat: from.lat + latSpan * share + lngSpan * bend,
-    lng: from.lng + lngSpan * share - latSpan * bend,
+    lat: from.lat + latSpan * share + lngSpan * lateralOffset,
+    lng: from.lng + lngSpan * share - latSpan * lateralOffset,
   };
 }
 

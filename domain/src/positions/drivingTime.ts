@@ -42,12 +42,15 @@ export function scheduleLeg(
     const untilBreak = MAX_DRIVING_BEFORE_BREAK_S - drivingTime.since_break_s;
     const untilRest = MAX_DRIVING_BEFORE_REST_S - drivingTime.since_rest_s;
     // Driving on past a limit shows that it does not bind: a van, a second driver or a split break.
-    const stintSeconds = Math.min(remainingSeconds, ...[untilBreak, untilRest].filter((limit) => limit >= 0));
-    const elapsedPauseSeconds = stintSeconds <= EARLY_PAUSE_S ? drivingTime.pause_s : 0;
-    drivingTime = applyDriving(drivingTime, stintSeconds);
-    remainingSeconds -= stintSeconds;
+    const segmentSeconds = Math.min(
+      remainingSeconds,
+      ...[untilBreak, untilRest].filter((limit) => limit >= 0),
+    );
+    const elapsedPauseSeconds = segmentSeconds <= EARLY_PAUSE_S ? drivingTime.pause_s : 0;
+    drivingTime = applyDriving(drivingTime, segmentSeconds);
+    remainingSeconds -= segmentSeconds;
     if (remainingSeconds <= 0) return { durationSeconds, drivingTime };
-    const pauseSeconds = Math.abs(untilRest - stintSeconds) < 1 ? REST_S : BREAK_S;
+    const pauseSeconds = Math.abs(untilRest - segmentSeconds) < 1 ? REST_S : BREAK_S;
     durationSeconds += Math.max(0, pauseSeconds - elapsedPauseSeconds);
     drivingTime = applyPause(drivingTime, pauseSeconds);
   }

@@ -1,5 +1,6 @@
 import type { PositionFix } from "../model/positions";
 import type { Stop } from "../model/stops";
+import { isActiveStatus } from "../transports/nextAction";
 import {
   detectStopTransition,
   INITIAL_DETECTOR_STATE,
@@ -20,10 +21,6 @@ export interface DetectionState {
 }
 
 export const INITIAL_DETECTION_STATE: DetectionState = { detectors: {}, prompts: [] };
-
-function isUnderway({ transport }: DetectionSource): boolean {
-  return transport.status === "accepted" || transport.status === "in_progress";
-}
 
 function getLastActivityTime(stop: Stop): number {
   return Date.parse(stop.handover_at ?? stop.finished_at ?? stop.arrived_at ?? "");
@@ -47,7 +44,7 @@ function listMonitoredStops(stops: readonly Stop[], lastReached: Stop | undefine
 /** False once a report has answered the prompt or the transport has closed. */
 export function isPromptPending(prompt: StopPrompt, source: DetectionSource): boolean {
   const stop = source.stops.find((candidate) => candidate.id === prompt.stop_id);
-  if (!stop || !isUnderway(source)) return false;
+  if (!stop || !isActiveStatus(source.transport.status)) return false;
   return prompt.type === "arrived"
     ? stop.status === "open"
     : stop.status !== "open" && stop.departed_at === null;
@@ -62,7 +59,9 @@ export function advanceDetection(
   const detectors: DetectionState["detectors"] = {};
   let prompts = state.prompts.filter((prompt) => isPromptPending(prompt, source));
   const lastReached = findLastReachedStop(source.stops);
-  for (const stop of isUnderway(source) ? listMonitoredStops(source.stops, lastReached) : []) {
+  for (const stop of isActiveStatus(source.transport.status)
+    ? listMonitoredStops(source.stops, lastReached)
+    : []) {
     const detector = state.detectors[stop.id] ?? INITIAL_DETECTOR_STATE;
     const isExpected = detector.phase === "unarmed" && isArrivalExpected(source, stop, lastReached, fix);
     const result = detectStopTransition(detector, fix, stop, isExpected);

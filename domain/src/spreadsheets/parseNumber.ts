@@ -28,7 +28,7 @@ export function inferDecimalSeparator(cells: readonly Cell[]): DecimalSeparator 
 
 /** `separator` only decides a value that has two readings, such as 1.250. */
 export function parseNumber(cell: Cell, separator: DecimalSeparator | undefined): number {
-  // Formulas leave binary noise, such as 0.30000000000000004.
+  // Formulas leave floating-point error, such as 0.30000000000000004.
   if (typeof cell === "number") return Number(cell.toPrecision(14));
   const text = getCellText(cell);
   if (/^\d([.,]\d+)?e[+-]?\d{1,2}$/i.test(text)) return Number(text.replace(",", "."));

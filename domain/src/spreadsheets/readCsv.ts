@@ -6,7 +6,7 @@ import type { Cell } from "./sheet";
 const DELIMITERS = [",", ";", "\t", "|"];
 const PREVIEW_LENGTH = 20_000;
 
-/** A title row or decimal commas mislead the parser's own guess, so known headers decide first. */
+/** A title row or decimal commas break the parser's delimiter detection, so known headers take precedence. */
 function findDelimiter(text: string): string | undefined {
   const headerCounts = DELIMITERS.map((delimiter) =>
     Math.max(

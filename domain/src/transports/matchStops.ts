@@ -8,7 +8,7 @@ interface Identifiable {
 
 /**
  * Returns, for each of `incomingItems`, the stored item that it continues. Items match by `external_id`, where
- * a stored item without one also answers to its `id`; the remainder match by each of `predicates` in turn.
+ * a stored item without one also matches by its `id`; the remainder match by each of `predicates` in turn.
  */
 function matchItems<Stored extends Identifiable & { id: string }, Incoming extends Identifiable>(
   storedItems: readonly Stored[],

@@ -2,12 +2,12 @@ import type { JSX } from "preact";
 import type { View } from "../../src/links/views";
 import Icon from "./Icon";
 
-export default function ExpiredNotice({ view }: { view: View<{ expiredAdvice: string }> }): JSX.Element {
+export default function ExpiredNotice({ view }: { view: View<{ expiredHint: string }> }): JSX.Element {
   return (
     <section className="card expired">
       <Icon name="clock" />
       <h2>{view.frameLabels.expired}</h2>
-      <p>{view.labels.expiredAdvice}</p>
+      <p>{view.labels.expiredHint}</p>
     </section>
   );
 }

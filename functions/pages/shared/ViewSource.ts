@@ -13,7 +13,7 @@ export function getLinkUrl(path: string): string {
   return `${location.pathname}/${path}`;
 }
 
-/** Holds the view that the document brought, and replaces it with each one that the server answers. */
+/** Holds the view embedded in the document, and replaces it with each one that the server returns. */
 export class ViewSource<PageView extends View> extends Store<ViewState<PageView>> {
   private language: string;
   private requestCount = 0;
@@ -44,7 +44,7 @@ export class ViewSource<PageView extends View> extends Store<ViewState<PageView>
         const view: PageView = await response.json();
         // A slow poll must not undo the answer to a later request.
         if (body || requestIndex === this.requestCount) this.setState({ view });
-      } else if (![204, 413, 415, 422].includes(status)) throw new Error(`${path} answered ${status}`);
+      } else if (![204, 413, 415, 422].includes(status)) throw new Error(`${path} returned status ${status}`);
       this.setState({ isOffline: false });
       return status;
     } catch (error) {

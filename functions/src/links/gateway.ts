@@ -34,7 +34,7 @@ export async function answerGatewayMessage(
 ): Promise<string> {
   const { frame, driverPage } = LOCALES[language];
   const invalidLinkProblem = new Problem(410, "link_token is not a valid driver link of this principal", {
-    extensions: { text: `${frame.expired}\n${driverPage.expiredAdvice}` },
+    extensions: { text: `${frame.expired}\n${driverPage.expiredHint}` },
   });
   const access = await findLinkAccess(context, "driver", token);
   if (access?.transport.principal_id !== principalId || !isLinkValid(access, context.getNow()))

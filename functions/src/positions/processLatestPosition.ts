@@ -118,7 +118,7 @@ function publishEstimate(context: ServerContext, position: LatestPosition): Prom
 
 /**
  * Updates the transport's arrival estimate from its driver's newest position. Safe to repeat and to run out of
- * order. A position that changes no estimate costs three reads and one write, and leaves the transport alone.
+ * order. A position that changes no estimate costs three reads and one write, and does not write the transport.
  */
 export async function processLatestPosition(context: ServerContext, position: LatestPosition): Promise<void> {
   const snapshot = await getCollection(context, "transports").doc(position.transport_id).get();

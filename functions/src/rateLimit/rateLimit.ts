@@ -14,7 +14,7 @@ export interface RateLimitResult {
   isAllowed: boolean;
   /** Time until the window ends, for `Retry-After`. */
   retryAfterSeconds: number;
-  /** Takes the attempt back. A policy against guessing calls it on success, so that only failures count. */
+  /** Decrements the attempt count. A policy against guessing calls it on success, so that only failures count. */
   refundAttempt: () => Promise<void>;
 }
 

@@ -7,7 +7,7 @@ const CONFLICT_CODES: unknown[] = [
   GrpcStatus.ABORTED,
 ];
 
-/** Runs `operation` again when its commit loses against a concurrent write. `operation` must re-read its inputs. */
+/** Runs `operation` again when its commit conflicts with a concurrent write. `operation` must re-read its inputs. */
 export function retryOnConflict<Result>(operation: () => Promise<Result>): Promise<Result> {
   return pRetry(operation, {
     retries: 12,

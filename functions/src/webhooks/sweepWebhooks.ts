@@ -9,7 +9,7 @@ import { getDeliveryCollection, getMessageCollection } from "./webhookStore";
 
 const SWEEP_PAGE_SIZE = 1000;
 const SWEEP_CONCURRENCY = 10;
-/** A delivery behind a failing one stays overdue. Postponing it keeps a dead endpoint from filling every page. */
+/** A delivery behind a failing one stays overdue. Postponing it keeps an unreachable endpoint from filling every page. */
 const RECHECK_SECONDS = 1800;
 
 /** Does the work of message triggers and delivery tasks that never ran. */

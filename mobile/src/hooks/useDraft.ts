@@ -15,7 +15,7 @@ function isUpdater<Value>(action: SetStateAction<Value>): action is (value: Valu
   return typeof action === "function";
 }
 
-/** A draft is a safeguard: when the storage fails, the form goes on in memory and its save reports the error. */
+/** Drafts are best-effort: when the storage fails, the form keeps its state in memory and its save reports the error. */
 function logFailure(error: unknown): undefined {
   console.warn("Draft storage failed", error);
 }

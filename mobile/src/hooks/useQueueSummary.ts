@@ -19,7 +19,7 @@ export function useQueueSummary(): QueueSummary {
   );
 }
 
-/** A report that is sent at once shows no banner, which would move the screen under the user's thumb. */
+/** A report that is sent at once shows no banner, which would shift the layout during a tap. */
 export function useIsSyncBannerVisible(): boolean {
   const isOnline = useIsOnline();
   return useSyncStore(({ isDelayed, failedCount }) => isDelayed || failedCount > 0) || !isOnline;

@@ -47,6 +47,6 @@ export const useLocationStore = create<LocationState>(() => ({
 
 /** Before a transport is in progress, background fixes only feed the stop detection and are not sent. */
 export function selectNeedsBackgroundFixes(state: LocationState): boolean {
-  const isUnderway = state.workStatus === "in_progress" || state.isFirstStopDue;
-  return state.isSharingEnabled && state.permission === "granted" && isUnderway;
+  const isLocationNeeded = state.workStatus === "in_progress" || state.isFirstStopDue;
+  return state.isSharingEnabled && state.permission === "granted" && isLocationNeeded;
 }

@@ -74,7 +74,7 @@ export class AppProcess {
     return Promise.race([promise, this.exit]);
   }
 
-  /** Plays the part of Firestore's listeners once. */
+  /** Simulates one snapshot of each Firestore listener. */
   async receiveSnapshots() {
     const { server } = this.device.world;
     await this.readUser();

@@ -15,7 +15,7 @@ function runTrigger(context, collectionName, document) {
   return processPendingReports(context, document.transport_id);
 }
 
-/** Plays the part of Cloud Functions and of the principal's system, whose requests collect in `tmsMessages`. */
+/** Simulates Cloud Functions and the principal's system, whose requests collect in `tmsMessages`. */
 export class TriggerRunner {
   tmsMessages = [];
   tmsFailureRate = 0;

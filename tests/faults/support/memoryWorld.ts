@@ -7,7 +7,7 @@ import { createStatusError, MemoryDatabase } from "./MemoryDatabase";
 import { createMemoryFirestore } from "./memoryFirestore";
 import { waitForTimeout } from "./virtualTime";
 
-function waitForever() {
+function createPendingPromise() {
   return new Promise(() => undefined);
 }
 
@@ -16,14 +16,14 @@ async function transmitRequest(random, device, name, request) {
   await waitForTimeout(
     outcome === "late_write" ? 60_000 + random.getInteger(240_000) : 20 + random.getInteger(300),
   );
-  if (outcome === "no_response") return waitForever();
+  if (outcome === "no_response") return createPendingPromise();
   if (outcome === "aborted") throw new ServerError("aborted", "Injected contention");
   if (outcome === "offline" || outcome === "unavailable")
     throw new ServerError("unavailable", "Injected outage");
   const response = request();
   await response.catch(() => undefined);
   await waitForTimeout(20 + random.getInteger(300));
-  return outcome === "success" ? response : waitForever();
+  return outcome === "success" ? response : createPendingPromise();
 }
 
 /**

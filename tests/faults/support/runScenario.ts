@@ -42,7 +42,7 @@ async function startRun(world, scenario) {
 }
 
 /** Ends every fault except the changes to transports and licences. */
-async function endFaults({ world, devices, triggers }) {
+async function disableFaults({ world, devices, triggers }) {
   world.serverFailureRate = 0;
   triggers.tmsFailureRate = 0;
   for (const device of devices) {
@@ -76,7 +76,7 @@ async function drainDevices(run, inspectApp = async () => undefined) {
   }
 }
 
-/** Plays `scenario` in `world` and asserts every invariant. Returns how many saved reports ended in which way. */
+/** Runs `scenario` in `world` and asserts every invariant. Returns how many saved reports ended in which way. */
 export async function runScenario(world, scenario) {
   const { server } = world;
   const run = await startRun(world, scenario);
@@ -89,7 +89,7 @@ export async function runScenario(world, scenario) {
       await world.passTime(world.random.getInteger(150));
     }
 
-    await endFaults(run);
+    await disableFaults(run);
     await drainDevices(run);
     const counts = await assertNoReportLost(run, { allowsFailedReports: true });
 

@@ -155,14 +155,14 @@ describe("publishing", () => {
   });
 
   it("suggests a delay report for a late prediction only", () => {
-    const suggestFor = (entry) =>
+    const getSuggestion = (entry) =>
       suggestDelayReport({ estimate: { computed_at: NOW, stops: [entry] } }, { recorded_at: NOW }, NOW);
-    expect(suggestFor(buildEntry(62, { grade: "late" }))).toEqual({
+    expect(getSuggestion(buildEntry(62, { grade: "late" }))).toEqual({
       stopId: "a",
       newEta: addMinutes(NOW, 65),
     });
-    expect(suggestFor(buildEntry(62, { grade: "at_risk" }))).toBeNull();
-    expect(suggestFor(buildEntry(62, { grade: "late", source: "reported_delay" }))).toBeNull();
+    expect(getSuggestion(buildEntry(62, { grade: "at_risk" }))).toBeNull();
+    expect(getSuggestion(buildEntry(62, { grade: "late", source: "reported_delay" }))).toBeNull();
   });
 
   it("shows a delay report at once and without a position, until the stop is reached", () => {

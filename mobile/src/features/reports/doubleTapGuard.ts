@@ -5,7 +5,7 @@ const GUARD_DURATION_MS = 600;
 const useGuardStore = create(() => ({ isActive: false }));
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-/** A save puts the following action under the finger, on the same screen or the one below it. */
+/** After a save, the next action's button can appear at the tapped position, also on the previous screen. */
 export function startDoubleTapGuard(): void {
   clearTimeout(timer);
   useGuardStore.setState({ isActive: true });

@@ -24,7 +24,7 @@ export function registerFlushTask(): void {
   });
 }
 
-/** Lets the system send the queue of a phone that was put away after the last stop. */
+/** Lets the system send the queue while the app is in the background. */
 export async function scheduleFlushTask(): Promise<void> {
   if ((await getStatusAsync()) !== BackgroundTaskStatus.Available) return;
   await registerTaskAsync(FLUSH_TASK_NAME, { minimumInterval: INTERVAL_MINUTES });

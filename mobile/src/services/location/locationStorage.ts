@@ -51,7 +51,7 @@ export async function saveLocationPreferences(): Promise<void> {
   await AsyncStorage.setItem(getPreferencesKey(userId), JSON.stringify(preferences));
 }
 
-/** Never rejects: with full storage the trackers go on in memory. */
+/** Never rejects: with full storage the trackers stay in memory. */
 export async function saveTrackers(): Promise<void> {
   const { userId, trackers } = useLocationStore.getState();
   if (userId === null || userId !== useSessionStore.getState().profile?.id) return;

@@ -31,9 +31,9 @@ function isSharedTransport(bundle: TransportBundle): boolean {
 }
 
 function needsBackgroundFixes(bundle: TransportBundle): boolean {
-  const isUnderway =
+  const isLocationNeeded =
     bundle.transport.status === "in_progress" || isFirstStopDue(bundle, new Date().toISOString());
-  return isUnderway && useLocationStore.getState().isSharingEnabled;
+  return isLocationNeeded && useLocationStore.getState().isSharingEnabled;
 }
 
 async function applyFix(

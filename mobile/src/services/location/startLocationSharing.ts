@@ -37,7 +37,7 @@ async function reconcileBackgroundUpdates(): Promise<void> {
   }
 }
 
-/** Keeps the location watch and the background task in step with the user's work. Returns the stop function. */
+/** Keeps the location watch and the background task in sync with the user's transports. Returns the stop function. */
 export function startLocationSharing(profile: UserProfile): () => void {
   if (profile.role === "stakeholder") return () => undefined;
   let isStopped = false;
@@ -58,8 +58,8 @@ export function startLocationSharing(profile: UserProfile): () => void {
     });
 
     const { permission, currentFix } = useLocationStore.getState();
-    const isUnderway = workStatus === "accepted" || workStatus === "in_progress";
-    if (isUnderway && permission === "undetermined" && !hasRequestedPermission) {
+    const hasActiveTransport = workStatus === "accepted" || workStatus === "in_progress";
+    if (hasActiveTransport && permission === "undetermined" && !hasRequestedPermission) {
       hasRequestedPermission = true;
       requestLocationPermission().catch(logLocationError);
     }

@@ -16,7 +16,7 @@ type Props = { state: TransportState; onClose: () => void };
 export default function TrackingLinkSheet({ state, onClose }: Props): ReactNode {
   const { t } = useTranslation("links");
   const stopOptions = useStopOptions(state.stops);
-  // One delivery is the default, so that a hurried share reveals no other consignee.
+  // One delivery is the default, so that a link with the default scope reveals no other consignee.
   const [scope, setScope] = useState(state.stops.find((stop) => stop.kind === "delivery")?.id ?? ALL_STOPS);
   const [createdLink, setCreatedLink] = useState<CreatedLink | null>(null);
   const { runAction, ...actionState } = useServerAction("inline");

@@ -16,7 +16,7 @@ export async function readFileHeader(
   }
 }
 
-/** Deletes a copy that the camera, a picker or an encoder left in the cache. Any other URI is left alone. */
+/** Deletes a copy that the camera, a picker or an encoder left in the cache. Any other URI is ignored. */
 export function removeTemporaryFile(uri: string): void {
   if (!uri.startsWith(Paths.cache.uri)) return;
   try {
