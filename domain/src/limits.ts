@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+const MEBIBYTE = 1024 * 1024;
 
 /** Every size and count limit of the product. `firestore.rules` repeats the ones that clients can reach. */
 export const LIMITS = {
@@ -8,19 +8,19 @@ export const LIMITS = {
   maxLinesPerTransport: 5000,
   maxTransportsPerRequest: 1000,
   maxTransportsPerAssignment: 200,
-  maxRequestBytes: 10 * MEGABYTE,
+  maxRequestBytes: 10 * MEBIBYTE,
   maxImportRows: 10_000,
 
   maxTransportsPerWorkbook: 10_000,
   maxStopsPerWorkbook: 30_000,
   maxPdfsPerArchive: 250,
-  maxArchiveBytes: 200 * MEGABYTE,
+  maxArchiveBytes: 200 * MEBIBYTE,
   maxImagesPerPdf: 600,
   /** Leaves room for a report's text within the platform's response limit of 32 MB. */
-  maxPdfImageBytes: 20 * MEGABYTE,
+  maxPdfImageBytes: 20 * MEBIBYTE,
 
-  maxFileBytes: 10 * MEGABYTE,
-  maxPhotoBytes: 2 * MEGABYTE,
+  maxFileBytes: 10 * MEBIBYTE,
+  maxPhotoBytes: 2 * MEBIBYTE,
   maxPhotoEdgePixels: 1600,
   maxPhotosPerReport: 10,
   maxMediaUrlsPerRequest: 30,
