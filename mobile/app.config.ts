@@ -54,6 +54,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: "single", favicon: "../mobile/assets/favicon.png", themeColor: NAVY },
+  experiments: { reactCompiler: true },
   plugins: [
     [
       "expo-splash-screen",
