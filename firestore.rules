@@ -130,11 +130,12 @@ service cloud.firestore {
       return isOwnDocument(data, id, fieldCount) && data.client_id == id && isId(data.report_id);
     }
 
-    // The 15 fields that events, incidents and proofs share.
+    // The 16 fields that events, incidents and proofs share.
     function isValidReport(data, id, fieldCount, transport, flags) {
       return isReportPart(data, id, fieldCount)
         && ((data.channel == 'app' && isAssignedDriver(transport))
           || (data.channel == 'dispatcher' && isCarrierDispatcher(transport.carrier_id)))
+        && data.carrier_id == transport.carrier_id
         && (data.stop_id == null || data.stop_id in transport.stop_ids)
         && ([data.lat, data.lng, data.accuracy_m] == [null, null, null] || (flags.gps && hasPosition(data)))
         && isInteger(data.client_seq, 0)
@@ -148,7 +149,7 @@ service cloud.firestore {
       function isValidEvent(data) {
         let transport = getTransport(data.transport_id);
         let flags = getFlags(transport.principal_id);
-        return isValidReport(data, id, 21, transport, flags)
+        return isValidReport(data, id, 22, transport, flags)
           && transport.is_open
           && ((data.type in ['arrived', 'loaded', 'pickup', 'delivery', 'departed'] && flags.events)
             || data.type in ['accepted', 'rejected']
@@ -163,6 +164,7 @@ service cloud.firestore {
 
       allow get: if isOwnOrMissing();
       allow read: if canViewReport();
+      allow list: if isCarrierDispatcher(resource.data.carrier_id);
       allow create: if isValidEvent(request.resource.data);
     }
 
@@ -171,7 +173,7 @@ service cloud.firestore {
       function isValidIncident(data) {
         let transport = getTransport(data.transport_id);
         let flags = getFlags(transport.principal_id);
-        return isValidReport(data, id, 20, transport, flags)
+        return isValidReport(data, id, 21, transport, flags)
           && flags.incidents
           && (transport.is_open || transport.status == 'completed')
           && data.type in ['damage', 'delay', 'refused', 'other']
@@ -183,6 +185,7 @@ service cloud.firestore {
 
       allow get: if isOwnOrMissing();
       allow read: if canViewReport();
+      allow list: if isCarrierDispatcher(resource.data.carrier_id);
       allow create: if isValidIncident(request.resource.data);
     }
 
@@ -190,7 +193,7 @@ service cloud.firestore {
       function isValidProof(data) {
         let transport = getTransport(data.transport_id);
         let flags = getFlags(transport.principal_id);
-        return isValidReport(data, id, 23, transport, flags)
+        return isValidReport(data, id, 24, transport, flags)
           && flags.proof
           && transport.is_open
           && data.stop_id != null
@@ -206,6 +209,7 @@ service cloud.firestore {
 
       allow get: if isOwnOrMissing();
       allow read: if canViewReport();
+      allow list: if isCarrierDispatcher(resource.data.carrier_id);
       allow create: if isValidProof(request.resource.data);
     }
 

@@ -22,5 +22,12 @@ export function createEmulatorConnection(): FirebaseConnection {
     }
     return firestore;
   };
-  return { app, auth, loadFirestore, accountStorage, functionsBaseUrl: getFunctionsBaseUrl(host, ports) };
+  return {
+    app,
+    auth,
+    loadFirestore,
+    accountStorage,
+    firestoreBaseUrl: `http://${host}:${ports.firestore}`,
+    functionsBaseUrl: getFunctionsBaseUrl(host, ports),
+  };
 }

@@ -15,6 +15,8 @@ export interface EmulatorOptions {
   runName: string;
   ports: Ports;
   hasFunctions: boolean;
+  /** Applies `firestore.rules` to every project. True by default. */
+  hasRules?: boolean;
   /** Keeps the data between runs and rebuilds the functions when their source changes. */
   isInteractive?: boolean;
   /** This machine's LAN address. When set, the emulators that the app calls listen on all interfaces. */
@@ -47,10 +49,11 @@ async function writeFirebaseConfig({
   ports,
   lanHost,
   hasFunctions,
+  hasRules = true,
 }: EmulatorOptions): Promise<string> {
   const appHost = lanHost ? "0.0.0.0" : LOOPBACK_HOST;
   const config = {
-    firestore: { rules: "firestore.rules" },
+    firestore: hasRules ? { rules: "firestore.rules" } : {},
     ...(hasFunctions && { functions: { source: `.local/${runName}/functions` } }),
     emulators: {
       auth: { host: appHost, port: ports.auth },

@@ -1,4 +1,6 @@
-import { buildEventInput } from "../support/domainFixtures";
+import { listReportWrites } from "@tallyway/domain/reports/reportDocuments";
+import { processPendingReports } from "@tallyway/functions/transports/changeTransport";
+import { buildEventInput, buildHandoverInput, buildReport, NOW } from "../support/domainFixtures";
 import { assignTransport, getBoardRow, openBoardRow, submitAssignSheet } from "./support/dispatchActions";
 import { DESKTOP_VIEWPORT, expect, PHONE_VIEWPORT, test } from "./support/fixtures";
 import { signProof } from "./support/proofActions";
@@ -201,4 +203,55 @@ test("the board's reads follow the rows shown, not the transports stored", async
     await page.getByRole("button", { name: /^Needs attention/ }).click();
     await expect(page.getByRole("group", { name: /^LOAD-\d+$/ }).first()).toContainText("LOAD-399");
   });
+});
+
+test("the board shows a report before the server has processed it, and never steps back", async ({
+  server,
+  createCompany,
+  openApp,
+}) => {
+  const company = await createCompany();
+  const driver = await company.createUser("driver");
+  const bundle = await company.createTransport({ reference: "TR-1", driverId: driver.id });
+  const page = await openApp(await company.createUser("dispatcher"), { viewport: DESKTOP_VIEWPORT });
+  const row = getBoardRow(page, "TR-1");
+  const shownStatuses = await row.evaluateHandle((element) => {
+    const statuses = ["Requested"];
+    new MutationObserver(() => {
+      const [status] = element.textContent.match(/Requested|Accepted|Rejected|In progress/);
+      if (status !== statuses.at(-1)) statuses.push(status);
+    }).observe(element, { subtree: true, childList: true, characterData: true });
+    return statuses;
+  });
+
+  /** The trigger ignores a document that is created with `received_at`, and an update fires none. */
+  async function storeWithoutTrigger(input) {
+    const report = buildReport(bundle, input, { userId: driver.id });
+    for (const receivedAt of [NOW, null]) {
+      const batch = server.context.firestore.batch();
+      for (const { collectionName, id, fields } of listReportWrites(
+        { ...report, attachments: [] },
+        company.carrier.id,
+      ))
+        batch.set(server.context.firestore.doc(`${collectionName}/${id}`), {
+          ...fields,
+          received_at: receivedAt,
+        });
+      await batch.commit();
+    }
+  }
+
+  await storeWithoutTrigger(buildEventInput("accepted"));
+  await expect(row).toContainText("Accepted");
+  await storeWithoutTrigger(buildEventInput("rejected"));
+  await storeWithoutTrigger(buildHandoverInput(bundle.stops[0]));
+  await expect(row).toContainText("1 of 2");
+  expect(await server.readDocument(`transports/${bundle.transport.id}`)).toMatchObject({
+    status: "requested",
+  });
+
+  await processPendingReports(server.context, bundle.transport.id);
+
+  await expect(row).toContainText("Failed reports");
+  expect(await shownStatuses.jsonValue()).toEqual(["Requested", "Accepted", "In progress"]);
 });

@@ -16,11 +16,10 @@ const RUN_COUNT = Number(process.env.FAULT_EMULATOR_RUN_COUNT ?? 2);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const DAY_MS = 86_400_000;
 
-function startOfflineDriver(requests) {
-  return startDriver(createEmulatorWorld(createRandom(1)), requests).then((driver) => {
-    driver.device.network = "offline";
-    return driver;
-  });
+async function startOfflineDriver(requests) {
+  const driver = await startDriver(await createEmulatorWorld(createRandom(1)), requests);
+  driver.device.network = "offline";
+  return driver;
 }
 
 test(
@@ -29,7 +28,7 @@ test(
   async () => {
     const totals = { accepted: 0, filed: 0, unreadable: 0 };
     const property = fc.asyncProperty(createScenarioArbitrary({ minLength: 40 }), async (scenario) => {
-      const counts = await runScenario(createEmulatorWorld(createRandom(scenario.seed)), scenario);
+      const counts = await runScenario(await createEmulatorWorld(createRandom(scenario.seed)), scenario);
       for (const [outcome, count] of Object.entries(counts)) totals[outcome] += count;
     });
     await fc.assert(property, {

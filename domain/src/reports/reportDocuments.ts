@@ -4,10 +4,24 @@ import { reportSchema, type Report, type ReportDocument } from "../model/reports
 /** The report collections that carry `received_at`, in the order in which a report's documents apply. */
 export const REPORT_COLLECTIONS = ["events", "incidents", "proofs"] as const;
 
-export function listReportDocuments(
-  report: Pick<Report, (typeof REPORT_COLLECTIONS)[number]>,
-): ReportDocument[] {
+export type ReportDocuments = Pick<Report, (typeof REPORT_COLLECTIONS)[number]>;
+
+export function listReportDocuments(report: ReportDocuments): ReportDocument[] {
   return [...report.events, ...report.incidents, ...report.proofs];
+}
+
+/** Returns what a client writes for `report`. `carrier_id` lets dispatchers query the unprocessed documents. */
+export function listReportWrites(
+  report: Report,
+  carrierId: string | null,
+): { collectionName: string; id: string; fields: object }[] {
+  return [...REPORT_COLLECTIONS, "attachments" as const].flatMap((collectionName) =>
+    report[collectionName].map((document) => ({
+      collectionName,
+      id: document.id,
+      fields: collectionName === "attachments" ? document : { ...document, carrier_id: carrierId },
+    })),
+  );
 }
 
 /** True for the report of a scan that has a typed reference and no pages. */

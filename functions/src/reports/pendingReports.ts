@@ -5,8 +5,9 @@ import {
   type Report,
   type ReportDocument,
 } from "@tallyway/domain/model/reports";
-import { getFailedReportId, REPORT_COLLECTIONS } from "@tallyway/domain/reports/reportDocuments";
-import type { CollectionReference, QueryDocumentSnapshot, Transaction } from "firebase-admin/firestore";
+import { groupReportDocuments } from "@tallyway/domain/reports/pendingReports";
+import { REPORT_COLLECTIONS } from "@tallyway/domain/reports/reportDocuments";
+import type { CollectionReference, Transaction } from "firebase-admin/firestore";
 import pLimit from "p-limit";
 import type { ServerContext } from "../context";
 import { findDocument, getCollection } from "../store/collections";
@@ -20,59 +21,32 @@ const READ_CONCURRENCY = 25;
 const MAX_DOCUMENT_JSON_LENGTH = 100_000;
 const EMPTY_LISTS = { events: { qty_changes: [] }, incidents: { line_ids: [] }, proofs: {} };
 
-function compareStoredOrder(
-  left: QueryDocumentSnapshot<ReportDocument>,
-  right: QueryDocumentSnapshot<ReportDocument>,
-): number {
-  return (
-    left.createTime.seconds - right.createTime.seconds ||
-    left.createTime.nanoseconds - right.createTime.nanoseconds ||
-    left.data().client_seq - right.data().client_seq ||
-    Number(right.get("type") === "deviation") - Number(left.get("type") === "deviation")
-  );
-}
-
 /** Returns the unprocessed reports in the order in which they were stored, without their attachments. */
 export async function readPendingReports(
   context: ServerContext,
   transaction: Transaction,
   transportId: string,
 ): Promise<Report[]> {
-  const readPending = async <T extends ReportDocument>(
-    collection: CollectionReference<T>,
-  ): Promise<QueryDocumentSnapshot<T>[]> => {
+  const commitTimes = new Map<ReportDocument, string>();
+  const readPending = async <T extends ReportDocument>(collection: CollectionReference<T>): Promise<T[]> => {
     const { docs } = await transaction.get(
       collection.where("transport_id", "==", transportId).where("received_at", "==", null),
     );
-    return docs.sort(compareStoredOrder);
+    return docs.map((snapshot) => {
+      const document = snapshot.data();
+      commitTimes.set(document, snapshot.createTime.valueOf());
+      return document;
+    });
   };
   const [events, incidents, proofs] = await Promise.all([
     readPending(getCollection(context, "events")),
     readPending(getCollection(context, "incidents")),
     readPending(getCollection(context, "proofs")),
   ]);
-
-  const reports = new Map<string, Report>();
-  const getReport = ({ report_id: id, user_id }: ReportDocument): Report => {
-    const key = getFailedReportId({ id, user_id });
-    const report = reports.get(key) ?? {
-      id,
-      user_id,
-      transport_id: transportId,
-      events: [],
-      incidents: [],
-      proofs: [],
-      attachments: [],
-    };
-    reports.set(key, report);
-    return report;
-  };
-  for (const snapshot of [...events, ...incidents, ...proofs].sort(compareStoredOrder))
-    getReport(snapshot.data());
-  for (const event of events) getReport(event.data()).events.push(event.data());
-  for (const incident of incidents) getReport(incident.data()).incidents.push(incident.data());
-  for (const proof of proofs) getReport(proof.data()).proofs.push(proof.data());
-  return [...reports.values()];
+  const getCommitTime = (document: ReportDocument): string => commitTimes.get(document) ?? "";
+  return groupReportDocuments({ events, incidents, proofs }, (left, right) =>
+    getCommitTime(left).localeCompare(getCommitTime(right)),
+  );
 }
 
 export async function readReportAttachments(

@@ -31,7 +31,7 @@ export async function sweepReports(context: ServerContext): Promise<void> {
   );
   await Promise.all([...transportIds].map((id) => runLogged(id, () => processPendingReports(context, id))));
 
-  // Newest first, so that proofs whose phone never came back cannot fill the page.
+  // Newest first, so that proofs whose files are never uploaded cannot fill the page.
   const { docs } = await getCollection(context, "proofs")
     .where("status", "==", "signed")
     .where("failure_reason", "==", null)

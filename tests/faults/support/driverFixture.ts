@@ -64,3 +64,8 @@ export function withDriver(runTest, requests) {
     );
   };
 }
+
+export function buildScan({ random: { createId } }) {
+  const [pickup, delivery] = [createId(), createId()].map((id) => ({ id, address: "" }));
+  return { id: createId(), principal_id: "principal-1", reference: "SCAN-1", pickup, delivery, goods: null };
+}

@@ -10,6 +10,7 @@ import { initializeApp } from "firebase/app";
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from "firebase/firestore";
 import { onTestFinished } from "vitest";
 import { LOOPBACK_HOST } from "../../../dev/ports";
+import { loadRules } from "../../support/loadRules";
 import { createTestServer, TEST_PORTS } from "../../support/testServer";
 import { startFaultyProxy } from "./faultyProxy";
 import { waitForTimeout } from "./virtualTime";
@@ -17,9 +18,20 @@ import { waitForTimeout } from "./virtualTime";
 /** A scenario's pause shrinks to at most this much real time. */
 const MAX_PAUSE_MS = 30;
 
-/** Routes a request to the callable's handlers, the media function or the Firestore emulator. A token is a user id. */
+/** The emulator accepts an unsigned JWT. */
+function createIdToken(userId) {
+  const parts = [{ alg: "none" }, { sub: userId, user_id: userId }];
+  return `${parts.map((part) => Buffer.from(JSON.stringify(part)).toString("base64url")).join(".")}.`;
+}
+
+function getTokenUserId(token) {
+  return JSON.parse(Buffer.from(token.split(".")[1], "base64url")).sub;
+}
+
+/** Routes a request to the callable's handlers, the media function or the Firestore emulator. */
 function createForwarder(server) {
-  const mediaApp = createMediaApp({ ...server.context, auth: { verifyIdToken: async (uid) => ({ uid }) } });
+  const auth = { verifyIdToken: async (token) => ({ uid: getTokenUserId(token) }) };
+  const mediaApp = createMediaApp({ ...server.context, auth });
   return ({ method, url, headers, body }) => {
     if (url.startsWith(`/${MEDIA_FUNCTION_NAME}/`))
       return mediaApp.request(url.slice(MEDIA_FUNCTION_NAME.length + 1), { method, headers, body });
@@ -28,7 +40,7 @@ function createForwarder(server) {
       return fetch(`http://${LOOPBACK_HOST}:${TEST_PORTS.firestore}${url}`, init);
     }
     const { name, input } = JSON.parse(body).data;
-    return server.callAs(headers.authorization.replace("Bearer ", ""), name, input).then(
+    return server.callAs(getTokenUserId(headers.authorization), name, input).then(
       (result) => Response.json({ result }),
       (error) => Response.json({ error }, { status: error.httpErrorCode?.status ?? 500 }),
     );
@@ -36,8 +48,9 @@ function createForwarder(server) {
 }
 
 /** A world in which the app's production adapters reach the emulator and the real rules through a faulty proxy. */
-export function createEmulatorWorld(random) {
+export async function createEmulatorWorld(random) {
   const server = createTestServer();
+  await loadRules(server.projectId);
   const forwardRequest = createForwarder(server);
   const proxies = [];
   const requestLog = [];
@@ -53,7 +66,7 @@ export function createEmulatorWorld(random) {
     const firestore = getFirestore(initializeApp({ projectId: server.projectId }, randomUUID()));
     connectFirestoreEmulator(firestore, LOOPBACK_HOST, proxy.port, { mockUserToken: { sub: userId } });
     const tokens = {
-      getIdToken: async () => userId,
+      getIdToken: async () => createIdToken(userId),
       getIdTokenResult: async () => ({ issuedAtTime: new Date().toUTCString() }),
     };
     const connection = {
@@ -63,11 +76,13 @@ export function createEmulatorWorld(random) {
           return device.getSessionUserId() && { uid: device.getSessionUserId(), ...tokens };
         },
       },
+      app: firestore.app,
       loadFirestore: async () => firestore,
+      firestoreBaseUrl: `http://${LOOPBACK_HOST}:${proxy.port}`,
       functionsBaseUrl: `http://${LOOPBACK_HOST}:${proxy.port}`,
     };
     return {
-      backend: createFirestoreBackend(connection, userId),
+      backend: createFirestoreBackend(connection, await server.readDocument(`users/${userId}`)),
       mediaStore: createHttpMediaStore({
         endpoint: createFunctionEndpoint(connection, userId),
         readBytes: async (localUri) => device.files.get(localUri) ?? null,

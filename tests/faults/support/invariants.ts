@@ -10,6 +10,8 @@ import { ALL_FLAGS } from "../../support/domainFixtures";
 import { REPORT_PARTS } from "./memoryBackend";
 
 const SERVER_FIELDS = { received_at: null, failure_reason: null, author_name: null, status: null };
+/** The commit adds it, and the rules check it. */
+const COMMIT_FIELDS = { carrier_id: null };
 const NO_POSITION = { lat: null, lng: null, accuracy_m: null };
 
 async function readStoredReport(server, { id }) {
@@ -19,7 +21,11 @@ async function readStoredReport(server, { id }) {
 
 /** `copy` may lack the position or the photos only if their licence flag was switched during the run. */
 async function assertWholeCopy({ world, changedFeatures }, { report, files }, copy) {
-  const ignoredFields = { ...SERVER_FIELDS, ...(changedFeatures.has("gps") && NO_POSITION) };
+  const ignoredFields = {
+    ...SERVER_FIELDS,
+    ...COMMIT_FIELDS,
+    ...(changedFeatures.has("gps") && NO_POSITION),
+  };
   const listComparable = (source) =>
     listReportDocuments(source)
       .map((document) => ({ ...document, ...ignoredFields }))

@@ -140,6 +140,10 @@ const FILTERED_LISTS = [
     BY_TRANSPORT,
     VIEWERS,
   ]),
+  ...["events", "incidents", "proofs"].flatMap((name) => [
+    [name, { ...BY_CARRIER, received_at: null }, DISPATCHER],
+    [name, { received_at: null }, NOBODY],
+  ]),
   ...AUTHORED_COLLECTIONS.map((name) => [name, { user_id: "former-driver" }, NOBODY]),
   ["positionPings", BY_TRANSPORT, { grants: grantViewers("map") }],
   ["latestPositions", { ...BY_CARRIER, transport_id: [RUNNING.id, FOREIGN.id, "missing"] }, DISPATCHER],

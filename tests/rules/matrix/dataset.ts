@@ -1,4 +1,5 @@
 import { buildLicenceFlags } from "@tallyway/domain/access/licence";
+import { listReportWrites } from "@tallyway/domain/reports/reportDocuments";
 import { buildFailedReport } from "@tallyway/functions/reports/fileFailedReport";
 import {
   addMinutes,
@@ -69,6 +70,11 @@ export function buildUserReport(user, input, bundle = RUNNING) {
   return buildReport(bundle, input, { userId: user.id, channel });
 }
 
+function buildReportWrite(collectionName, user, input, bundle) {
+  const writes = listReportWrites(buildUserReport(user, input, bundle), bundle.transport.carrier_id);
+  return writes.find((write) => write.collectionName === collectionName).fields;
+}
+
 function buildPing(user, bundle = RUNNING) {
   const fix = { lat: 51.2, lng: 4.4, accuracy_m: 12, recorded_at: addMinutes(NOW, -1) };
   return { id: "new-ping", transport_id: bundle.id, user_id: user.id, ...fix, expires_at: EXPIRES_AT };
@@ -77,12 +83,16 @@ function buildPing(user, bundle = RUNNING) {
 /** The documents that clients write, as the app builds them for `user`. */
 export const DOCUMENT_BUILDERS = {
   events: (user, bundle = RUNNING) =>
-    buildUserReport(user, buildEventInput("arrived", bundle.stops[0]), bundle).events[0],
+    buildReportWrite("events", user, buildEventInput("arrived", bundle.stops[0]), bundle),
   incidents: (user, bundle = RUNNING) =>
-    buildUserReport(user, { kind: "incident", type: "damage", description: "Torn wrapping" }, bundle)
-      .incidents[0],
+    buildReportWrite(
+      "incidents",
+      user,
+      { kind: "incident", type: "damage", description: "Torn wrapping" },
+      bundle,
+    ),
   proofs: (user, bundle = RUNNING) =>
-    buildUserReport(user, buildHandoverInput(bundle.stops[0]), bundle).proofs[0],
+    buildReportWrite("proofs", user, buildHandoverInput(bundle.stops[0]), bundle),
   attachments: (user, bundle = RUNNING) =>
     buildUserReport(user, buildEventInput("loaded", bundle.stops[0], { photos: [buildFile()] }), bundle)
       .attachments[0],

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { initializeApp } from "firebase/app";
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from "firebase/firestore/lite";
 import { LOOPBACK_HOST } from "../../../dev/ports";
+import { loadRules } from "../../support/loadRules";
 import { createTestServer, TEST_PORTS } from "../../support/testServer";
 import { DEFAULT_VARIANT, describeMismatch, listCases } from "./cases";
 import { buildVariantDocuments, FIXED_DOCUMENTS, IDENTITIES } from "./dataset";
@@ -33,6 +34,7 @@ function compareByVariant(left, right) {
 export async function createMatrixEnvironment() {
   setLogLevel("silent");
   const server = createTestServer();
+  await loadRules(server.projectId);
   const { firestore } = server.context;
   const documents = new Map([...FIXED_DOCUMENTS, ...buildVariantDocuments(DEFAULT_VARIANT)]);
   const clients = new Map();

@@ -65,6 +65,7 @@ function defineList(field, maxLength) {
 const REPORT_FIELDS = [
   { allowed: [STAMP], refused: INVALID_STAMPS },
   defineValues("channel", [], ["link", "gateway", "integration"]),
+  defineValues("carrier_id", [], ["carrier-2", null]),
   defineValues("stop_id", [RUNNING.stops[1].id], [COMPLETED.stops[0].id]),
   defineValues("client_seq", [0, Date.now()], [-1, 1.5]),
   defineValues("occurred_at", ["1970-01-01T00:00:00.000Z", "2099-12-31T23:59:59.999Z"], INVALID_TIMES),

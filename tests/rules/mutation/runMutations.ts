@@ -1,7 +1,5 @@
-import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
-import { LOOPBACK_HOST } from "../../../dev/ports";
+import { loadRules } from "../../support/loadRules";
 import startFirestore from "../../support/startFirestore";
-import { TEST_PORTS } from "../../support/testServer";
 import { describeMismatch, listCases } from "../matrix/cases";
 import { COLLECTION_ROWS } from "../matrix/collectionRows";
 import { createMatrixEnvironment } from "../matrix/environment";
@@ -14,11 +12,6 @@ import { prioritizeCases, shuffleCases } from "./prioritizeCases";
 // Weakens firestore.rules one edit at a time, and fails unless a case of firestoreRules.test.ts notices each.
 
 const CASES = shuffleCases(listCases([...FIELD_ROWS, ...WRITE_ROWS, ...COLLECTION_ROWS]));
-
-async function loadRules(projectId, rules) {
-  const firestore = { host: LOOPBACK_HOST, port: TEST_PORTS.firestore, rules };
-  await (await initializeTestEnvironment({ projectId, firestore })).cleanup();
-}
 
 async function findKillingCase(environment, mutant) {
   await loadRules(environment.projectId, mutant.rules);

@@ -1,8 +1,8 @@
 import type { Transport, TransportBundle } from "@tallyway/domain/model/transports";
 import { dequal } from "dequal";
 import { SubscriptionMap } from "../firebase/SubscriptionMap";
+import type { SnapshotResult } from "../firebase/watchConsistently";
 import type { SyncEngine } from "../sync/SyncEngine";
-import type { SnapshotResult } from "./transportListeners";
 
 type ListenerStatus = "loading" | SnapshotResult<unknown>["status"];
 
@@ -84,7 +84,7 @@ export class CacheUpdater {
   }
 
   private listRequiredIds(): string[] {
-    const { queue, cache } = this.options.engine;
+    const { queue, cache, sender } = this.options.engine;
     const { transports: queues } = queue.getIndex();
     const createdScanIds = [...queues].flatMap(([id, { isScanCreated }]) => (isScanCreated ? id : []));
     // A closed transport rarely changes, so its listeners run only until the cache has caught up.
@@ -100,7 +100,10 @@ export class CacheUpdater {
       .map(({ id }) => id);
     // The rules would end a listener on a scanned transport that the server does not have yet.
     const displayedIds = this.displayedIds.filter((id) => !queues.get(id)?.scanItem || cache.getBundle(id));
-    return [...assignedIds, ...createdScanIds, ...displayedIds];
+    // Listeners would download each document of a backlog twice, stored and processed, while the rest uploads.
+    const isPaused = (id: string): boolean =>
+      sender.isSendingBacklog && queues.has(id) && cache.getBundle(id) !== undefined;
+    return [...assignedIds, ...createdScanIds, ...displayedIds].filter((id) => !isPaused(id));
   }
 
   private async receiveList(result: SnapshotResult<Transport[]>): Promise<void> {

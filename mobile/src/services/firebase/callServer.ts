@@ -1,8 +1,9 @@
 import type { Callable } from "@tallyway/domain/callables/defineCallable";
 import type * as z from "zod";
 import { getDependencies } from "../../dependencies";
+import { sendAuthorizedRequest, type AuthorizedRequest, type CallOptions } from "./authorizedRequest";
 import { createFunctionEndpoint } from "./currentUser";
-import { callFunction, requestFunction, type CallOptions, type FunctionRequest } from "./functionClient";
+import { callFunction } from "./functionClient";
 
 /** Runs a server operation as the signed-in user. Rejects with a `ServerError`. */
 export function callServer<Schema extends z.ZodType, Result>(
@@ -14,6 +15,6 @@ export function callServer<Schema extends z.ZodType, Result>(
 }
 
 /** Requests `path`, which starts with a function's name, as the signed-in user. Rejects with a `ServerError`. */
-export function fetchFunction(path: string, init?: FunctionRequest): Promise<Response> {
-  return requestFunction(createFunctionEndpoint(getDependencies().firebase), path, init);
+export function fetchFunction(path: string, init?: AuthorizedRequest): Promise<Response> {
+  return sendAuthorizedRequest(createFunctionEndpoint(getDependencies().firebase), path, init);
 }

@@ -1,6 +1,6 @@
 import type { Auth, User } from "firebase/auth";
 import type { FirebaseConnection } from "./firebaseConnection";
-import type { FunctionEndpoint } from "./functionClient";
+import type { Endpoint } from "./authorizedRequest";
 import { ServerError } from "./serverError";
 
 /** Rejects with `unauthenticated` when nobody is signed in, or somebody other than `expectedUserId`. */
@@ -14,7 +14,7 @@ export async function requireCurrentUser(auth: Auth, expectedUserId?: string): P
 export function createFunctionEndpoint(
   { auth, functionsBaseUrl }: Pick<FirebaseConnection, "auth" | "functionsBaseUrl">,
   expectedUserId?: string,
-): FunctionEndpoint {
+): Endpoint {
   return {
     baseUrl: functionsBaseUrl,
     getIdToken: async (forceRefresh) =>

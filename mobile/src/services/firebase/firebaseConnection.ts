@@ -10,6 +10,8 @@ export interface FirebaseConnection {
   auth: Auth;
   /** Loads the Firestore SDK on first use, which keeps it out of the sign-in bundle. */
   loadFirestore: () => Promise<Firestore>;
+  /** Origin of Firestore's REST API. */
+  firestoreBaseUrl: string;
   /** Address under which each HTTPS function is reachable by its name, without a trailing slash. */
   functionsBaseUrl: string;
   /** Has the same scope and lifetime as the persistence of `auth`. */
@@ -30,6 +32,7 @@ export function createFirebaseConnection({
     app,
     auth: initializeAuth(app, { persistence: getAuthPersistence() }),
     loadFirestore: async () => (await import("../../accountModules")).getFirestore(app),
+    firestoreBaseUrl: "https://firestore.googleapis.com",
     functionsBaseUrl: functionsBaseUrl.replace(/\/$/, ""),
     accountStorage: AsyncStorage,
   };

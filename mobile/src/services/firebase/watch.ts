@@ -6,6 +6,7 @@ import {
   type Unsubscribe,
 } from "firebase/firestore";
 import { getDependencies } from "../../dependencies";
+import { createQueryReader } from "./createQueryReader";
 import { getErrorCode } from "./serverError";
 
 /** `unavailable` ends by itself when the server answers. After `denied` or `error` the listener has ended. */
@@ -19,6 +20,27 @@ type SnapshotHandler<Data> = (data: Data, isEmpty: boolean, isFromCache: boolean
 
 const SNAPSHOT_OPTIONS = { includeMetadataChanges: true };
 
+/** Calls `subscribe` once the SDK has loaded, unless the returned function was called before. */
+export function subscribeToFirestore(
+  subscribe: (firestore: Firestore) => Unsubscribe,
+  handleError: (error: unknown) => void,
+): Unsubscribe {
+  let unsubscribe: Unsubscribe | undefined;
+  let isStopped = false;
+  getDependencies()
+    .firebase.loadFirestore()
+    .then((firestore) => {
+      if (!isStopped) unsubscribe = subscribe(firestore);
+    })
+    .catch((error: unknown) => {
+      if (!isStopped) handleError(error);
+    });
+  return () => {
+    isStopped = true;
+    unsubscribe?.();
+  };
+}
+
 function watchSnapshots<Data>(
   listener: WatchListener<Data>,
   subscribe: (
@@ -27,8 +49,6 @@ function watchSnapshots<Data>(
     handleError: (error: unknown) => void,
   ) => Unsubscribe,
 ): Unsubscribe {
-  let unsubscribe: Unsubscribe | undefined;
-  let isStopped = false;
   let hasServerResult = false;
 
   const handleSnapshot: SnapshotHandler<Data> = (data, isEmpty, isFromCache) => {
@@ -39,35 +59,21 @@ function watchSnapshots<Data>(
   };
   const handleError = (error: unknown): void => {
     const status = getErrorCode(error) === "permission-denied" ? "denied" : "error";
-    if (!isStopped) listener({ status, data: undefined, isFromCache: false });
+    listener({ status, data: undefined, isFromCache: false });
   };
-
-  getDependencies()
-    .firebase.loadFirestore()
-    .then((firestore) => {
-      if (!isStopped) unsubscribe = subscribe(firestore, handleSnapshot, handleError);
-    })
-    .catch(handleError);
-  return () => {
-    isStopped = true;
-    unsubscribe?.();
-  };
+  return subscribeToFirestore((firestore) => subscribe(firestore, handleSnapshot, handleError), handleError);
 }
 
 export function watchQuery<Item>(
   buildQuery: (firestore: Firestore) => Query,
   listener: WatchListener<Item[]>,
 ): Unsubscribe {
+  const readQuery = createQueryReader<Item>();
   return watchSnapshots(listener, (firestore, handleSnapshot, handleError) =>
     onSnapshot(
       buildQuery(firestore),
       SNAPSHOT_OPTIONS,
-      ({ docs, empty, metadata }) =>
-        handleSnapshot(
-          docs.map((snapshot) => snapshot.data() as Item),
-          empty,
-          metadata.fromCache,
-        ),
+      (snapshot) => handleSnapshot(readQuery(snapshot), snapshot.empty, snapshot.metadata.fromCache),
       handleError,
     ),
   );

@@ -7,7 +7,7 @@ import {
   type MediaUrls,
   type UploadStatus,
 } from "@tallyway/domain/media/mediaProtocol";
-import { requestFunction, type FunctionEndpoint, type FunctionRequest } from "../firebase/functionClient";
+import { sendAuthorizedRequest, type Endpoint, type AuthorizedRequest } from "../firebase/authorizedRequest";
 import { ServerError } from "../firebase/serverError";
 import { getTimeoutMs } from "../queue/runRequest";
 import { MISSING_FILE_CODE, REFUSED_FILE_CODE, type LocalFiles, type MediaStore } from "./mediaStore";
@@ -16,7 +16,7 @@ import { MISSING_FILE_CODE, REFUSED_FILE_CODE, type LocalFiles, type MediaStore 
 const FINAL_HTTP_STATUSES: unknown[] = [413, 415];
 
 interface MediaStoreOptions extends Pick<LocalFiles, "readBytes"> {
-  endpoint: FunctionEndpoint;
+  endpoint: Endpoint;
   computeSha256: (bytes: Uint8Array<ArrayBuffer>) => Promise<ArrayBuffer>;
 }
 
@@ -28,8 +28,8 @@ function toHex(buffer: ArrayBuffer): string {
 export function createHttpMediaStore({ endpoint, readBytes, computeSha256 }: MediaStoreOptions): MediaStore {
   const interruptedUris = new Set<string>();
 
-  async function requestJson<Result>(route: string, init: FunctionRequest): Promise<Result> {
-    return (await requestFunction(endpoint, MEDIA_FUNCTION_NAME + route, init)).json();
+  async function requestJson<Result>(route: string, init: AuthorizedRequest): Promise<Result> {
+    return (await sendAuthorizedRequest(endpoint, MEDIA_FUNCTION_NAME + route, init)).json();
   }
 
   async function uploadFile(localUri: string, signal?: AbortSignal): Promise<string> {
@@ -81,7 +81,7 @@ export function createHttpMediaStore({ endpoint, readBytes, computeSha256 }: Med
       return url;
     },
     remove: async (remoteKey) => {
-      await requestFunction(endpoint, `${MEDIA_FUNCTION_NAME}${MEDIA_ROUTES.files}/${remoteKey}`, {
+      await sendAuthorizedRequest(endpoint, `${MEDIA_FUNCTION_NAME}${MEDIA_ROUTES.files}/${remoteKey}`, {
         method: "DELETE",
       });
     },

@@ -17,6 +17,7 @@ const TASK_SELECTORS = [
 ];
 
 const MAX_CONSECUTIVE_CONFLICTS = 3;
+const MIN_BACKLOG_REPORT_COUNT = 20;
 /** A flush restarts an older task, whose timeout cannot fire while the app is in the background. */
 const MAX_TASK_AGE_MS = 5 * 60_000;
 
@@ -29,7 +30,7 @@ const SEND_ERROR_BY_CODE: Record<string, SendError> = {
 };
 
 export interface SenderStatus {
-  /** Report ids of the items that the request in flight carries. */
+  /** Report ids of the items that the requests in flight carry. */
   sendingIds: ReadonlySet<string>;
   /** The server does not accept the session. Attempts are not counted until it does. */
   isPaused: boolean;
@@ -46,40 +47,44 @@ interface SenderOptions extends SendContext {
   onChange: () => void;
 }
 
-/** Sends the queue of one user, one request at a time. */
+/** Sends the queue of one user. */
 export class Sender {
   private readonly backoff: Backoff;
   private readonly dueDecisionIds = new Set<string>();
-  private activeTask: ActiveTask | null = null;
+  private readonly activeTasks = new Set<ActiveTask>();
+  private readonly conflictCounts = new Map<string, number>();
+  private resumeLoop: (() => void) | null = null;
   private activeFlush: Promise<void> | null = null;
   private cancelPollTimer: (() => void) | null = null;
   private isFlushRequested = false;
   private isPaused = false;
   private isStopped = false;
-  private conflictCount = 0;
+  /** True from the first commit of a long queue until no commit is in flight or due. */
+  isSendingBacklog = false;
 
   constructor(private readonly options: SenderOptions) {
     this.backoff = new Backoff(options.clock, () => void this.flushQueue());
   }
 
   getStatus(): SenderStatus {
-    const items = this.activeTask?.task.items ?? [];
+    const items = [...this.activeTasks].flatMap(({ task }) => task.items);
     return { sendingIds: new Set(items.map(({ report }) => report.id)), isPaused: this.isPaused };
   }
 
   /** Resolves when nothing is due any more; it never rejects. New work skips the delay of its `backoffKey`. */
   flushQueue(backoffKey?: string): Promise<void> {
     if (backoffKey) this.backoff.skipDelay(backoffKey);
-    if (this.activeTask && this.shouldAbort(this.activeTask)) this.activeTask.controller.abort();
+    this.abortTasks((activeTask) => this.shouldAbort(activeTask));
     this.isFlushRequested = true;
+    this.resumeLoop?.();
     return (this.activeFlush ??= this.runFlushes());
   }
 
-  /** Skips every delay. `restartsRequest` also abandons the request in flight, whose connection may be dead. */
+  /** Skips every delay. `restartsRequest` also abandons the requests in flight, whose connection may be dead. */
   retryNow({ restartsRequest = false } = {}): Promise<void> {
     this.backoff.skipAllDelays();
     this.markDecisionsDue(["stored", "filed"]);
-    if (restartsRequest) this.activeTask?.controller.abort();
+    if (restartsRequest) this.abortTasks();
     return this.flushQueue();
   }
 
@@ -87,17 +92,24 @@ export class Sender {
     this.isStopped = true;
     this.backoff.skipAllDelays();
     this.cancelPollTimer?.();
-    this.activeTask?.controller.abort();
+    this.abortTasks();
+  }
+
+  private abortTasks(shouldAbort: (activeTask: ActiveTask) => boolean = () => true): void {
+    for (const activeTask of this.activeTasks) {
+      if (shouldAbort(activeTask)) activeTask.controller.abort();
+    }
   }
 
   private shouldAbort({ task, startTime }: ActiveTask): boolean {
     if (this.options.clock.getTime() - startTime > MAX_TASK_AGE_MS) return true;
-    return !task.isUrgent && this.selectTask()?.isUrgent === true;
+    return !task.isUrgent && this.selectTask() !== null;
   }
 
   private selectTask(): SendTask | null {
-    for (const selectTask of TASK_SELECTORS) {
-      const task = selectTask(this.options, (key) => this.backoff.isDue(key));
+    const activeKeys = [...this.activeTasks].flatMap(({ task }) => task.backoffKeys);
+    for (const selectTask of this.activeTasks.size > 0 ? [selectCommitTask] : TASK_SELECTORS) {
+      const task = selectTask(this.options, (key) => this.backoff.isDue(key) && !activeKeys.includes(key));
       if (task) return task;
     }
     return null;
@@ -109,39 +121,68 @@ export class Sender {
       await this.runDueTasks();
     } while (this.isFlushRequested);
     this.activeFlush = null;
+    if (this.endBacklog()) this.options.onChange();
     this.schedulePoll();
   }
 
   private async runDueTasks(): Promise<void> {
-    while ((await this.options.checkIsOnline()) && !this.isStopped) {
-      const task = this.selectTask() ?? selectDecisionTask(this.options, this.dueDecisionIds);
-      if (!task) return;
-      await this.runTask(task);
-      if (this.isPaused) return;
-    }
+    let canStartTasks = true;
+    do {
+      if (canStartTasks && (await this.options.checkIsOnline()) && !this.isStopped) this.startDueTasks();
+      if (this.activeTasks.size === 0) return;
+      await new Promise<void>((resolve) => (this.resumeLoop = resolve));
+      canStartTasks = !this.isPaused;
+    } while (canStartTasks || this.activeTasks.size > 0);
+  }
+
+  private startDueTasks(): void {
+    for (let task = this.selectTask(); task; task = this.selectTask()) void this.runTask(task);
+    const decisionTask = this.activeTasks.size === 0 && selectDecisionTask(this.options, this.dueDecisionIds);
+    if (decisionTask) void this.runTask(decisionTask);
+  }
+
+  /** Returns whether a backlog was being sent. The next one may meet a weaker signal. */
+  private endBacklog(): boolean {
+    const { isSendingBacklog } = this;
+    this.isSendingBacklog = false;
+    this.options.commitWindow.resetLimit();
+    return isSendingBacklog;
   }
 
   private async runTask(task: SendTask): Promise<void> {
+    const { clock, queue } = this.options;
     const controller = new AbortController();
-    this.activeTask = { task, controller, startTime: this.options.clock.getTime() };
+    const activeTask = { task, controller, startTime: clock.getTime() };
+    this.activeTasks.add(activeTask);
+    if (task.isUrgent)
+      this.isSendingBacklog ||= queue.getIndex().unsentItems.length >= MIN_BACKLOG_REPORT_COUNT;
+    else this.endBacklog();
     try {
-      const result = task.run({ ...this.options, signal: controller.signal });
+      const result = task.sendRequests({ ...this.options, signal: controller.signal });
       this.options.onChange();
       await result;
       for (const key of task.backoffKeys) this.backoff.recordSuccess(key);
       this.isPaused = false;
-      this.conflictCount = 0;
+      this.conflictCounts.delete(task.backoffKeys.join());
     } catch (error) {
       if (!controller.signal.aborted) await this.handleFailure(task, getErrorCode(error));
     }
-    this.activeTask = null;
+    this.activeTasks.delete(activeTask);
+    this.resumeLoop?.();
     this.options.onChange();
+  }
+
+  /** Returns the number of conflicts since the last success. */
+  private recordConflict({ backoffKeys }: SendTask): number {
+    const conflictCount = (this.conflictCounts.get(backoffKeys.join()) ?? 0) + 1;
+    this.conflictCounts.set(backoffKeys.join(), conflictCount);
+    return conflictCount;
   }
 
   private async handleFailure(task: SendTask, errorCode: string): Promise<void> {
     this.isPaused = errorCode === "unauthenticated";
     if (this.isPaused) return;
-    if (errorCode === "aborted" && ++this.conflictCount <= MAX_CONSECUTIVE_CONFLICTS) return;
+    if (errorCode === "aborted" && this.recordConflict(task) <= MAX_CONSECUTIVE_CONFLICTS) return;
     for (const key of task.backoffKeys) this.backoff.recordFailure(key);
     await this.options.queue.updateItems(task.items, (item) => ({
       attempt_count: item.attempt_count + 1,

@@ -7,7 +7,7 @@ import { fileItem } from "./receiptTasks";
 import { runRequest } from "./runRequest";
 import { isPermitted, type TaskContext, type TaskSelector } from "./sendTask";
 
-/** Errors of `MediaStore.put` that a retry cannot cure. */
+/** Permanent errors of `MediaStore.put`. */
 const FILE_ERROR_BY_CODE: Record<string, FileError> = {
   [MISSING_FILE_CODE]: "file_missing",
   [REFUSED_FILE_CODE]: "file_refused",
@@ -20,7 +20,7 @@ async function updateAttachment(
   fields: UploadFields,
 ): Promise<string | null | undefined> {
   const { backend } = context;
-  if (await isPermitted(runRequest(context, () => backend.updateAttachment(id, fields))))
+  if (await isPermitted(runRequest(context, (signal) => backend.updateAttachment(id, fields, signal))))
     return fields.remote_key;
   // `remote_key` can be set once, so a denial can mean that an earlier attempt arrived.
   const stored = await runRequest(context, () => backend.readAttachment(id));
@@ -82,6 +82,6 @@ export const selectMediaTask: TaskSelector = ({ queue }, isDue) => {
   return {
     backoffKeys: [getBackoffKey(upload.file)],
     items: [upload.item],
-    run: (context) => sendFile(context, upload.item.report.id, upload.file),
+    sendRequests: (context) => sendFile(context, upload.item.report.id, upload.file),
   };
 };

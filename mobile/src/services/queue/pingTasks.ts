@@ -14,8 +14,8 @@ export const selectLatestPositionTask: TaskSelector = ({ pings, backend }, isDue
   return {
     backoffKeys: [POSITION_BACKOFF_KEY, PING_BACKOFF_KEY],
     items: [],
-    run: async (context) => {
-      await isPermitted(runRequest(context, () => backend.commitLatestPosition(position)));
+    sendRequests: async (context) => {
+      await isPermitted(runRequest(context, (signal) => backend.commitLatestPosition(position, signal)));
       pings.markLatestPositionSent(position);
     },
   };
@@ -28,8 +28,8 @@ export const selectLatestPositionTask: TaskSelector = ({ pings, backend }, isDue
 async function sendPings(context: TaskContext, pings: readonly PositionPing[]): Promise<void> {
   const commitPings = (batch: readonly PositionPing[]): Promise<boolean> =>
     isPermitted(
-      runRequest({ ...context, byteCount: estimateByteCount(batch) }, () =>
-        context.backend.commitPings(batch),
+      runRequest({ ...context, byteCount: estimateByteCount(batch) }, (signal) =>
+        context.backend.commitPings(batch, signal),
       ),
     );
   if ((await commitPings(pings)) || pings.length === 1) return;
@@ -47,7 +47,7 @@ export const selectPingTask: TaskSelector = ({ pings }, isDue) => {
   return {
     backoffKeys: [PING_BACKOFF_KEY],
     items: [],
-    run: async (context) => {
+    sendRequests: async (context) => {
       await sendPings(context, pings.sealChunk(chunk));
       await pings.removeChunk(chunk);
     },

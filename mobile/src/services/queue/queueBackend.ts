@@ -11,12 +11,12 @@ export type UploadFields = Pick<Attachment, "upload_state" | "remote_key">;
  * `code` is a Firebase status. Without that user's session the code is `unauthenticated`, never `permission-denied`.
  */
 export interface QueueBackend {
-  commitReports: (reports: readonly Report[]) => Promise<void>;
+  commitReports: (reports: readonly Report[], signal: AbortSignal) => Promise<void>;
   /** Returns null when Firestore does not hold the report. */
   readReceipt: (report: Report) => Promise<Receipt | null>;
   readLicenceFlags: (principalId: string) => Promise<LicenceFlags | null>;
   readAttachment: (attachmentId: string) => Promise<Attachment | null>;
-  updateAttachment: (attachmentId: string, fields: UploadFields) => Promise<void>;
+  updateAttachment: (attachmentId: string, fields: UploadFields, signal: AbortSignal) => Promise<void>;
   createScannedTransport: (scan: ScannedTransport, signal: AbortSignal) => Promise<void>;
   /** Returns null when the report is in fact accepted. */
   createFailedReport: (
@@ -24,6 +24,6 @@ export interface QueueBackend {
     scan: ScannedTransport | null,
     signal: AbortSignal,
   ) => Promise<FailureReason | null>;
-  commitPings: (pings: readonly PositionPing[]) => Promise<void>;
-  commitLatestPosition: (position: LatestPosition) => Promise<void>;
+  commitPings: (pings: readonly PositionPing[], signal: AbortSignal) => Promise<void>;
+  commitLatestPosition: (position: LatestPosition, signal: AbortSignal) => Promise<void>;
 }

@@ -33,7 +33,11 @@ export const selectFilingTask: TaskSelector = ({ queue }, isDue) => {
   const getBackoffKey = ({ report }: QueueItem): string => `filing:${report.id}`;
   const item = queue.listItems().find((item) => item.stage === "refused" && isDue(getBackoffKey(item)));
   if (!item) return null;
-  return { backoffKeys: [getBackoffKey(item)], items: [item], run: (context) => fileItem(context, item) };
+  return {
+    backoffKeys: [getBackoffKey(item)],
+    items: [item],
+    sendRequests: (context) => fileItem(context, item),
+  };
 };
 
 async function readDecision(context: TaskContext, item: QueueItem): Promise<void> {
@@ -54,7 +58,7 @@ export function selectDecisionTask({ queue }: SendContext, dueIds: Set<string>):
     const item = queue.getItem(id);
     dueIds.delete(id);
     if (item?.stage === "stored" || item?.stage === "filed")
-      return { backoffKeys: [], items: [], run: (context) => readDecision(context, item) };
+      return { backoffKeys: [], items: [], sendRequests: (context) => readDecision(context, item) };
   }
   return null;
 }

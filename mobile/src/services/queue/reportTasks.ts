@@ -1,37 +1,12 @@
 import { findUnlicensedFeature, removeUnlicensedParts } from "@tallyway/domain/access/licence";
 import type { Report } from "@tallyway/domain/model/reports";
-import { isEmptyReport, listReportDocuments } from "@tallyway/domain/reports/reportDocuments";
+import { isEmptyReport } from "@tallyway/domain/reports/reportDocuments";
 import { getStoredFields, type QueueItem } from "./queueItem";
 import { estimateByteCount, runRequest } from "./runRequest";
 import { isPermitted, type TaskContext, type TaskSelector } from "./sendTask";
 
-const MAX_REPORTS_PER_COMMIT = 50;
-const MAX_WRITES_PER_COMMIT = 400;
-/** The rules may look up 20 distinct documents a commit: the user, and each transport with its principal. */
-const MAX_TRANSPORTS_PER_COMMIT = 9;
-
 export function getCommitBackoffKey(transportId: string): string {
   return `commit:${transportId}`;
-}
-
-/** Returns a prefix of each transport's `items`, which keeps their order. */
-function selectBatch(items: readonly QueueItem[], isDue: (item: QueueItem) => boolean): QueueItem[] {
-  const failureCount = items.find(isDue)?.attempt_count ?? 0;
-  // After a failure the batch shrinks, for a link that drops long requests, and isolates the first transport.
-  const maxReportCount = Math.ceil(MAX_REPORTS_PER_COMMIT / 2 ** Math.min(failureCount, 6));
-  const maxTransportCount = failureCount > 0 ? 1 : MAX_TRANSPORTS_PER_COMMIT;
-  const batch: QueueItem[] = [];
-  const transportIds = new Set<string>();
-  let writeCount = 0;
-  for (const item of items) {
-    const { transport_id: transportId, attachments } = item.report;
-    if (!transportIds.has(transportId) && (transportIds.size === maxTransportCount || !isDue(item))) continue;
-    writeCount += listReportDocuments(item.report).length + attachments.length;
-    if (batch.length === maxReportCount || writeCount > MAX_WRITES_PER_COMMIT) break;
-    transportIds.add(transportId);
-    batch.push(item);
-  }
-  return batch;
 }
 
 /** A listener can report the server's decision before a commit's acknowledgement arrives; that decision stands. */
@@ -52,10 +27,10 @@ function refuseItems(context: TaskContext, items: readonly QueueItem[]): Promise
 async function commitReports(context: TaskContext, reports: readonly Report[]): Promise<boolean> {
   if (reports.every(isEmptyReport)) return true;
   const options = { ...context, byteCount: estimateByteCount(reports) };
-  return isPermitted(runRequest(options, () => context.backend.commitReports(reports)));
+  return isPermitted(runRequest(options, (signal) => context.backend.commitReports(reports, signal)));
 }
 
-/** The rules are create-only, so a denial can mean that an earlier attempt arrived. Returns how many did. */
+/** Reports are create-only, so a denial can mean that an earlier attempt arrived. Returns how many did. */
 async function readBackItems(context: TaskContext, items: readonly QueueItem[]): Promise<number> {
   const options = { ...context, byteCount: estimateByteCount(items) };
   const receipts = await runRequest(options, () =>
@@ -95,52 +70,42 @@ async function commitItems(context: TaskContext, candidates: readonly QueueItem[
   return [];
 }
 
-/** Commits each transport's part of a denied batch, so that one cancelled transport delays no other. */
-async function commitByTransport(context: TaskContext, items: QueueItem[]): Promise<QueueItem[]> {
-  const transportIds = new Set(items.map(({ report }) => report.transport_id));
-  if (transportIds.size === 1) return items;
-  const deniedItems: QueueItem[] = [];
-  for (const transportId of transportIds) {
-    const transportItems = items.filter(({ report }) => report.transport_id === transportId);
-    deniedItems.push(...(await commitItems(context, transportItems)));
-  }
-  return deniedItems;
-}
-
 async function sendItems(context: TaskContext, items: readonly QueueItem[]): Promise<void> {
   const deniedItems = await commitItems(context, items);
   // Duplicates explain a denial; the next task sends the rest as one batch.
   if (deniedItems.length === 0 || (await readBackItems(context, deniedItems)) > 0) return;
-  for (const item of await commitByTransport(context, deniedItems)) {
+  for (const item of deniedItems) {
     await (deniedItems.length === 1 ? resendLicensedParts(context, item) : sendItems(context, [item]));
   }
 }
 
-/** Creates the scanned transports of `items`, and refuses the items of a scan that the server refuses. */
-async function sendScans(context: TaskContext, items: readonly QueueItem[]): Promise<void> {
-  const scans = new Map(items.flatMap(({ scan }) => (scan ? [[scan.id, scan]] : [])));
-  for (const scan of scans.values()) {
-    const request = runRequest(context, (signal) => context.backend.createScannedTransport(scan, signal));
-    if (await isPermitted(request)) continue;
-    await refuseItems(
-      context,
-      items.filter((item) => item.scan?.id === scan.id),
-    );
-  }
+/** Creates the scanned transport of `items`, if they have one, and refuses its items if the server refuses it. */
+async function sendScan(context: TaskContext, items: readonly QueueItem[]): Promise<void> {
+  const scanItems = items.filter((item) => item.scan);
+  const scan = scanItems[0]?.scan;
+  if (!scan) return;
+  const request = runRequest(context, (signal) => context.backend.createScannedTransport(scan, signal));
+  if (!(await isPermitted(request))) await refuseItems(context, scanItems);
 }
 
-export const selectCommitTask: TaskSelector = ({ queue }, isDue) => {
-  const items = selectBatch(queue.getIndex().unsentItems, ({ report }) =>
-    isDue(getCommitBackoffKey(report.transport_id)),
+/** A commit holds one transport, so that a cancelled or failing transport delays no other. */
+export const selectCommitTask: TaskSelector = ({ queue, commitWindow }, isDue) => {
+  const { unsentItems } = queue.getIndex();
+  const firstItem = unsentItems.find(({ report }) => isDue(getCommitBackoffKey(report.transport_id)));
+  if (!firstItem) return null;
+  const transportId = firstItem.report.transport_id;
+  const items = commitWindow.selectBatch(
+    unsentItems.filter(({ report }) => report.transport_id === transportId),
   );
   if (items.length === 0) return null;
   return {
-    backoffKeys: [...new Set(items.map(({ report }) => getCommitBackoffKey(report.transport_id)))],
+    backoffKeys: [getCommitBackoffKey(transportId)],
     items,
     isUrgent: true,
-    run: async (context) => {
-      await sendScans(context, items);
-      await sendItems(context, items);
-    },
+    sendRequests: (context) =>
+      commitWindow.trackBatch(items, async () => {
+        await sendScan(context, items);
+        await sendItems(context, items);
+      }),
   };
 };

@@ -1,6 +1,7 @@
 import { getErrorCode } from "../firebase/serverError";
 import type { MediaStore } from "../media/mediaStore";
 import type { Clock } from "../sync/clock";
+import type { CommitWindow } from "./CommitWindow";
 import type { PingStore } from "./PingStore";
 import type { QueueBackend } from "./queueBackend";
 import type { QueueItem } from "./queueItem";
@@ -12,6 +13,7 @@ export interface SendContext {
   backend: QueueBackend;
   mediaStore: Pick<MediaStore, "put">;
   clock: Clock;
+  commitWindow: CommitWindow;
 }
 
 /** `signal` aborts when more urgent work needs the link. */
@@ -19,22 +21,22 @@ export type TaskContext = SendContext & { signal: AbortSignal };
 
 /** One step of the sender. A task that resolves must have made progress, or it would be selected again at once. */
 export interface SendTask {
-  /** A failure delays every task that has one of these keys. */
+  /** A failure delays every task that has one of these keys. Tasks that share a key never overlap. */
   backoffKeys: string[];
   /** The items whose attempt is counted on a failure. */
   items: QueueItem[];
-  /** An urgent task is not aborted for a new report. */
+  /** Urgent tasks run concurrently. Any other task runs alone, and is aborted for an urgent one. */
   isUrgent?: boolean;
-  run: (context: TaskContext) => Promise<void>;
+  sendRequests: (context: TaskContext) => Promise<void>;
 }
 
 /** Returns the next task of one kind. `isDue` is false for a backoff key that is waiting. */
 export type TaskSelector = (context: SendContext, isDue: (backoffKey: string) => boolean) => SendTask | null;
 
 /** A request that is invalid stays so, and repeating it would block all that is queued behind it. */
-const REFUSAL_CODES = ["permission-denied", "invalid-argument"];
+const REFUSAL_CODES = ["permission-denied", "already-exists", "invalid-argument"];
 
-/** Resolves with false when `request` is denied or invalid; any other failure propagates. */
+/** Resolves with false when `request` is denied, repeated or invalid; any other failure propagates. */
 export async function isPermitted(request: Promise<unknown>): Promise<boolean> {
   try {
     await request;

@@ -12,6 +12,7 @@ import { Mutex } from "async-mutex";
 import { dequal } from "dequal";
 import { buildScanBundle, Projector, type UserContext } from "../cache/Projector";
 import { TransportCache } from "../cache/TransportCache";
+import { CommitWindow } from "../queue/CommitWindow";
 import { PingStore } from "../queue/PingStore";
 import { POSITION_BACKOFF_KEY } from "../queue/pingTasks";
 import { isDeliveredItem, isStoredItem, NEW_ITEM_FIELDS, type QueueItem } from "../queue/queueItem";
@@ -64,6 +65,7 @@ export class SyncEngine {
       ...options,
       queue: this.queue,
       pings: this.pings,
+      commitWindow: new CommitWindow(options.clock),
       onChange: () => {
         void this.removeDeliveredItems();
         onChange();

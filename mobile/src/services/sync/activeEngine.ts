@@ -46,15 +46,15 @@ export function publishDeferredChange(): void {
   publishChange?.();
 }
 
-/** Publishes the changes of `save` after its request has started, because rendering them would delay the request. */
-export async function deferRendering<Result>(save: () => Promise<Result>): Promise<Result> {
+/** Publishes the changes of `saveItem` after its request has started, because rendering them would delay the request. */
+export async function deferRendering<Result>(saveItem: () => Promise<Result>): Promise<Result> {
   // In the background nothing renders, and timers may not fire.
-  if (AppState.currentState !== "active") return save();
+  if (AppState.currentState !== "active") return saveItem();
   deferralCount += 1;
   try {
-    const result = await save();
-    // Firestore starts a transaction from a zero-delay timer, which is set before the second of these.
-    await new Promise((resolve) => setTimeout(() => setTimeout(resolve, 0), 0));
+    const result = await saveItem();
+    // The sender starts the request in microtasks, which all run before this timer.
+    await new Promise((resolve) => setTimeout(resolve, 0));
     return result;
   } finally {
     deferralCount -= 1;
@@ -75,7 +75,7 @@ function startEngine(profile: UserProfile): NonNullable<typeof active> {
   };
   const engine = new SyncEngine({
     storage: AsyncStorage,
-    backend: createFirestoreBackend(getDependencies().firebase, profile.id),
+    backend: createFirestoreBackend(getDependencies().firebase, profile),
     mediaStore: getMediaStore(),
     clock: SYSTEM_CLOCK,
     createId: randomUUID,

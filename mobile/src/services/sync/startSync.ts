@@ -89,7 +89,7 @@ function connectEngine(engine: SyncEngine, firestore: Firestore, profile: UserPr
   };
 }
 
-/** Keeps the transports of `profile` cached and its queue flowing until the returned function is called. */
+/** Caches the transports of `profile` and sends its queue until the returned function is called. */
 export function startSync(profile: UserProfile): () => void {
   let isStopped = false;
   let disconnectEngine: (() => void) | undefined;
@@ -113,7 +113,7 @@ export function startSync(profile: UserProfile): () => void {
   };
 }
 
-/** Listeners keep the data live, so a refresh only has to revive those that are disconnected. */
+/** Listeners keep the data live, so a refresh only has to restart those that are disconnected. */
 export async function refreshTransports(): Promise<void> {
   void (await loadEngine())?.sender.retryNow();
   await reconnectListeners?.().catch(logFailure);

@@ -64,7 +64,7 @@ export function watchPositionsBefore(
 }
 
 /** Watches those of `transportIds` that are in progress. `transportIds` must not be empty. */
-export function watchRunningTransports(
+export function watchRunningTransportsById(
   carrierId: string | null,
   transportIds: readonly string[],
   listener: WatchListener<Transport[]>,

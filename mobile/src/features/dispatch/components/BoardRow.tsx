@@ -8,6 +8,7 @@ import { createStyleHook } from "../../../theme/createStyleHook";
 import { getTransportTone } from "../../../theme/statusTones";
 import { useTheme } from "../../../theme/useTheme";
 import type { BoardRowData } from "../boardRows";
+import { usePredictedTransport } from "../hooks/usePredictedTransport";
 import BoardRowCells from "./BoardRowCells";
 import TransportAttentionEntry from "./TransportAttentionEntry";
 import { useColumnStyles, type RowLayout } from "./useColumnStyles";
@@ -37,7 +38,8 @@ function BoardRow({
   const styles = useStyles();
   const columns = useColumnStyles();
   const { tones } = useTheme();
-  const { transport, attentionItems } = row;
+  const transport = usePredictedTransport(row.transport);
+  const { attentionItems } = row;
   const openTransport = (): void => onOpen(transport.id);
   return (
     <View
@@ -80,7 +82,7 @@ function BoardRow({
           {attentionItems.map((item) => (
             <TransportAttentionEntry
               key={item.kind}
-              transport={transport}
+              transport={row.transport}
               item={item}
               onOpenTransport={openTransport}
             />

@@ -1,6 +1,6 @@
 import type { Transport } from "@tallyway/domain/model/transports";
 import type { AttentionItem } from "@tallyway/domain/transports/attention";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PixelRatio, View } from "react-native";
 import TransportStatusBadge from "../../../components/TransportStatusBadge";
@@ -101,6 +101,8 @@ export default function BoardRowCells({ transport, attentionItems, layout }: Pro
     count: transport.stop_count,
   });
 
+  // The new status is painted before the live line mounts and starts its listener.
+  const isRunning = useDeferredValue(transport.status === "in_progress");
   const isStreetHidden = layout === "narrow" || PixelRatio.getFontScale() > 1;
   const statusBadge = <TransportStatusBadge status={transport.status} outcome={transport.outcome} />;
   const route = (
@@ -120,7 +122,7 @@ export default function BoardRowCells({ transport, attentionItems, layout }: Pro
             )
           : formatDateTime(transport.scheduled_at)}
       </CellText>
-      {transport.status === "in_progress" ? (
+      {isRunning ? (
         <LiveProgress transport={transport} fallbackText={stopProgress} />
       ) : (
         layout !== "card" && <CellText isSecondary>{stopProgress}</CellText>

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import useSWR from "swr";
-import { useThrottledCallback } from "use-debounce";
+import { useDebouncedCallback } from "use-debounce";
 import { MAX_ATTENTION_COUNT } from "../api/attentionQueries";
 import { countTransports, watchTransports } from "../api/transportQueries";
 import {
@@ -13,7 +13,9 @@ import {
 import { useStaffScope } from "./useStaffScope";
 
 const REFRESH_INTERVAL_MS = 60_000;
-const CHANGE_THROTTLE_MS = 2000;
+/** Lets the changed row render before the requests start. */
+const CHANGE_DEBOUNCE_MS = 1000;
+const MAX_CHANGE_DELAY_MS = 2000;
 
 type AttentionCounts = Partial<Record<StoredAttentionKind, number>>;
 
@@ -37,7 +39,9 @@ export function useAttentionCounts(isEnabled: boolean): {
     () => loadAttentionCounts(scope),
     { refreshInterval: REFRESH_INTERVAL_MS, keepPreviousData: true },
   );
-  const reloadCounts = useThrottledCallback(() => void mutate(), CHANGE_THROTTLE_MS);
+  const reloadCounts = useDebouncedCallback(() => void mutate(), CHANGE_DEBOUNCE_MS, {
+    maxWait: MAX_CHANGE_DELAY_MS,
+  });
 
   useEffect(() => {
     if (!isEnabled) return undefined;

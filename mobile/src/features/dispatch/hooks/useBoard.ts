@@ -1,10 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useNow } from "../../../components/useNow";
 import { useRouteParams } from "../../../navigation/useRouteParams";
 import { idParamSchema, parseBoardFilters, type BoardFilters } from "../boardFilters";
 import { buildBoardQueries } from "../boardQuery";
 import { buildBoardRows, type BoardRowData } from "../boardRows";
+import { startPendingReports } from "../pendingReportsStore";
 import { getQueryHorizon } from "../queryHorizon";
 import { useAttention, type Attention } from "./useAttention";
 import { usePagedTransports, type PagedTransports } from "./usePagedTransports";
@@ -34,10 +35,15 @@ export function useBoard(): Board {
   const listKey = JSON.stringify(filters);
   const page = usePagedTransports(listKey, buildBoardQueries(scope, filters, getQueryHorizon(now)));
 
-  // The attention queries start after the first rows, so that they do not compete with them.
+  // These queries start after the first rows, so that they do not compete with them.
   const [hasShownRows, setHasShownRows] = useState(false);
   if (!hasShownRows && page.status !== "loading") setHasShownRows(true);
-  const attention = useAttention(now, isDispatcher && hasShownRows && isFocused);
+  const isWatchingCarrier = isDispatcher && hasShownRows && isFocused;
+  const attention = useAttention(now, isWatchingCarrier);
+  useEffect(
+    () => (isWatchingCarrier ? startPendingReports(scope.carrier_id) : undefined),
+    [isWatchingCarrier, scope.carrier_id],
+  );
 
   const { view } = filters;
   const rows = useMemo(

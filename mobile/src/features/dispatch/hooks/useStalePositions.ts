@@ -6,7 +6,7 @@ import { useCallback, useMemo, useState } from "react";
 import { useSubscription } from "../../../hooks/useSubscription";
 import type { WatchListener } from "../../../services/firebase/watch";
 import { useProfile, useSessionStore } from "../../../store/sessionStore";
-import { watchPositionsBefore, watchRunningTransports } from "../api/attentionQueries";
+import { watchPositionsBefore, watchRunningTransportsById } from "../api/attentionQueries";
 import { getQueryHorizon } from "../queryHorizon";
 
 export interface StalePosition {
@@ -39,7 +39,7 @@ export function useStalePositions(now: string, isEnabled: boolean): StalePositio
   const joinedIds = [...new Set(positions.map((position) => position.transport_id))].sort().join();
   const subscribeToTransports = useCallback(
     (listener: WatchListener<Transport[]>) =>
-      watchRunningTransports(carrierId, joinedIds.split(","), listener),
+      watchRunningTransportsById(carrierId, joinedIds.split(","), listener),
     [carrierId, joinedIds],
   );
   const transports = useLatestDefined(useSubscription(joinedIds ? subscribeToTransports : null).data);

@@ -2,7 +2,7 @@ import type { Report } from "@tallyway/domain/model/reports";
 import type { PrepareResult } from "@tallyway/domain/reports/prepareReport";
 import type { ReportInput } from "@tallyway/domain/reports/reportInput";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { useRef, useState } from "react";
+import { startTransition, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { requestConfirmation } from "../../../components/feedback/confirmation";
 import { showToast } from "../../../components/feedback/toast";
@@ -57,8 +57,11 @@ export function useSaveReport(transportId: string): ReportSaver {
   async function submitReport(input: ReportInput, options?: SaveOptions): Promise<Report | null> {
     if (isLocked.current) return null;
     isLocked.current = true;
-    setIsSaving(true);
-    setErrorMessage(null);
+    // An urgent update would render before the report's request starts.
+    startTransition(() => {
+      setIsSaving(true);
+      setErrorMessage(null);
+    });
     try {
       const isDetected = input.kind === "event" && input.is_detected;
       if (!isDetected && isFutureTime(options?.occurredAt)) return showError(t("errors.actualTimeInFuture"));

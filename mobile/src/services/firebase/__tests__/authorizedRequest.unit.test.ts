@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { expect, onTestFinished, test } from "vitest";
+import { commitWrites } from "../commitWrites";
 import { callFunction } from "../functionClient";
 
 const CALLABLE = { name: "example" };
@@ -36,6 +37,7 @@ test.each([
   const endpoint = await startEndpoint((_request, response) => response.writeHead(status).end(body));
 
   await expect(callFunction(endpoint, CALLABLE, {})).rejects.toMatchObject(expectedError);
+  await expect(commitWrites(endpoint, "create", [], {})).rejects.toMatchObject(expectedError);
 });
 
 test("the timeout covers a silent server and a token refresh that hangs", async () => {
@@ -45,4 +47,18 @@ test("the timeout covers a silent server and a token refresh that hangs", async 
     const call = callFunction({ ...endpoint, getIdToken }, CALLABLE, {}, { timeoutMs: 20 });
     await expect(call).rejects.toMatchObject({ code: "deadline-exceeded" });
   }
+});
+
+test("aborting a commit closes its connection", async () => {
+  const controller = new AbortController();
+  let closeEvent;
+  const endpoint = await startEndpoint((_request, response) => {
+    closeEvent = once(response, "close");
+    controller.abort();
+  });
+
+  const commit = commitWrites(endpoint, "create", [], { signal: controller.signal });
+
+  await expect(commit).rejects.toMatchObject({ code: "cancelled" });
+  await expect(closeEvent).resolves.toEqual([]);
 });

@@ -1,0 +1,165 @@
+import { ServerError } from "@tallyway/mobile/src/services/firebase/serverError";
+import { CacheUpdater } from "@tallyway/mobile/src/services/cache/CacheUpdater";
+import { expect, test } from "vitest";
+import { buildEventInput } from "../support/domainFixtures";
+import { withDriver } from "./support/driverFixture";
+import { waitForTimeout } from "./support/virtualTime";
+
+/** Queues `reportCount` six-document reports on each transport, offline. */
+async function saveBacklog({ device, bundles, saveReport }, reportCount) {
+  device.network = "offline";
+  for (const { transport, stops } of bundles) {
+    for (let index = 0; index < reportCount; index++) {
+      const photos = Array.from({ length: 5 }, () => device.createFile());
+      await saveReport(buildEventInput("loaded", stops[0], { photos }), transport.id);
+    }
+  }
+}
+
+/** Makes each commit take `durationMs`, and returns the reports in flight at the start of each. */
+function recordCommits({ app }, durationMs) {
+  const { commitReports } = app.backend;
+  const activeCommits = new Set();
+  const samples = [];
+  app.backend.commitReports = async (reports) => {
+    samples.push([...activeCommits.add(reports)]);
+    await waitForTimeout(durationMs);
+    await commitReports(reports).finally(() => activeCommits.delete(reports));
+  };
+  return samples;
+}
+
+function getMaxReportCount(samples) {
+  return Math.max(...samples.map((commits) => commits.flat().length));
+}
+
+test(
+  "up to five transports are committed concurrently, each in order and by at most 50 reports",
+  withDriver(async (driver) => {
+    await saveBacklog(driver, 60);
+    const savedIds = driver.app.engine.queue.listItems().map(({ report }) => report.id);
+    const samples = recordCommits(driver, 300);
+
+    await driver.goOnline();
+
+    const commits = samples.map((activeCommits) => activeCommits.at(-1));
+    expect(Math.max(...commits.map((reports) => reports.length))).toBe(50);
+    expect(Math.max(...samples.map((activeCommits) => activeCommits.length))).toBe(5);
+    for (const activeCommits of samples)
+      expect(new Set(activeCommits.flat().map((report) => report.transport_id)).size).toBe(
+        activeCommits.length,
+      );
+    const sentIds = driver.bundles.flatMap(({ transport }) =>
+      commits.flat().flatMap((report) => (report.transport_id === transport.id ? report.id : [])),
+    );
+    expect(sentIds).toEqual(savedIds);
+  }, Array(7).fill({})),
+);
+
+test(
+  "on a slow link no more than 300 documents are in flight",
+  withDriver(async (driver) => {
+    await saveBacklog(driver, 20);
+    const samples = recordCommits(driver, 6000);
+
+    await driver.goOnline();
+
+    expect(getMaxReportCount(samples)).toBe(50);
+    expect(await driver.server.listDocuments("events", { type: "loaded" })).toHaveLength(100);
+  }, Array(5).fill({})),
+);
+
+test(
+  "each failure halves the batch, down to one report",
+  withDriver(async (driver) => {
+    await saveBacklog(driver, 50);
+    const samples = recordCommits(driver, 0);
+    driver.device.network = "unavailable";
+
+    for (let index = 0; index < 8; index++) await driver.app.engine.sender.retryNow();
+
+    expect(samples.map(([reports]) => reports.length)).toEqual([50, 25, 12, 6, 3, 1, 1, 1]);
+  }),
+);
+
+for (const [fault, injectFault] of Object.entries({
+  "gets no response": () => new Promise(() => undefined),
+  fails: () => Promise.reject(new ServerError("internal", "Injected failure")),
+})) {
+  test(
+    `a commit that ${fault} delays no other transport`,
+    withDriver(
+      async ({ server, app, bundles, transportId, saveReport }) => {
+        const { commitReports } = app.backend;
+        app.backend.commitReports = (reports) =>
+          reports[0].transport_id === transportId ? injectFault() : commitReports(reports);
+
+        for (const { transport, stops } of bundles) {
+          await saveReport(buildEventInput("arrived", stops[0]), transport.id);
+          await waitForTimeout(1000);
+        }
+
+        expect(await server.listDocuments("events", { type: "arrived" })).toMatchObject([
+          { transport_id: bundles[1].transport.id },
+        ]);
+        expect(app.engine.queue.listItems()[1]).toMatchObject({ stage: "stored", attempt_count: 0 });
+      },
+      [{}, {}],
+    ),
+  );
+}
+
+test(
+  "a new report aborts the commit of a position",
+  withDriver(async ({ world, device, app, transportId, stops, saveReport }) => {
+    device.network = "no_response";
+    await app.engine.enqueuePing(transportId, device.createFix());
+    await waitForTimeout(1000);
+
+    await saveReport(buildEventInput("arrived", stops[0]));
+    await waitForTimeout(0);
+
+    expect(world.requestLog.map(({ name, parameters: [, signal] }) => [name, signal.aborted])).toEqual([
+      ["commitLatestPosition", true],
+      ["commitReports", false],
+    ]);
+  }),
+);
+
+for (const network of ["success", "unavailable"]) {
+  test(
+    `a transport's listeners pause during a backlog and resume after ${network}`,
+    withDriver(async (driver) => {
+      const { device, app, bundles } = driver;
+      let listenerCount = 0;
+      const updater = new CacheUpdater({
+        engine: app.engine,
+        userId: "driver-1",
+        watchList: (listener) => {
+          listener({ status: "ready", data: [bundles[0].transport] });
+          return () => undefined;
+        },
+        watchBundle: () => {
+          listenerCount += 1;
+          return () => (listenerCount -= 1);
+        },
+        onStatusChange: () => undefined,
+      });
+      const countListeners = async () => {
+        await waitForTimeout(0);
+        updater.updateListeners();
+        return listenerCount;
+      };
+      updater.startListeners();
+      await saveBacklog(driver, 20);
+      expect(await countListeners()).toBe(1);
+      device.network = network;
+
+      const flush = app.engine.sender.retryNow();
+
+      expect(await countListeners()).toBe(0);
+      await flush;
+      expect(await countListeners()).toBe(1);
+    }),
+  );
+}
