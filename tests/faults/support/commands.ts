@@ -99,7 +99,7 @@ export const COMMAND_HANDLERS = {
     for (let index = 0; bundle && index < pingCount; index++)
       await app.waitFor(app.engine.enqueuePing(bundle.transport.id, device.createFix()));
   },
-  passTime: ({ world }, { delayMs }) => world.passTime(delayMs),
+  advanceTime: ({ world }, { delayMs }) => world.advanceTime(delayMs),
   receiveSnapshots: ({ app, device }) => device.network !== "offline" && app.receiveSnapshots(),
   receiveStorageEvents: ({ app }) => app.receiveStorageEvents(),
   startTriggers: ({ run }) => run.triggers.startTriggers(),

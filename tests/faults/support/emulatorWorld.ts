@@ -99,7 +99,7 @@ export async function createEmulatorWorld(random) {
     requestLog,
     connectDevice,
     readMedia: async (remoteKey) => (await readMedia(server.context, remoteKey))?.bytes,
-    passTime: async (delayMs) => {
+    advanceTime: async (delayMs) => {
       await waitForTimeout(Math.min(delayMs, MAX_PAUSE_MS));
       if (delayMs > 1000) await Promise.all(proxies.map((proxy) => proxy.waitUntilIdle()));
     },

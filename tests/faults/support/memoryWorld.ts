@@ -33,7 +33,7 @@ async function transmitRequest(random, device, name, request) {
 export function createMemoryWorld(random) {
   const database = new MemoryDatabase();
   const mediaFiles = new Map();
-  const world = { random, tasks: [], requestLog: [], serverFailureRate: 0, passTime: waitForTimeout };
+  const world = { random, tasks: [], requestLog: [], serverFailureRate: 0, advanceTime: waitForTimeout };
 
   const injectFailure = () => {
     if (random.getFraction() < world.serverFailureRate) throw createStatusError("UNAVAILABLE", "injected");

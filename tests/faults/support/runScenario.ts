@@ -51,7 +51,7 @@ async function disableFaults({ world, devices, triggers }) {
     device.storage.capacityBytes = STORAGE_CAPACITY_BYTES;
   }
   await world.server.context.firestore.doc("users/driver-1").update({ status: "active" });
-  await world.passTime(LATE_WRITE_LIMIT_MS);
+  await world.advanceTime(LATE_WRITE_LIMIT_MS);
 }
 
 /** Lets each user who left data on a device open the app there until it has nothing more to send. */
@@ -86,7 +86,7 @@ export async function runScenario(world, scenario) {
       const app = command.tabIndex === undefined ? undefined : await device.openApp(command.tabIndex);
       await COMMAND_HANDLERS[command.type]({ run, world, server, device, app }, command);
       if (app) assertScreensAreCurrent(app);
-      await world.passTime(world.random.getInteger(150));
+      await world.advanceTime(world.random.getInteger(150));
     }
 
     await disableFaults(run);

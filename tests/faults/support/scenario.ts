@@ -18,7 +18,7 @@ const commandArbitrary = fc.oneof(
   buildCommand(2, "addProofDocument", { ...app, transportIndex }),
   buildCommand(2, "scanDocument", { ...app, fileCount }),
   buildCommand(2, "recordPings", { ...app, transportIndex, pingCount: fc.integer({ min: 1, max: 25 }) }),
-  buildCommand(6, "passTime", { delayMs: fc.constantFrom(200, 2000, 35_000, 400_000) }),
+  buildCommand(6, "advanceTime", { delayMs: fc.constantFrom(200, 2000, 35_000, 400_000) }),
   buildCommand(6, "receiveSnapshots", app),
   buildCommand(3, "receiveStorageEvents", app),
   buildCommand(6, "startTriggers"),

@@ -12,7 +12,7 @@ import { ServerError } from "../firebase/serverError";
 import { getTimeoutMs } from "../queue/runRequest";
 import { MISSING_FILE_CODE, REFUSED_FILE_CODE, type LocalFiles, type MediaStore } from "./mediaStore";
 
-/** The file is too large or of a forbidden type. Any other failure can pass. */
+/** The file is too large or of a forbidden type. Any other failure can be transient. */
 const FINAL_HTTP_STATUSES: unknown[] = [413, 415];
 
 interface MediaStoreOptions extends Pick<LocalFiles, "readBytes"> {
