@@ -1,29 +1,23 @@
-import type { BrowserContext } from "@playwright/test";
+import type { Page } from "@playwright/test";
+import { getPorts, LOOPBACK_HOST } from "../ports";
+import { TEST_PORT_OFFSET } from "./environment";
 
-const urlsByContext = new WeakMap<BrowserContext, Map<string, URL>>();
+const CHANNEL_URL = `http://${LOOPBACK_HOST}:${getPorts(TEST_PORT_OFFSET).firestore}/google.firestore.v1.Firestore/Listen/channel`;
 
-/** Records the channels that carry the Firestore listeners of `context`, for `terminateListenChannels`. */
-export function trackListenChannels(context: BrowserContext): void {
-  const urlsBySessionId = new Map<string, URL>();
-  urlsByContext.set(context, urlsBySessionId);
-  context.on("requestfinished", (request) => {
-    const url = new URL(request.url());
-    const sessionId = url.searchParams.get("SID");
-    if (sessionId && request.method() === "POST") urlsBySessionId.set(sessionId, url);
+/** Otherwise the emulator keeps the listeners of a closed or reloaded page, and reruns their queries at every commit. */
+export function terminateListenersOnUnload(page: Page): void {
+  const sessionIds = new Set<string>();
+  const terminateSessions = (): void => {
+    const queries = [...sessionIds].map(
+      (SID) => new URLSearchParams({ VER: "8", RID: "1", SID, TYPE: "terminate" }),
+    );
+    sessionIds.clear();
+    // The last page can close while the emulator stops.
+    void Promise.allSettled(queries.map((query) => fetch(`${CHANNEL_URL}?${query}`, { method: "POST" })));
+  };
+  page.on("request", (request) => {
+    const sessionId = new URL(request.url()).searchParams.get("SID");
+    if (sessionId) sessionIds.add(sessionId);
   });
-}
-
-/** The emulator keeps the listeners of a closed or reloaded page, and runs their queries again after every commit. */
-export async function terminateListenChannels(context: BrowserContext): Promise<void> {
-  const urlsBySessionId = urlsByContext.get(context);
-  for (const url of urlsBySessionId?.values() ?? []) {
-    url.searchParams.set("TYPE", "terminate");
-    await fetch(url, { method: "POST" });
-  }
-  urlsBySessionId?.clear();
-}
-
-export async function closeBrowserContext(context: BrowserContext): Promise<void> {
-  await context.close();
-  await terminateListenChannels(context);
+  page.on("domcontentloaded", terminateSessions).on("close", terminateSessions);
 }

@@ -2,7 +2,7 @@ import { test as baseTest, expect } from "@playwright/test";
 import { getPorts, LOOPBACK_HOST } from "../../../dev/ports";
 import { createEmulatorContext } from "../../../dev/stack/emulatorContext";
 import { TEST_PORT_OFFSET } from "../../../dev/stack/environment";
-import { closeBrowserContext, trackListenChannels } from "../../../dev/stack/listenChannels";
+import { terminateListenersOnUnload } from "../../../dev/stack/listenChannels";
 import { createServerActions } from "../../support/serverActions";
 import { signIn } from "./signIn";
 import { createTestCompany } from "./testCompany";
@@ -50,7 +50,7 @@ export const test = baseTest.extend({
         ...contextOptions,
       });
       contexts.push(context);
-      trackListenChannels(context);
+      context.on("page", terminateListenersOnUnload);
       context.on("weberror", (webError) => faults.push(`Uncaught ${webError.error().stack}`));
       context.on("requestfinished", (request) => {
         if (request.url().startsWith(FIRESTORE_PROBE_URL)) faults.push(`Response from ${request.url()}`);
@@ -67,7 +67,7 @@ export const test = baseTest.extend({
       if (user) await signIn(page, user);
       return page;
     });
-    await Promise.all(contexts.map(closeBrowserContext));
+    await Promise.all(contexts.map((context) => context.close()));
     expect(faults).toEqual([]);
   },
 });
