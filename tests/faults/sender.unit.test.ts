@@ -57,7 +57,7 @@ test(
 );
 
 test(
-  "a new report aborts the upload in flight, which is not counted as a failure",
+  "a new report neither waits for the upload in flight nor restarts it",
   withDriver(async ({ world, device, app, stops, saveReport, saveProof }) => {
     device.chooseOutcome = ({ name }) => (name === "put" ? "no_response" : "success");
     const { id } = await saveProof(stops[0]);
@@ -67,7 +67,7 @@ test(
     await waitForTimeout(0);
 
     const [, , uploadSignal] = listRequests(world, "put")[0].parameters;
-    expect(uploadSignal.aborted).toBe(true);
+    expect(uploadSignal.aborted).toBe(false);
     expect(listRequests(world, "commitReports")).toHaveLength(2);
     expect(app.engine.queue.getItem(id).attempt_count).toBe(0);
   }),

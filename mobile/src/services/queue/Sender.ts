@@ -74,7 +74,7 @@ export class Sender {
   /** Resolves when nothing is due any more; it never rejects. New work skips the delay of its `backoffKey`. */
   flushQueue(backoffKey?: string): Promise<void> {
     if (backoffKey) this.backoff.skipDelay(backoffKey);
-    this.abortTasks((activeTask) => this.shouldAbort(activeTask));
+    this.abortTasks(({ startTime }) => this.options.clock.getTime() - startTime > MAX_TASK_AGE_MS);
     this.isFlushRequested = true;
     this.resumeLoop?.();
     return (this.activeFlush ??= this.runFlushes());
@@ -99,11 +99,6 @@ export class Sender {
     for (const activeTask of this.activeTasks) {
       if (shouldAbort(activeTask)) activeTask.controller.abort();
     }
-  }
-
-  private shouldAbort({ task, startTime }: ActiveTask): boolean {
-    if (this.options.clock.getTime() - startTime > MAX_TASK_AGE_MS) return true;
-    return !task.isUrgent && this.selectTask() !== null;
   }
 
   private selectTask(): SendTask | null {

@@ -25,7 +25,10 @@ export interface SendTask {
   backoffKeys: string[];
   /** The items whose attempt is counted on a failure. */
   items: QueueItem[];
-  /** Urgent tasks run concurrently. Any other task runs alone, and is aborted for an urgent one. */
+  /**
+   * An urgent task starts beside the active ones; any other waits for them. Aborting an upload would free no
+   * bandwidth, because the system still sends the bytes that it has buffered.
+   */
   isUrgent?: boolean;
   sendRequests: (context: TaskContext) => Promise<void>;
 }
