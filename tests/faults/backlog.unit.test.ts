@@ -29,6 +29,13 @@ function recordCommits({ app }, durationMs) {
   return samples;
 }
 
+/** Goes online for a minute, during which no file is uploaded. */
+async function sendReports({ device, goOnline }) {
+  device.chooseOutcome = ({ name }) => (name === "put" ? "no_response" : "success");
+  void goOnline();
+  await waitForTimeout(60_000);
+}
+
 function getMaxReportCount(samples) {
   return Math.max(...samples.map((commits) => commits.flat().length));
 }
@@ -40,7 +47,7 @@ test(
     const savedIds = driver.app.engine.queue.listItems().map(({ report }) => report.id);
     const samples = recordCommits(driver, 300);
 
-    await driver.goOnline();
+    await sendReports(driver);
 
     const commits = samples.map((activeCommits) => activeCommits.at(-1));
     expect(Math.max(...commits.map((reports) => reports.length))).toBe(50);
@@ -62,7 +69,7 @@ test(
     await saveBacklog(driver, 20);
     const samples = recordCommits(driver, 6000);
 
-    await driver.goOnline();
+    await sendReports(driver);
 
     expect(getMaxReportCount(samples)).toBe(50);
     expect(await driver.server.listDocuments("events", { type: "loaded" })).toHaveLength(100);
