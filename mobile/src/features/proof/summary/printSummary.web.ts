@@ -24,8 +24,10 @@ export async function printSummary(html: string): Promise<{ uri: string; mime: M
       scale: SCALE,
       font: false,
       backgroundColor: CAPTURE_COLORS.paper,
-      // The cloned body would otherwise regain the default margin.
-      style: { margin: "0" },
+      // The image uses the template's style sheet; copying each element's computed style is much slower.
+      includeStyleProperties: [],
+      onCreateForeignObjectSvg: (svg) => svg.append(...page.querySelectorAll("style")),
+      style: { padding: page.body.style.padding },
     });
     return { uri: URL.createObjectURL(blob), mime: "image/png" };
   } finally {
