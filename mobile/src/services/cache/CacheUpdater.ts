@@ -3,6 +3,9 @@ import { dequal } from "dequal";
 import { SubscriptionMap } from "../firebase/SubscriptionMap";
 import type { SnapshotResult } from "../firebase/watchConsistently";
 import type { SyncEngine } from "../sync/SyncEngine";
+import { compareUrgency } from "./TransportCache";
+
+const FIRST_LOAD_COUNT = 3;
 
 type ListenerStatus = "loading" | SnapshotResult<unknown>["status"];
 
@@ -83,6 +86,16 @@ export class CacheUpdater {
     });
   }
 
+  /** New listeners answer together, so with an empty cache the most urgent transports go ahead of the rest. */
+  private listLoadableTransports(): Transport[] {
+    const transports = [...(this.assignedTransports?.values() ?? [])];
+    const hasResult = ({ id }: Transport): boolean =>
+      this.bundleStatuses.has(id) || this.options.engine.cache.getBundle(id) !== undefined;
+    return transports.some(hasResult)
+      ? transports
+      : transports.sort(compareUrgency).slice(0, FIRST_LOAD_COUNT);
+  }
+
   private listRequiredIds(): string[] {
     const { queue, cache, sender } = this.options.engine;
     const { transports: queues } = queue.getIndex();
@@ -95,7 +108,7 @@ export class CacheUpdater {
         !bundle?.attachments.some((file) => file.upload_state === "pending")
       );
     };
-    const assignedIds = [...(this.assignedTransports?.values() ?? [])]
+    const assignedIds = this.listLoadableTransports()
       .filter((transport) => transport.is_open || queues.has(transport.id) || !isCached(transport))
       .map(({ id }) => id);
     // The rules would end a listener on a scanned transport that the server does not have yet.

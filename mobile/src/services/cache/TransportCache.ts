@@ -1,4 +1,4 @@
-import type { TransportBundle } from "@tallyway/domain/model/transports";
+import type { Transport, TransportBundle } from "@tallyway/domain/model/transports";
 import {
   getStorageKey,
   listStoredIds,
@@ -20,6 +20,15 @@ function isWholeBundle(bundle: Partial<TransportBundle> | undefined): bundle is 
   const { transport, stops, lines, events, incidents, proofs, attachments } = bundle ?? {};
   return (
     Boolean(transport?.id) && [stops, lines, events, incidents, proofs, attachments].every(Array.isArray)
+  );
+}
+
+/** Sorts open transports first, among them running ones, then by schedule. */
+export function compareUrgency(left: Transport, right: Transport): number {
+  return (
+    Number(right.is_open) - Number(left.is_open) ||
+    Number(right.status === "in_progress") - Number(left.status === "in_progress") ||
+    left.scheduled_at.localeCompare(right.scheduled_at)
   );
 }
 
@@ -73,11 +82,7 @@ export class TransportCache {
     const [transport] = [...this.storedByteCounts.keys()]
       .flatMap((id) => this.bundles.get(id)?.transport ?? [])
       .filter(({ is_open }) => is_open === (kind === "open"))
-      .sort(
-        (left, right) =>
-          Number(left.status === "in_progress") - Number(right.status === "in_progress") ||
-          right.scheduled_at.localeCompare(left.scheduled_at),
-      );
+      .sort((left, right) => compareUrgency(right, left));
     if (transport) await this.removeStoredBundle(transport.id);
     return transport !== undefined;
   }
