@@ -28,11 +28,27 @@ function recordCommits({ app }, durationMs) {
   return samples;
 }
 
-/** Goes online for a minute, during which no file is uploaded. */
-async function sendReports({ device, goOnline }) {
+/** Goes online for `durationMs`, during which no file is uploaded. */
+async function sendReports({ device, goOnline }, durationMs = 60_000) {
   device.chooseOutcome = ({ name }) => (name === "put" ? "no_response" : "success");
   void goOnline();
-  await waitForTimeout(60_000);
+  await waitForTimeout(durationMs);
+}
+
+/** Makes the commits in flight share an uplink of four documents a second, about 32 kbit/s. */
+function limitBandwidth({ app }) {
+  const { commitReports } = app.backend;
+  let activeCount = 0;
+  app.backend.commitReports = async (reports, signal) => {
+    activeCount += 1;
+    for (let unsentCount = reports.length * 6; unsentCount > 0 && !signal.aborted;) {
+      await waitForTimeout(1000);
+      unsentCount -= 4 / activeCount;
+    }
+    activeCount -= 1;
+    signal.throwIfAborted();
+    await commitReports(reports);
+  };
 }
 
 function getMaxReportCount(samples) {
@@ -73,6 +89,38 @@ test(
     expect(getMaxReportCount(samples)).toBe(50);
     expect(await driver.server.listDocuments("events", { type: "loaded" })).toHaveLength(100);
   }, Array(5).fill({})),
+);
+
+test(
+  "commits that share a slow link finish within their timeouts",
+  withDriver(async (driver) => {
+    await saveBacklog(driver, 10);
+    limitBandwidth(driver);
+
+    await sendReports(driver, 80_000);
+
+    expect(await driver.server.listDocuments("events", { type: "loaded" })).toHaveLength(50);
+  }, Array(5).fill({})),
+);
+
+test(
+  "fast commits of other transports do not extend the timeout of a commit that gets no response",
+  withDriver(
+    async (driver) => {
+      const { app, bundles, transportId, stops, device, saveReport } = driver;
+      device.network = "offline";
+      await saveReport(buildEventInput("arrived", stops[0]));
+      await saveBacklog({ ...driver, bundles: bundles.slice(1) }, 40);
+      const { commitReports } = app.backend;
+      app.backend.commitReports = (reports) =>
+        reports[0].transport_id === transportId ? new Promise(() => undefined) : commitReports(reports);
+
+      await sendReports(driver, 20_000);
+
+      expect(app.engine.queue.listItems()[0]).toMatchObject({ stage: "unsent", last_error: "timeout" });
+    },
+    [{}, {}],
+  ),
 );
 
 test(

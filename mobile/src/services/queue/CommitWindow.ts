@@ -1,6 +1,7 @@
 import { listReportDocuments } from "@tallyway/domain/reports/reportDocuments";
 import type { Clock } from "../sync/clock";
 import type { QueueItem } from "./queueItem";
+import { estimateByteCount } from "./runRequest";
 
 /** A document is about 1 kB on the wire. */
 const INITIAL_WRITE_COUNT = 300;
@@ -9,7 +10,7 @@ const MAX_REPORTS_PER_COMMIT = 50;
 /** Android's HTTP client queues further requests to one host. */
 const MAX_CONCURRENT_COMMITS = 5;
 /** After a slower commit the window stops growing, so that a short period of signal still stores reports. */
-const MAX_GROWTH_DURATION_MS = 4000;
+export const MAX_FAST_COMMIT_MS = 4000;
 
 function countWrites({ report }: QueueItem): number {
   return listReportDocuments(report).length + report.attachments.length;
@@ -19,13 +20,13 @@ function countWrites({ report }: QueueItem): number {
 export class CommitWindow {
   private maxWriteCount = INITIAL_WRITE_COUNT;
   private activeWriteCount = 0;
-  private activeCommitCount = 0;
+  private readonly activeCommits = new Set<{ byteCount: number; concurrentByteCount: number }>();
 
   constructor(private readonly clock: Clock) {}
 
   /** Returns the prefix of one transport's unsent `items` that can be committed now. */
   selectBatch(items: readonly QueueItem[]): QueueItem[] {
-    if (this.activeCommitCount === MAX_CONCURRENT_COMMITS) return [];
+    if (this.activeCommits.size === MAX_CONCURRENT_COMMITS) return [];
     // Each failure halves the limits, for a link that drops long requests.
     const divisor = 2 ** (items[0]?.attempt_count ?? 0);
     let freeWriteCount = Math.min(
@@ -35,24 +36,37 @@ export class CommitWindow {
     const batch = items
       .slice(0, MAX_REPORTS_PER_COMMIT / divisor)
       .filter((item) => (freeWriteCount -= countWrites(item)) >= 0);
-    return batch.length === 0 && this.activeCommitCount === 0 ? items.slice(0, 1) : batch;
+    return batch.length === 0 && this.activeCommits.size === 0 ? items.slice(0, 1) : batch;
   }
 
   /** Counts `batch` as in flight until `sendBatch` settles. */
-  async trackBatch(batch: readonly QueueItem[], sendBatch: () => Promise<void>): Promise<void> {
+  async trackBatch(
+    batch: readonly QueueItem[],
+    sendBatch: (getConcurrentByteCount: () => number) => Promise<void>,
+  ): Promise<void> {
     const writeCount = batch.reduce((sum, item) => sum + countWrites(item), 0);
+    const commit = {
+      byteCount: estimateByteCount(batch.map(({ report }) => report)),
+      concurrentByteCount: 0,
+    };
     const startTime = this.clock.getTime();
+    const isFast = (): boolean => this.clock.getTime() - startTime <= MAX_FAST_COMMIT_MS;
+    for (const other of this.activeCommits) {
+      other.concurrentByteCount += commit.byteCount;
+      commit.concurrentByteCount += other.byteCount;
+    }
     this.activeWriteCount += writeCount;
-    this.activeCommitCount += 1;
+    this.activeCommits.add(commit);
     try {
-      await sendBatch();
-      if (this.clock.getTime() - startTime <= MAX_GROWTH_DURATION_MS) this.maxWriteCount += writeCount;
+      await sendBatch(() => commit.concurrentByteCount);
+      if (isFast()) this.maxWriteCount += writeCount;
     } catch (error) {
       this.resetLimit();
       throw error;
     } finally {
       this.activeWriteCount -= writeCount;
-      this.activeCommitCount -= 1;
+      this.activeCommits.delete(commit);
+      if (isFast()) for (const other of this.activeCommits) other.concurrentByteCount -= commit.byteCount;
     }
   }
 

@@ -103,9 +103,10 @@ export const selectCommitTask: TaskSelector = ({ queue, commitWindow }, isDue) =
     items,
     isUrgent: true,
     sendRequests: (context) =>
-      commitWindow.trackBatch(items, async () => {
-        await sendScan(context, items);
-        await sendItems(context, items);
+      commitWindow.trackBatch(items, async (getConcurrentByteCount) => {
+        const batchContext = { ...context, getConcurrentByteCount };
+        await sendScan(batchContext, items);
+        await sendItems(batchContext, items);
       }),
   };
 };

@@ -17,6 +17,8 @@ export function estimateByteCount(payload: unknown): number {
 interface RequestOptions {
   clock: Clock;
   byteCount?: number;
+  /** Bytes of the other requests that have shared the link with this one so far. They extend the timeout. */
+  getConcurrentByteCount?: () => number;
   signal?: AbortSignal;
 }
 
@@ -25,17 +27,21 @@ interface RequestOptions {
  * `signal` aborts. A request that ignores its own signal can still take effect later, so it must be idempotent.
  */
 export function runRequest<Result>(
-  { clock, byteCount = 0, signal }: RequestOptions,
+  { clock, byteCount = 0, getConcurrentByteCount = () => 0, signal }: RequestOptions,
   sendRequest: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
     const controller = new AbortController();
-    const timeoutMs = getTimeoutMs(byteCount);
-    const cancelTimer = clock.startTimer(
-      () => abortRequest("deadline-exceeded", `The request exceeded timeoutMs ${timeoutMs}`),
-      timeoutMs,
-    );
+    let timeoutMs = getTimeoutMs(byteCount);
+    let cancelTimer = clock.startTimer(handleTimeout, timeoutMs);
     const cancelRequest = (): void => abortRequest("cancelled", "The request was cancelled");
+    function handleTimeout(): void {
+      const extensionMs = getTimeoutMs(byteCount + getConcurrentByteCount()) - timeoutMs;
+      if (extensionMs <= 0)
+        return abortRequest("deadline-exceeded", `The request exceeded timeoutMs ${timeoutMs}`);
+      timeoutMs += extensionMs;
+      cancelTimer = clock.startTimer(handleTimeout, extensionMs);
+    }
     function releaseResources(): void {
       cancelTimer();
       signal?.removeEventListener("abort", cancelRequest);

@@ -16,8 +16,8 @@ export interface SendContext {
   commitWindow: CommitWindow;
 }
 
-/** `signal` aborts when more urgent work needs the link. */
-export type TaskContext = SendContext & { signal: AbortSignal };
+/** Holds options of `runRequest`. `signal` aborts when more urgent work needs the link. */
+export type TaskContext = SendContext & { signal: AbortSignal; getConcurrentByteCount?: () => number };
 
 /** One step of the sender. A task that resolves must have made progress, or it would be selected again at once. */
 export interface SendTask {
