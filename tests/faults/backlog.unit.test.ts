@@ -124,6 +124,21 @@ test(
 );
 
 test(
+  "a slow commit that is restarted every 30 s shrinks until it fits",
+  withDriver(async (driver) => {
+    await saveBacklog(driver, 50);
+    limitBandwidth(driver);
+
+    for (let restartCount = 0; restartCount < 8; restartCount++) {
+      void driver.goOnline();
+      await waitForTimeout(30_000);
+    }
+
+    expect(await driver.server.listDocuments("events", { type: "loaded" })).toHaveLength(50);
+  }),
+);
+
+test(
   "each failure halves the batch, down to one report",
   withDriver(async (driver) => {
     await saveBacklog(driver, 50);

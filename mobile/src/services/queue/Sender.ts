@@ -1,5 +1,6 @@
 import { getErrorCode } from "../firebase/serverError";
 import { Backoff, MIN_BACKOFF_MS } from "./Backoff";
+import { MAX_FAST_COMMIT_MS } from "./CommitWindow";
 import { selectMediaTask } from "./mediaTasks";
 import { selectLatestPositionTask, selectPingTask } from "./pingTasks";
 import type { QueueItem, SendError } from "./queueItem";
@@ -161,6 +162,13 @@ export class Sender {
       this.conflictCounts.delete(task.backoffKeys.join());
     } catch (error) {
       if (!controller.signal.aborted) await this.handleFailure(task, getErrorCode(error));
+      // The attempt halves the next batch; otherwise frequent restarts would repeat the same upload forever.
+      else if (
+        task.isUrgent &&
+        !this.isStopped &&
+        clock.getTime() - activeTask.startTime > MAX_FAST_COMMIT_MS
+      )
+        await this.recordAttempt(task, "timeout");
     }
     this.activeTasks.delete(activeTask);
     this.resumeLoop?.();
@@ -179,9 +187,13 @@ export class Sender {
     if (this.isPaused) return;
     if (errorCode === "aborted" && this.recordConflict(task) <= MAX_CONSECUTIVE_CONFLICTS) return;
     for (const key of task.backoffKeys) this.backoff.recordFailure(key);
-    await this.options.queue.updateItems(task.items, (item) => ({
+    await this.recordAttempt(task, SEND_ERROR_BY_CODE[errorCode] ?? "server_error");
+  }
+
+  private recordAttempt({ items }: SendTask, error: SendError): Promise<void> {
+    return this.options.queue.updateItems(items, (item) => ({
       attempt_count: item.attempt_count + 1,
-      last_error: SEND_ERROR_BY_CODE[errorCode] ?? "server_error",
+      last_error: error,
     }));
   }
 
