@@ -4,7 +4,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo, type ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
-import { Platform, useColorScheme } from "react-native";
+import { Platform, useColorScheme, useWindowDimensions } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import ConfirmationHost from "./components/ConfirmationHost";
 import { createLazyComponent } from "./components/createLazyComponent";
@@ -28,7 +28,8 @@ function useSelectedTheme(): Theme {
   const audience = useSessionStore(({ profile }) =>
     profile && profile.role !== "driver" ? "staff" : "driver",
   );
-  return useMemo(() => createTheme(colorScheme, audience), [colorScheme, audience]);
+  const { fontScale } = useWindowDimensions();
+  return useMemo(() => createTheme(colorScheme, audience, fontScale), [colorScheme, audience, fontScale]);
 }
 
 export default function App(): ReactElement | null {

@@ -84,13 +84,18 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export type Theme = typeof SCALES & {
   isDark: boolean;
+  fontScale: number;
   colors: Record<ColorName, string>;
   /** `fill` is for status edges and bars, which need a contrast of 3:1. */
   tones: Record<Tone, { foreground: string; background: string; fill: string }>;
   accentGradient: readonly [string, string];
 };
 
-export function createTheme(colorScheme: "light" | "dark", audience: "driver" | "staff"): Theme {
+export function createTheme(
+  colorScheme: "light" | "dark",
+  audience: "driver" | "staff",
+  fontScale = 1,
+): Theme {
   const baseColors = colorScheme === "dark" ? DARK_COLORS : LIGHT_COLORS;
   const accentTone = audience === "driver" ? "success" : "info";
   const colors = {
@@ -106,6 +111,7 @@ export function createTheme(colorScheme: "light" | "dark", audience: "driver" | 
   return {
     ...SCALES,
     isDark: colorScheme === "dark",
+    fontScale,
     colors,
     tones: {
       neutral: getToneColors("neutral"),

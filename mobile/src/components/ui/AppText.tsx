@@ -1,5 +1,5 @@
 import { useContext, type ReactElement } from "react";
-import { PixelRatio, Text, type TextProps } from "react-native";
+import { Text, type TextProps } from "react-native";
 import { MaxFontScaleContext } from "../../theme/maxFontScale";
 import type { ColorName, TextVariant } from "../../theme/theme";
 import { useTheme } from "../../theme/useTheme";
@@ -8,12 +8,10 @@ type Props = TextProps & { variant?: TextVariant; color?: ColorName };
 
 /** `numberOfLines` grows with the font scale, so that large text is truncated no earlier than regular text. */
 export default function AppText({ variant = "body", color, style, ...textProps }: Props): ReactElement {
-  const { colors, typography } = useTheme();
+  const { colors, typography, fontScale: systemFontScale } = useTheme();
   const inheritedMaxFontScale = useContext(MaxFontScaleContext);
   const { numberOfLines, allowFontScaling = true, maxFontSizeMultiplier = inheritedMaxFontScale } = textProps;
-  const fontScale = allowFontScaling
-    ? Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier ?? Infinity)
-    : 1;
+  const fontScale = allowFontScaling ? Math.min(systemFontScale, maxFontSizeMultiplier ?? Infinity) : 1;
   const colorName = color ?? (variant === "label" ? "secondaryText" : "text");
   return (
     <Text

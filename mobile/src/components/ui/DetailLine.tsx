@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { PixelRatio, View } from "react-native";
+import { View } from "react-native";
 import { createStyleHook } from "../../theme/createStyleHook";
 import type { IconName } from "../../theme/icons";
 import type { ColorName } from "../../theme/theme";
@@ -48,10 +48,10 @@ export default function DetailLine({
 /** Gives a line of text the height of a Badge. */
 const TEXT_PADDING = 2;
 
-const useStyles = createStyleHook(({ spacing, typography }) => ({
+const useStyles = createStyleHook(({ spacing, typography, fontScale }) => ({
   line: { flexDirection: "row", gap: spacing.sm, marginVertical: -TEXT_PADDING },
   icon: {
-    height: typography.small.lineHeight * PixelRatio.getFontScale(),
+    height: typography.small.lineHeight * fontScale,
     justifyContent: "center",
     marginTop: TEXT_PADDING,
   },

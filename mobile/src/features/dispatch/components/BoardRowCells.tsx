@@ -2,13 +2,14 @@ import type { Transport } from "@tallyway/domain/model/transports";
 import type { AttentionItem } from "@tallyway/domain/transports/attention";
 import { useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { PixelRatio, View } from "react-native";
+import { View } from "react-native";
 import TransportStatusBadge from "../../../components/TransportStatusBadge";
 import AppText from "../../../components/ui/AppText";
 import Icon from "../../../components/ui/Icon";
 import { useFormat } from "../../../i18n/useFormat";
 import { useProfile } from "../../../store/sessionStore";
 import { createStyleHook } from "../../../theme/createStyleHook";
+import { useTheme } from "../../../theme/useTheme";
 import { ATTENTION_STYLES } from "../attentionStyles";
 import LiveProgress from "./LiveProgress";
 import { useColumnStyles, type RowLayout } from "./useColumnStyles";
@@ -93,6 +94,7 @@ export default function BoardRowCells({ transport, attentionItems, layout }: Pro
   const { t } = useTranslation("dispatch");
   const styles = useStyles();
   const columns = useColumnStyles();
+  const { fontScale } = useTheme();
   const { formatDateTime, formatWindow } = useFormat();
   const companyName = useProfile().role === "stakeholder" ? transport.carrier_name : transport.principal_name;
   const driverName = transport.driver_name ?? t("row.noDriver");
@@ -103,7 +105,7 @@ export default function BoardRowCells({ transport, attentionItems, layout }: Pro
 
   // The new status is painted before the live line mounts and starts its listener.
   const isRunning = useDeferredValue(transport.status === "in_progress");
-  const isStreetHidden = layout === "narrow" || PixelRatio.getFontScale() > 1;
+  const isStreetHidden = layout === "narrow" || fontScale > 1;
   const statusBadge = <TransportStatusBadge status={transport.status} outcome={transport.outcome} />;
   const route = (
     <>

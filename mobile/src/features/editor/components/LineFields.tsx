@@ -3,7 +3,7 @@ import { unitSchema, type Line } from "@tallyway/domain/model/stops";
 import type { ReactNode } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { PixelRatio, View } from "react-native";
+import { View } from "react-native";
 import FormSelectField from "../../../components/form/FormSelectField";
 import FormTextField from "../../../components/form/FormTextField";
 import Button from "../../../components/ui/Button";
@@ -94,8 +94,8 @@ export default function LineFields({ form: { control }, stopIndex, storedLines }
   );
 }
 
-const useStyles = createStyleHook(({ colors, spacing }) => ({
+const useStyles = createStyleHook(({ colors, spacing, fontScale }) => ({
   line: { gap: spacing.sm, paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.hairline },
-  unit: { flexBasis: 120 * PixelRatio.getFontScale() },
+  unit: { flexBasis: 120 * fontScale },
   remove: { marginTop: spacing.xxl },
 }));
