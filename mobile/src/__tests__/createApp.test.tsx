@@ -71,7 +71,11 @@ test("the app starts offline and completes a transport, sharing the position whi
   await storeValue(`tallyway/${driver.id}/cache/${bundle.transport.id}`, { bundle });
 
   const App = createApp({
-    firebase: { accountStorage: AsyncStorage, loadFirestore: () => new Promise(() => undefined) },
+    firebase: {
+      app: { options: {} },
+      accountStorage: AsyncStorage,
+      loadFirestore: () => new Promise(() => undefined),
+    },
     geo: createGeoDependencies(),
     webAppUrl: "https://app.example.test",
   });

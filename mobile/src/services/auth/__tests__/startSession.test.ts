@@ -21,7 +21,7 @@ import { readCachedBundles, saveReport } from "../../sync/syncActions";
 import { signOut } from "../authActions";
 import { startSession } from "../startSession";
 
-jest.mock("firebase/app", () => ({ initializeApp: jest.fn() }));
+jest.mock("firebase/app", () => ({ initializeApp: (options) => ({ options }) }));
 jest.mock("firebase/auth", () => ({
   getReactNativePersistence: jest.fn(),
   initializeAuth: jest.fn(),
