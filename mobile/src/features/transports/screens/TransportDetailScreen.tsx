@@ -24,7 +24,7 @@ export default function TransportDetailScreen(): ReactNode {
             title={bundle.transport.reference}
             footer={action ? <TransportNextAction bundle={bundle} action={action} /> : undefined}
           >
-            <TransportDetailContent bundle={bundle} flags={flags} isReferenceHidden>
+            <TransportDetailContent key={bundle.transport.id} bundle={bundle} flags={flags} isReferenceHidden>
               {profile.role !== "driver" && <DispatchActions bundle={bundle} />}
             </TransportDetailContent>
           </Screen>

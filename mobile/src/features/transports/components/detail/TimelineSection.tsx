@@ -1,6 +1,6 @@
 import type { LicenceFlags } from "@tallyway/domain/model/companies";
 import type { TimelineEntry } from "@tallyway/domain/transports/timeline";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Card from "../../../../components/ui/Card";
@@ -9,12 +9,12 @@ import Section from "../../../../components/ui/Section";
 import PagedList from "../PagedList";
 import TimelineRow from "./TimelineRow";
 
-const INITIAL_ENTRY_COUNT = 15;
+const INITIAL_ENTRY_COUNT = 10;
 
 type Props = { entries: TimelineEntry[]; flags: LicenceFlags };
 
 /** Shows `entries` newest first. */
-export default function TimelineSection({ entries, flags }: Props): ReactNode {
+function TimelineSection({ entries, flags }: Props): ReactNode {
   const { t } = useTranslation("transports");
   return (
     <Section title={t("timeline.title")}>
@@ -38,3 +38,5 @@ export default function TimelineSection({ entries, flags }: Props): ReactNode {
     </Section>
   );
 }
+
+export default memo(TimelineSection);

@@ -2,7 +2,7 @@ import { isAssignedDriver } from "@tallyway/domain/access/visibility";
 import type { LicenceFlags } from "@tallyway/domain/model/companies";
 import type { TransportBundle } from "@tallyway/domain/model/transports";
 import { buildTimeline } from "@tallyway/domain/transports/timeline";
-import { useMemo, useState, type ReactNode } from "react";
+import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Section from "../../../../components/ui/Section";
@@ -45,7 +45,9 @@ export default function TransportDetailContent({
   const isDriver = isAssignedDriver(profile, transport);
   // Fixed at mount: moving the section when the transport closes would unmount an open file viewer.
   const [areProofsFirst] = useState(!transport.is_open);
-  const timeline = useMemo(() => buildTimeline(bundle), [bundle]);
+  // The timeline grows with every report, so it renders after the status and the confirmation of a save.
+  const deferredBundle = useDeferredValue(bundle);
+  const timeline = useMemo(() => buildTimeline(deferredBundle), [deferredBundle]);
   const scanPages = bundle.attachments.filter((attachment) => attachment.kind === "scan");
   const proofs = (
     <>
