@@ -47,6 +47,25 @@ for (const network of ["success", "unavailable"]) {
   );
 }
 
+test(
+  "listeners resume after a backlog that was sent beside an upload",
+  withDriver(async ({ device, app, bundles, stops, saveReport }) => {
+    const getListeners = startUpdater(app.engine, bundles);
+    app.engine.options.mediaStore.put = () => new Promise(() => undefined);
+    await saveReport(buildEventInput("loaded", stops[0], { photos: [device.createFile()] }));
+    await waitForTimeout(1000);
+    device.network = "offline";
+    for (let index = 0; index < 20; index++) await saveReport(buildEventInput("loaded", stops[0]));
+    device.network = "success";
+
+    void app.engine.sender.retryNow();
+
+    expect((await getListeners()).size).toBe(0);
+    await waitForTimeout(1000);
+    expect((await getListeners()).size).toBe(1);
+  }),
+);
+
 for (const status of ["ready", "error"]) {
   test(
     `an empty cache loads the running transport first, and the rest once it is ${status}`,

@@ -1,3 +1,4 @@
+import { ServerError } from "@tallyway/mobile/src/services/firebase/serverError";
 import { expect, test } from "vitest";
 import { buildEventInput } from "../support/domainFixtures";
 import { withDriver } from "./support/driverFixture";
@@ -87,5 +88,23 @@ test(
 
     expect(await server.listDocuments("proofs")).toHaveLength(1);
     expect(app.engine.sender.getStatus().isPaused).toBe(false);
+  }),
+);
+
+test(
+  "after a pause, a report does not wait for the first upload",
+  withDriver(async ({ server, app, stops, saveProof, saveReport }) => {
+    const { mediaStore } = app.engine.options;
+    mediaStore.put = () => Promise.reject(new ServerError("unauthenticated", "Injected failure"));
+    await saveProof(stops[0]);
+    await waitForTimeout(1000);
+    expect(app.engine.sender.getStatus().isPaused).toBe(true);
+    mediaStore.put = () => new Promise(() => undefined);
+    await waitForTimeout(40_000);
+
+    await saveReport(buildEventInput("departed", stops[0]));
+    await waitForTimeout(1000);
+
+    expect(await server.listDocuments("events", { type: "departed" })).toHaveLength(1);
   }),
 );

@@ -117,18 +117,19 @@ export class Sender {
       await this.runDueTasks();
     } while (this.isFlushRequested);
     this.activeFlush = null;
-    if (this.endBacklog()) this.options.onChange();
     this.schedulePoll();
   }
 
   private async runDueTasks(): Promise<void> {
     let canStartTasks = true;
-    do {
+    for (;;) {
       if (canStartTasks && (await this.options.checkIsOnline()) && !this.isStopped) this.startDueTasks();
+      if (![...this.activeTasks].some(({ task }) => task.isUrgent)) this.endBacklog();
       if (this.activeTasks.size === 0) return;
       await new Promise<void>((resolve) => (this.resumeLoop = resolve));
-      canStartTasks = !this.isPaused;
-    } while (canStartTasks || this.activeTasks.size > 0);
+      canStartTasks = !this.isPaused || this.isFlushRequested;
+      this.isFlushRequested = false;
+    }
   }
 
   private startDueTasks(): void {
@@ -137,12 +138,12 @@ export class Sender {
     if (decisionTask) void this.runTask(decisionTask);
   }
 
-  /** Returns whether a backlog was being sent. The next one may meet a weaker signal. */
-  private endBacklog(): boolean {
-    const { isSendingBacklog } = this;
-    this.isSendingBacklog = false;
+  private endBacklog(): void {
+    // The next backlog may meet a weaker signal.
     this.options.commitWindow.resetLimit();
-    return isSendingBacklog;
+    if (!this.isSendingBacklog) return;
+    this.isSendingBacklog = false;
+    this.options.onChange();
   }
 
   private async runTask(task: SendTask): Promise<void> {
@@ -152,7 +153,6 @@ export class Sender {
     this.activeTasks.add(activeTask);
     if (task.isUrgent)
       this.isSendingBacklog ||= queue.getIndex().unsentItems.length >= MIN_BACKLOG_REPORT_COUNT;
-    else this.endBacklog();
     try {
       const result = task.sendRequests({ ...this.options, signal: controller.signal });
       this.options.onChange();

@@ -16,7 +16,7 @@ export interface SendContext {
   commitWindow: CommitWindow;
 }
 
-/** Holds options of `runRequest`. `signal` aborts when more urgent work needs the link. */
+/** Holds options of `runRequest`. `signal` aborts when the sender restarts or stops the task. */
 export type TaskContext = SendContext & { signal: AbortSignal; getConcurrentByteCount?: () => number };
 
 /** One step of the sender. A task that resolves must have made progress, or it would be selected again at once. */
