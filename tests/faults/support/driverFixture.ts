@@ -18,6 +18,8 @@ export async function startDriver(world, requests = [{}]) {
   const device = new Device(world, "driver-1");
   const app = await device.openApp();
   await app.receiveSnapshots();
+  // The first snapshots hold only the most urgent transports.
+  if (!app.statuses.hasLoadedList) await app.receiveSnapshots();
   const [{ transport, stops }] = bundles;
 
   async function saveReport(input, transportId = transport.id) {
