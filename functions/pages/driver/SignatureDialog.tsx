@@ -118,7 +118,7 @@ export default function SignatureDialog({
             </p>
           )}
           <canvas ref={canvasRef} role="img" aria-label={labels.signature} />
-          <div className="row">
+          <div className="row signature-hint">
             {status === "incomplete" && isSignatureMissing ? (
               <p className="grow error" role="alert">
                 {labels.signatureMissing}

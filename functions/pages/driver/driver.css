@@ -161,6 +161,7 @@ button.main {
   padding: 8px var(--gutter);
   background: var(--card);
   box-shadow: 0 0 0 1px var(--hairline);
+  font-size: var(--bar-font-size);
 }
 
 input[type="text"],
@@ -210,4 +211,12 @@ canvas {
   height: 180px;
   border-radius: 10px;
   box-shadow: 0 0 0 1px var(--control-border);
+}
+
+.signature-hint {
+  flex-wrap: wrap;
+}
+
+.signature-hint p {
+  flex-basis: 9rem;
 }

@@ -25,7 +25,10 @@ export default function PageHeader({ view, subtitle, onLanguageChange }: Props):
         <path className="road" d="M8.5 26l23-12" />
       </svg>
       <div className="grow">
-        <h1>{title}</h1>
+        <h1>
+          {content && <span className="brand-name">Tallyway · </span>}
+          {content?.reference ?? title}
+        </h1>
         <p className="small">{subtitle ?? labels.title}</p>
       </div>
       <div className="language">

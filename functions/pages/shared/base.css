@@ -15,6 +15,8 @@
   --danger: #b42318;
   --danger-tint: #fdecea;
   --gutter: max(16px, 50vw - 320px);
+  /* Text that does not scroll stops at 150%. */
+  --bar-font-size: min(1rem, 24px);
 }
 
 @media (prefers-color-scheme: dark) {
@@ -52,7 +54,7 @@ body {
 }
 
 h1 {
-  font-size: 1rem;
+  font-size: var(--bar-font-size);
   font-weight: 800;
 }
 
@@ -118,7 +120,6 @@ header {
   border: 1px solid var(--control-border);
   border-radius: 10px;
   background: var(--card);
-  font-size: 0.875rem;
   font-weight: 700;
 }
 
@@ -199,8 +200,13 @@ header {
   padding: 8px var(--gutter);
   background: var(--tone-tint);
   color: var(--tone);
-  font-size: 0.875rem;
   font-weight: 600;
+}
+
+header .small,
+.language,
+.banner {
+  font-size: calc(0.875 * var(--bar-font-size));
 }
 
 .expired {
@@ -216,4 +222,31 @@ header {
   border-radius: 50%;
   background: var(--warning-tint);
   color: var(--warning);
+}
+
+@media (max-width: 22em) {
+  .brand-name {
+    display: none;
+  }
+}
+
+/* Large text or zoom leaves few characters per line. */
+@media (max-width: 17.5em) {
+  main {
+    hyphens: auto;
+  }
+
+  h2 {
+    font-size: 1rem;
+  }
+
+  .mark,
+  .language span {
+    display: none;
+  }
+
+  .language,
+  .card {
+    padding-inline: 12px;
+  }
 }

@@ -93,3 +93,14 @@ img {
 .footnote {
   text-align: center;
 }
+
+@media (max-width: 17.5em) {
+  .headline,
+  .arrival {
+    font-size: 1.125rem;
+  }
+
+  h3 {
+    font-size: 1rem;
+  }
+}
