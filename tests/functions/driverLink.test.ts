@@ -1,4 +1,5 @@
 import { LIMITS } from "@tallyway/domain/limits";
+import { getUnseenChange } from "@tallyway/domain/transports/transportGroups";
 import { sweepLinkDrafts } from "@tallyway/functions/links/sweepLinkDrafts";
 import { afterEach, beforeAll, describe, expect, test, vi } from "vitest";
 import { ALL_FLAGS } from "../support/domainFixtures";
@@ -44,6 +45,19 @@ test("a repeated or doubled answer records once, at the time when it was given",
     1_800_000,
   );
   expect(await listChatMessages(transport)).toMatchObject([{ text: "Which dock?" }]);
+});
+
+test("an answer marks the assignment as seen, but not a later change", async () => {
+  const { transport, driver } = await server.createLinkedTransport();
+  const readUnseenChange = async () =>
+    getUnseenChange(await server.readDocument(`transports/${transport.id}`));
+  expect(await readUnseenChange()).toBe("assigned");
+  await driver.selectChoices("Accept");
+  expect(await readUnseenChange()).toBeNull();
+
+  await server.requestApi("POST", `/v1/transports/${transport.id}/cancel`);
+  await driver.sendMessage({ kind: "text", text: "Which dock?" });
+  expect(await readUnseenChange()).toBe("cancelled");
 });
 
 test.each([

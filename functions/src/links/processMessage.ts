@@ -12,6 +12,7 @@ import { handleMessage } from "@tallyway/domain/conversation/handleMessage";
 import type { Message, MessageContent } from "@tallyway/domain/conversation/messages";
 import { createText, describeValue, type Text } from "@tallyway/domain/conversation/texts";
 import type { Language } from "@tallyway/domain/model/languages";
+import { getUnseenChange } from "@tallyway/domain/transports/transportGroups";
 import type { Timestamp } from "firebase-admin/firestore";
 import { addChatMessage } from "../chat/addChatMessage";
 import type { ServerContext } from "../context";
@@ -69,6 +70,14 @@ function needsLines({ dialog }: Pick<Conversation, "dialog">): boolean {
   return "quantities" in dialog.step;
 }
 
+/** Any answer confirms the assignment. Only the request lists every stop, so a later change stays unseen. */
+function markAssignmentSeen(change: TransportChange): void {
+  const { transport } = change.state;
+  const unseenChange = getUnseenChange(transport);
+  if (unseenChange === "assigned" || (unseenChange && transport.status === "requested"))
+    change.updateTransport({ seen_revision: transport.revision });
+}
+
 async function runEngine(
   change: TransportChange,
   link: AccessLink,
@@ -99,6 +108,7 @@ async function applyMessage(
   const earliestTime = stored.turns.at(-1)?.sent_at ?? link.created_at;
   const sent_at = incoming.message.sent_at < earliestTime ? earliestTime : incoming.message.sent_at;
   const message = { ...incoming.message, sent_at };
+  markAssignmentSeen(change);
   const { result, question, prompt } = await runEngine(change, link, { ...incoming, message });
 
   const { dialog, replies } = result;
