@@ -60,6 +60,7 @@ const useStyles = createStyleHook(({ colors, spacing, radius, sizes }) => ({
     minHeight: sizes.mainAction,
     alignItems: "center",
     gap: 2,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
   bottomBadge: { position: "absolute", top: 2, left: "50%", marginLeft: spacing.xs },

@@ -35,7 +35,7 @@ export default function FleetRow({ transport, position, now, onOpen, onLocate }:
               transport.carrier_name}
           </AppText>
           {destination ? (
-            <AppText variant="small" color="secondaryText" numberOfLines={1}>
+            <AppText variant="small" color="secondaryText" numberOfLines={2}>
               {t("fleet.destination", { destination })}
             </AppText>
           ) : null}
