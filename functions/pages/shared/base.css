@@ -125,8 +125,8 @@ header {
 
 .language select {
   position: absolute;
-  inset: 0;
-  width: 100%;
+  inset: -1px;
+  width: calc(100% + 2px);
   font-size: 1rem;
   opacity: 0;
   cursor: pointer;
