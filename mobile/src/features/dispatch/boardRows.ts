@@ -1,6 +1,7 @@
 import type { Transport } from "@tallyway/domain/model/transports";
 import {
   attentionKindSchema,
+  listAttentionItems,
   listDueAttentionItems,
   type AttentionItem,
 } from "@tallyway/domain/transports/attention";
@@ -39,6 +40,17 @@ export function buildBoardRows(
     }))
     .filter((row) => row.attentionItems.length > 0)
     .sort((left, right) => getUrgencyRank(left) - getUrgencyRank(right));
+}
+
+/** Drops the items whose cause is gone in `predictedTransport`, so that none contradicts the status beside it. */
+export function listUnresolvedItems(items: AttentionItem[], predictedTransport: Transport): AttentionItem[] {
+  if (items.length === 0) return items;
+  const fingerprints = new Map(
+    listAttentionItems(predictedTransport).map((item) => [item.kind, item.fingerprint]),
+  );
+  return items.filter(
+    ({ kind, fingerprint }) => kind === "position_stale" || fingerprints.get(kind) === fingerprint,
+  );
 }
 
 export type GeneralAttention = Pick<Attention, "failedScans" | "unreadChats" | "pendingUsers">;

@@ -7,7 +7,7 @@ import Touchable from "../../../components/ui/Touchable";
 import { createStyleHook } from "../../../theme/createStyleHook";
 import { getTransportTone } from "../../../theme/statusTones";
 import { useTheme } from "../../../theme/useTheme";
-import type { BoardRowData } from "../boardRows";
+import { listUnresolvedItems, type BoardRowData } from "../boardRows";
 import { usePredictedTransport } from "../hooks/usePredictedTransport";
 import BoardRowCells from "./BoardRowCells";
 import TransportAttentionEntry from "./TransportAttentionEntry";
@@ -72,7 +72,7 @@ function BoardRow({
         <Touchable aria-current={isSelected} style={[columns.cells, styles.cells]} onPress={openTransport}>
           <BoardRowCells
             transport={transport}
-            attentionItems={showsFixes ? [] : attentionItems}
+            attentionItems={showsFixes ? [] : listUnresolvedItems(attentionItems, transport)}
             layout={layout}
           />
         </Touchable>
