@@ -37,7 +37,7 @@ function restrictImports(files, boundaryNames) {
 }
 
 export default defineConfig(
-  globalIgnores(["dist", ".local", "**/.expo", "*/public"]),
+  globalIgnores(["dist", ".local", "emulator-bundles", "**/.expo", "*/public"]),
   expoConfig,
   {
     linterOptions: { noInlineConfig: true },

@@ -11,7 +11,7 @@ import { DEV_SIGNING_SECRET, OFFLINE_ENVIRONMENT } from "./environment";
 import { checkEmulatorPrerequisites, checkPortIsFree } from "./prerequisites";
 
 export interface EmulatorOptions {
-  /** Names the run's directory under `.local/`, which holds its logs, bundle and data. */
+  /** Names the run's directory under `.local/`, which holds its logs and data. */
   runName: string;
   ports: Ports;
   hasFunctions: boolean;
@@ -24,6 +24,11 @@ export interface EmulatorOptions {
 }
 
 export type StopService = () => Promise<void>;
+
+/** Relative to the root. It is outside `.local/`, because the emulator does not watch hidden directories. */
+function getFunctionsDirectory(runName: string): string {
+  return `emulator-bundles/${runName}`;
+}
 
 async function buildFunctions(
   { ports, lanHost, isInteractive }: EmulatorOptions,
@@ -54,7 +59,7 @@ async function writeFirebaseConfig({
   const appHost = lanHost ? "0.0.0.0" : LOOPBACK_HOST;
   const config = {
     firestore: hasRules ? { rules: "firestore.rules" } : {},
-    ...(hasFunctions && { functions: { source: `.local/${runName}/functions` } }),
+    ...(hasFunctions && { functions: { source: getFunctionsDirectory(runName) } }),
     emulators: {
       auth: { host: appHost, port: ports.auth },
       firestore: { host: appHost, port: ports.firestore, websocketPort: ports.firestoreSocket },
@@ -92,7 +97,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<StopServ
   const logFile = path.join(runDirectory, "emulators.log");
   await mkdir(runDirectory, { recursive: true });
   const stopBuild = hasFunctions
-    ? await buildFunctions(options, path.join(runDirectory, "functions"))
+    ? await buildFunctions(options, resolveFromRoot(getFunctionsDirectory(runName)))
     : undefined;
   const [configFile, cliDirectory] = await Promise.all([writeFirebaseConfig(options), createCliDirectory()]);
 
