@@ -78,7 +78,7 @@ function AttentionSummary({ items }: { items: readonly AttentionItem[] }): React
   return (
     <View style={styles.inline}>
       <Icon name={icon} size={14} color={tone} />
-      <AppText variant="caption" color={tone} numberOfLines={1} style={styles.attentionLabel}>
+      <AppText variant="caption" color={tone} numberOfLines={2} style={styles.attentionLabel}>
         {t(`attention.topics.${firstItem.kind}`)}
       </AppText>
       {items.length > 1 && (
