@@ -29,13 +29,12 @@ export class CommitWindow {
     if (this.activeCommits.size === MAX_CONCURRENT_COMMITS) return [];
     // Each failure halves the limits, for a link that drops long requests.
     const divisor = 2 ** (items[0]?.attempt_count ?? 0);
-    let freeWriteCount = Math.min(
-      this.maxWriteCount / divisor - this.activeWriteCount,
-      MAX_WRITES_PER_COMMIT,
-    );
-    const batch = items
-      .slice(0, MAX_REPORTS_PER_COMMIT / divisor)
-      .filter((item) => (freeWriteCount -= countWrites(item)) >= 0);
+    const maxWriteCount = this.maxWriteCount / divisor;
+    let freeWriteCount = Math.min(maxWriteCount - this.activeWriteCount, MAX_WRITES_PER_COMMIT);
+    const candidates = items.slice(0, MAX_REPORTS_PER_COMMIT / divisor);
+    const batch = candidates.filter((item) => (freeWriteCount -= countWrites(item)) >= 0);
+    // The rest of a split batch costs a round trip, and contends with the server's processing of the first part.
+    if (batch.length < candidates.length && this.activeWriteCount > maxWriteCount / 2) return [];
     return batch.length === 0 && this.activeCommits.size === 0 ? items.slice(0, 1) : batch;
   }
 

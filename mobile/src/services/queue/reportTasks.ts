@@ -3,7 +3,7 @@ import type { Report } from "@tallyway/domain/model/reports";
 import { isEmptyReport } from "@tallyway/domain/reports/reportDocuments";
 import { getStoredFields, type QueueItem } from "./queueItem";
 import { estimateByteCount, runRequest } from "./runRequest";
-import { isPermitted, type TaskContext, type TaskSelector } from "./sendTask";
+import { isPermitted, type SendTask, type TaskContext, type TaskSelector } from "./sendTask";
 
 export function getCommitBackoffKey(transportId: string): string {
   return `commit:${transportId}`;
@@ -72,11 +72,12 @@ async function commitItems(context: TaskContext, candidates: readonly QueueItem[
 
 async function sendItems(context: TaskContext, items: readonly QueueItem[]): Promise<void> {
   const deniedItems = await commitItems(context, items);
+  const [firstItem] = deniedItems;
   // Duplicates explain a denial; the next task sends the rest as one batch.
-  if (deniedItems.length === 0 || (await readBackItems(context, deniedItems)) > 0) return;
-  for (const item of deniedItems) {
-    await (deniedItems.length === 1 ? resendLicensedParts(context, item) : sendItems(context, [item]));
-  }
+  if (!firstItem || (await readBackItems(context, deniedItems)) > 0) return;
+  if (deniedItems.length === 1) return resendLicensedParts(context, firstItem);
+  // A transient denial must not cost a round trip per report, so only the second denial splits the batch.
+  for (const item of await commitItems(context, deniedItems)) await sendItems(context, [item]);
 }
 
 /** Creates the scanned transport of `items`, if they have one, and refuses its items if the server refuses it. */
@@ -88,25 +89,30 @@ async function sendScan(context: TaskContext, items: readonly QueueItem[]): Prom
   if (!(await isPermitted(request))) await refuseItems(context, scanItems);
 }
 
-/** A commit holds one transport, so that a cancelled or failing transport delays no other. */
-export const selectCommitTask: TaskSelector = ({ queue, commitWindow }, isDue) => {
-  const { unsentItems } = queue.getIndex();
-  const firstItem = unsentItems.find(({ report }) => isDue(getCommitBackoffKey(report.transport_id)));
-  if (!firstItem) return null;
-  const transportId = firstItem.report.transport_id;
-  const items = commitWindow.selectBatch(
-    unsentItems.filter(({ report }) => report.transport_id === transportId),
-  );
-  if (items.length === 0) return null;
+function createCommitTask(backoffKey: string, items: QueueItem[]): SendTask {
   return {
-    backoffKeys: [getCommitBackoffKey(transportId)],
+    backoffKeys: [backoffKey],
     items,
     isUrgent: true,
     sendRequests: (context) =>
-      commitWindow.trackBatch(items, async (getConcurrentByteCount) => {
+      context.commitWindow.trackBatch(items, async (getConcurrentByteCount) => {
         const batchContext = { ...context, getConcurrentByteCount };
         await sendScan(batchContext, items);
         await sendItems(batchContext, items);
       }),
   };
+}
+
+/** A commit holds one transport, so that a cancelled or failing transport delays no other. */
+export const selectCommitTask: TaskSelector = ({ queue, commitWindow }, isDue) => {
+  const { unsentItems } = queue.getIndex();
+  for (const transportId of new Set(unsentItems.map(({ report }) => report.transport_id))) {
+    const backoffKey = getCommitBackoffKey(transportId);
+    if (!isDue(backoffKey)) continue;
+    const items = commitWindow.selectBatch(
+      unsentItems.filter(({ report }) => report.transport_id === transportId),
+    );
+    if (items.length > 0) return createCommitTask(backoffKey, items);
+  }
+  return null;
 };
