@@ -81,18 +81,18 @@ test(
 test(
   "on a slow link no more than 300 documents are in flight",
   withDriver(async (driver) => {
-    await saveBacklog(driver, 25);
+    await saveBacklog(driver, 20);
     const samples = recordCommits(driver, 6000);
 
     await sendReports(driver);
 
     expect(getMaxReportCount(samples)).toBe(50);
     expect(await driver.server.listDocuments("events", { type: "loaded" })).toHaveLength(100);
-  }, Array(4).fill({})),
+  }, Array(5).fill({})),
 );
 
 test(
-  "a transport waits for room in the window instead of being split",
+  "on a fast link a transport waits for room in the window instead of being split",
   withDriver(async (driver) => {
     await saveBacklog(driver, 20);
     const samples = recordCommits(driver, 300);

@@ -20,6 +20,7 @@ function countWrites({ report }: QueueItem): number {
 export class CommitWindow {
   private maxWriteCount = INITIAL_WRITE_COUNT;
   private activeWriteCount = 0;
+  private isLinkFast = true;
   private readonly activeCommits = new Set<{ byteCount: number; concurrentByteCount: number }>();
 
   constructor(private readonly clock: Clock) {}
@@ -34,7 +35,9 @@ export class CommitWindow {
     const candidates = items.slice(0, MAX_REPORTS_PER_COMMIT / divisor);
     const batch = candidates.filter((item) => (freeWriteCount -= countWrites(item)) >= 0);
     // The rest of a split batch costs a round trip, and contends with the server's processing of the first part.
-    if (batch.length < candidates.length && this.activeWriteCount > maxWriteCount / 2) return [];
+    // On a slow link it keeps the uplink busy, which gains more.
+    const isSplit = batch.length < candidates.length;
+    if (isSplit && this.isLinkFast && this.activeWriteCount > maxWriteCount / 2) return [];
     return batch.length === 0 && this.activeCommits.size === 0 ? items.slice(0, 1) : batch;
   }
 
@@ -58,7 +61,8 @@ export class CommitWindow {
     this.activeCommits.add(commit);
     try {
       await sendBatch(() => commit.concurrentByteCount);
-      if (isFast()) this.maxWriteCount += writeCount;
+      this.isLinkFast = isFast();
+      if (this.isLinkFast) this.maxWriteCount += writeCount;
     } catch (error) {
       this.resetLimit();
       throw error;
