@@ -119,6 +119,41 @@ test(
 );
 
 test(
+  "a new report is sent while another transport fills the window",
+  withDriver(
+    async (driver) => {
+      await saveBacklog({ ...driver, bundles: driver.bundles.slice(1) }, 50);
+      const samples = recordCommits(driver, 6000);
+      await sendReports(driver, 1000);
+
+      await driver.saveReport(buildEventInput("arrived", driver.stops[0]));
+      await waitForTimeout(1000);
+
+      expect(samples.at(-1).map((reports) => reports.length)).toEqual([50, 1]);
+    },
+    [{}, {}],
+  ),
+);
+
+test(
+  "a transport stops waiting for room when the commit in flight gets no response",
+  withDriver(
+    async (driver) => {
+      const { app, transportId } = driver;
+      await saveBacklog(driver, 26);
+      const { commitReports } = app.backend;
+      app.backend.commitReports = (reports) =>
+        reports[0].transport_id === transportId ? new Promise(() => undefined) : commitReports(reports);
+
+      await sendReports(driver, 6000);
+
+      expect(await driver.server.listDocuments("events", { type: "loaded" })).toHaveLength(26);
+    },
+    [{}, {}],
+  ),
+);
+
+test(
   "a batch that is denied once is sent again as one commit",
   withDriver(async (driver) => {
     await saveBacklog(driver, 20);

@@ -12,6 +12,12 @@ const MAX_CONCURRENT_COMMITS = 5;
 /** After a slower commit the window stops growing, so that a short period of signal still stores reports. */
 export const MAX_FAST_COMMIT_MS = 4000;
 
+interface ActiveCommit {
+  byteCount: number;
+  concurrentByteCount: number;
+  isSlow: boolean;
+}
+
 function countWrites({ report }: QueueItem): number {
   return listReportDocuments(report).length + report.attachments.length;
 }
@@ -20,14 +26,14 @@ function countWrites({ report }: QueueItem): number {
 export class CommitWindow {
   private maxWriteCount = INITIAL_WRITE_COUNT;
   private activeWriteCount = 0;
-  private isLinkFast = true;
-  private readonly activeCommits = new Set<{ byteCount: number; concurrentByteCount: number }>();
+  private readonly activeCommits = new Set<ActiveCommit>();
 
   constructor(private readonly clock: Clock) {}
 
-  /** Returns the prefix of one transport's unsent `items` that can be committed now. */
+  /** Returns the prefix of one transport's unsent `items` that can be committed now. A single report always fits. */
   selectBatch(items: readonly QueueItem[]): QueueItem[] {
     if (this.activeCommits.size === MAX_CONCURRENT_COMMITS) return [];
+    if (items.length === 1) return [...items];
     // Each failure halves the limits, for a link that drops long requests.
     const divisor = 2 ** (items[0]?.attempt_count ?? 0);
     const maxWriteCount = this.maxWriteCount / divisor;
@@ -35,22 +41,29 @@ export class CommitWindow {
     const candidates = items.slice(0, MAX_REPORTS_PER_COMMIT / divisor);
     const batch = candidates.filter((item) => (freeWriteCount -= countWrites(item)) >= 0);
     // The rest of a split batch costs a round trip, and contends with the server's processing of the first part.
-    // On a slow link it keeps the uplink busy, which gains more.
-    const isSplit = batch.length < candidates.length;
-    if (isSplit && this.isLinkFast && this.activeWriteCount > maxWriteCount / 2) return [];
+    // Beside a slow commit it keeps the uplink busy, which gains more.
+    const canSplit =
+      this.activeWriteCount <= maxWriteCount / 2 || [...this.activeCommits].some(({ isSlow }) => isSlow);
+    if (batch.length < candidates.length && !canSplit) return [];
     return batch.length === 0 && this.activeCommits.size === 0 ? items.slice(0, 1) : batch;
   }
 
-  /** Counts `batch` as in flight until `sendBatch` settles. */
+  /** Counts `batch` as in flight until `sendBatch` settles. After `onSlowCommit`, a waiting batch may be split. */
   async trackBatch(
     batch: readonly QueueItem[],
     sendBatch: (getConcurrentByteCount: () => number) => Promise<void>,
+    onSlowCommit: () => void,
   ): Promise<void> {
     const writeCount = batch.reduce((sum, item) => sum + countWrites(item), 0);
     const commit = {
       byteCount: estimateByteCount(batch.map(({ report }) => report)),
       concurrentByteCount: 0,
+      isSlow: false,
     };
+    const cancelTimer = this.clock.startTimer(() => {
+      commit.isSlow = true;
+      onSlowCommit();
+    }, MAX_FAST_COMMIT_MS);
     const startTime = this.clock.getTime();
     const isFast = (): boolean => this.clock.getTime() - startTime <= MAX_FAST_COMMIT_MS;
     for (const other of this.activeCommits) {
@@ -61,12 +74,12 @@ export class CommitWindow {
     this.activeCommits.add(commit);
     try {
       await sendBatch(() => commit.concurrentByteCount);
-      this.isLinkFast = isFast();
-      if (this.isLinkFast) this.maxWriteCount += writeCount;
+      if (isFast()) this.maxWriteCount += writeCount;
     } catch (error) {
       this.resetLimit();
       throw error;
     } finally {
+      cancelTimer();
       this.activeWriteCount -= writeCount;
       this.activeCommits.delete(commit);
       if (isFast()) for (const other of this.activeCommits) other.concurrentByteCount -= commit.byteCount;

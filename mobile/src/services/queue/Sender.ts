@@ -154,7 +154,11 @@ export class Sender {
     if (task.isUrgent)
       this.isSendingBacklog ||= queue.getIndex().unsentItems.length >= MIN_BACKLOG_REPORT_COUNT;
     try {
-      const result = task.sendRequests({ ...this.options, signal: controller.signal });
+      const result = task.sendRequests({
+        ...this.options,
+        signal: controller.signal,
+        resumeSender: () => this.resumeLoop?.(),
+      });
       this.options.onChange();
       await result;
       for (const key of task.backoffKeys) this.backoff.recordSuccess(key);

@@ -95,11 +95,15 @@ function createCommitTask(backoffKey: string, items: QueueItem[]): SendTask {
     items,
     isUrgent: true,
     sendRequests: (context) =>
-      context.commitWindow.trackBatch(items, async (getConcurrentByteCount) => {
-        const batchContext = { ...context, getConcurrentByteCount };
-        await sendScan(batchContext, items);
-        await sendItems(batchContext, items);
-      }),
+      context.commitWindow.trackBatch(
+        items,
+        async (getConcurrentByteCount) => {
+          const batchContext = { ...context, getConcurrentByteCount };
+          await sendScan(batchContext, items);
+          await sendItems(batchContext, items);
+        },
+        context.resumeSender,
+      ),
   };
 }
 

@@ -17,7 +17,12 @@ export interface SendContext {
 }
 
 /** Holds options of `runRequest`. `signal` aborts when the sender restarts or stops the task. */
-export type TaskContext = SendContext & { signal: AbortSignal; getConcurrentByteCount?: () => number };
+export type TaskContext = SendContext & {
+  signal: AbortSignal;
+  getConcurrentByteCount?: () => number;
+  /** Makes the sender select further tasks before this one ends. */
+  resumeSender: () => void;
+};
 
 /** One step of the sender. A task that resolves must have made progress, or it would be selected again at once. */
 export interface SendTask {
