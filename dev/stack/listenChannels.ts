@@ -4,7 +4,7 @@ import { TEST_PORT_OFFSET } from "./environment";
 
 const CHANNEL_URL = `http://${LOOPBACK_HOST}:${getPorts(TEST_PORT_OFFSET).firestore}/google.firestore.v1.Firestore/Listen/channel`;
 
-/** Otherwise the emulator keeps the listeners of a closed or reloaded page, and reruns their queries at every commit. */
+/** The emulator serves a closed or reloaded page's listeners at every commit. Terminating their channels removes part of that cost. */
 export function terminateListenersOnUnload(page: Page): void {
   const sessionIds = new Set<string>();
   const terminateSessions = (): void => {
