@@ -95,7 +95,7 @@ describe("a query added later", () => {
     ],
     [
       "one member of a union",
-      'function find(field: "user_id" | "lat") { return getPings(context).where(field, "==", 1); }',
+      'function findPings(field: "user_id" | "lat") { return getPings(context).where(field, "==", 1); }',
     ],
     [
       "an optional filter",
@@ -109,7 +109,7 @@ describe("a query added later", () => {
   });
 
   test.each([
-    'function find(documents) { return documents.where("role", "==", role); }',
+    'function findByRole(documents) { return documents.where("role", "==", role); }',
     'getPings(context).where(fieldName, "==", 1)',
     'const filters = [where("role", "==", role)]; query(collection(firestore, "users"), ...filters)',
     'query(collection(firestore, "users"), or(where("role", "==", role), where("status", "==", status)))',
