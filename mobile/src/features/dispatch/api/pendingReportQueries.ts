@@ -1,9 +1,21 @@
 import type { Incident, Proof, Report, TransportEvent } from "@tallyway/domain/model/reports";
 import type { Stop } from "@tallyway/domain/model/stops";
 import { groupReportDocuments } from "@tallyway/domain/reports/pendingReports";
-import { collection, query, where } from "firebase/firestore";
+import { collection, query, where, type Firestore, type Query } from "firebase/firestore";
 import { subscribeToFirestore, watchQuery, type WatchListener } from "../../../services/firebase/watch";
 import { watchConsistently } from "../../../services/firebase/watchConsistently";
+
+function buildPendingQuery(
+  firestore: Firestore,
+  collectionName: "events" | "incidents" | "proofs",
+  carrierId: string | null,
+): Query {
+  return query(
+    collection(firestore, collectionName),
+    where("carrier_id", "==", carrierId),
+    where("received_at", "==", null),
+  );
+}
 
 /** Watches the carrier's reports that are stored but not yet processed. Without a connection there are none. */
 export function watchPendingReports(
@@ -15,21 +27,9 @@ export function watchPendingReports(
       watchConsistently(
         firestore,
         {
-          events: query(
-            collection(firestore, "events"),
-            where("carrier_id", "==", carrierId),
-            where("received_at", "==", null),
-          ),
-          incidents: query(
-            collection(firestore, "incidents"),
-            where("carrier_id", "==", carrierId),
-            where("received_at", "==", null),
-          ),
-          proofs: query(
-            collection(firestore, "proofs"),
-            where("carrier_id", "==", carrierId),
-            where("received_at", "==", null),
-          ),
+          events: buildPendingQuery(firestore, "events", carrierId),
+          incidents: buildPendingQuery(firestore, "incidents", carrierId),
+          proofs: buildPendingQuery(firestore, "proofs", carrierId),
         },
         (readItems) =>
           groupReportDocuments({
