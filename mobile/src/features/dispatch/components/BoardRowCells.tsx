@@ -115,7 +115,7 @@ export default function BoardRowCells({ transport, attentionItems, layout }: Pro
   );
   const nextStop = (
     <>
-      <CellText>
+      <CellText numberOfLines={3}>
         {transport.is_open
           ? formatWindow(
               transport.next_stop_window_from,
